@@ -1,0 +1,76 @@
+import type { Acting, User } from '../accounts';
+import { academicYearOf, changedFields, refuse, withoutUndefined, type Instant } from '../common';
+import type { Student } from '../students';
+import { assertNotClosed, isClosed, isOpen, moveStatus } from './status';
+import type { Assignment, AssignmentDetail, AssignmentEdit, AssignmentInput } from './types';
+
+/** The student and the advocate that an assignment is to have. */
+export interface Parties {
+  student: Student;
+  advocate: Pick<User, 'id' | 'name'>;
+}
+
+export function newAssignment(
+  input: Pick<AssignmentInput, 'type' | 'dueDate' | 'referralReason'> & { id: string },
+  { student, advocate }: Parties,
+  now: Instant,
+): AssignmentDetail {
+  return {
+    id: input.id,
+    districtId: student.districtId,
+    studentId: student.id,
+    advocateId: advocate.id,
+    type: input.type,
+    dueDate: input.dueDate,
+    referralReason: input.referralReason,
+    academicYear: academicYearOf(input.dueDate),
+    status: 'assigned',
+    closeNote: null,
+    statusChanges: [],
+    grade: student.grade,
+    school: student.school,
+    attemptCount: 0,
+    firstContactAt: null,
+    lastAttemptAt: null,
+    followUpDate: null,
+    createdAt: now,
+    updatedAt: now,
+    version: 1,
+    student,
+    attempts: [],
+    advocateName: advocate.name,
+  };
+}
+
+/** Open work follows the student's grade and school; finished work keeps those that it had. */
+export function withStudent<Kept extends Assignment>(assignment: Kept, student: Student) {
+  const { grade, school } = isOpen(assignment) ? student : assignment;
+  return { ...assignment, student, studentId: student.id, grade, school };
+}
+
+export function editAssignment(
+  current: AssignmentDetail,
+  { version, status, closeNote, ...fields }: AssignmentEdit,
+  { student, advocate }: Parties,
+  acting: Acting,
+): AssignmentDetail {
+  if (version !== current.version) throw refuse.staleVersion('assignment', current);
+  const changed = changedFields(current, fields);
+  const moved = status ? moveStatus(current, status, acting, closeNote) : current;
+  if (changed.length > 0 && isClosed(moved)) assertNotClosed(current);
+  if (changed.includes('studentId') && current.attempts.length > 0) {
+    throw refuse.conflict(
+      'has_attempts',
+      'Its attempts are about this student. Create a new assignment for the other one.',
+      current,
+    );
+  }
+  const edited = {
+    ...moved,
+    ...withoutUndefined(fields),
+    advocateName: advocate.name,
+    updatedAt: acting.now,
+    version: version + 1,
+  };
+  return withStudent(edited, student);
+}

@@ -1,0 +1,4 @@
+export * from './editing';
+export * from './schemas';
+export * from './status';
+export * from './types';

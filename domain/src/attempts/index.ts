@@ -1,0 +1,5 @@
+export * from './history';
+export * from './record';
+export * from './revise';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,56 @@
+import Joi from 'joi';
+import { field } from '../common';
+import {
+  ABSENCE_REASON_LABELS,
+  MAX_NOTES_LENGTH,
+  NO_CONTACT_RESULT_LABELS,
+  type AttemptInput,
+  type Outcome,
+  type RevisionInput,
+} from './types';
+
+const BLANK = Joi.valid('', null);
+
+const reported = {
+  at: field.instant().label('Attempt date and time'),
+  contactMade: Joi.boolean().label('Contact made'),
+  personContacted: field.text(120).label('Person contacted'),
+  absenceReason: field.oneOf(Object.keys(ABSENCE_REASON_LABELS)).label('Absence reason'),
+  result: field.oneOf(Object.keys(NO_CONTACT_RESULT_LABELS)).label('Result'),
+  notes: field.text(MAX_NOTES_LENGTH).trim(false).label('Notes'),
+  followUp: Joi.boolean().label('Follow-up needed'),
+  followUpDate: field.date().label('Follow-up date'),
+};
+
+const requiredOnContact = (schema: Joi.Schema) =>
+  schema
+    .empty(BLANK)
+    .when('contactMade', { is: true, then: Joi.required(), otherwise: Joi.any().default(null) });
+
+export const outcomeSchema = Joi.object<Outcome>({
+  at: reported.at.required(),
+  contactMade: reported.contactMade.empty(null).required(),
+  personContacted: requiredOnContact(reported.personContacted),
+  absenceReason: requiredOnContact(reported.absenceReason),
+  result: reported.result.empty(BLANK).default(null),
+  notes: reported.notes.empty(BLANK).default(''),
+  followUp: reported.followUp.default(false),
+  followUpDate: reported.followUpDate.empty(BLANK).default(null),
+});
+
+export const attemptSchema = outcomeSchema.append<AttemptInput>({
+  id: field.id(),
+  studentId: field.id(),
+  doorId: field.id().empty(null),
+  routeId: field.id().empty(null),
+  arrivedAt: field.instant().empty(null),
+});
+
+export const revisionSchema = Joi.object<RevisionInput>({
+  ...reported,
+  id: field.id(),
+  reason: field.text(500).label('Reason').required(),
+  voided: Joi.boolean(),
+}).fork(['personContacted', 'absenceReason', 'result', 'notes', 'followUpDate'], (schema) =>
+  schema.allow('', null),
+);

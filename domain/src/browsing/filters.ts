@@ -1,0 +1,55 @@
+import Joi from 'joi';
+import { assignmentFields, isFollowUpDue, isOverdue, statusField } from '../assignments';
+import type { Assignment, AssignmentStatus, AssignmentType } from '../assignments';
+import { field, searchWords, type PlainDate } from '../common';
+
+export interface AssignmentFilters {
+  year?: string;
+  type?: AssignmentType;
+  status?: AssignmentStatus;
+  school?: string;
+  grade?: number;
+  dueFrom?: PlainDate;
+  dueTo?: PlainDate;
+  q?: string;
+  overdue?: boolean;
+  followUpDue?: boolean;
+  advocateId?: string;
+  studentId?: string;
+}
+
+export const assignmentFilterFields = {
+  year: field.academicYear().empty(''),
+  type: assignmentFields.type.empty(''),
+  status: statusField.empty(''),
+  school: field.text(120).empty(''),
+  grade: Joi.number().integer().min(0).max(12).empty(''),
+  dueFrom: field.date().empty(''),
+  dueTo: field.date().empty(''),
+  q: field.text(200).empty(''),
+  overdue: Joi.boolean().empty(''),
+  followUpDue: Joi.boolean().empty(''),
+  advocateId: field.id().empty(''),
+  studentId: field.id().empty(''),
+};
+
+const allows = <Value>(wanted: Value | undefined, actual: Value) =>
+  wanted === undefined || wanted === actual;
+
+/** A test for the filters. It takes the student's search text, which callers keep ready. */
+export function assignmentMatcher(filters: AssignmentFilters, today: PlainDate) {
+  const words = searchWords(filters.q);
+  return (assignment: Assignment, searchText: string): boolean =>
+    allows(filters.year, assignment.academicYear) &&
+    allows(filters.type, assignment.type) &&
+    allows(filters.status, assignment.status) &&
+    allows(filters.school, assignment.school) &&
+    allows(filters.grade, assignment.grade) &&
+    allows(filters.advocateId, assignment.advocateId) &&
+    allows(filters.studentId, assignment.studentId) &&
+    (!filters.dueFrom || assignment.dueDate >= filters.dueFrom) &&
+    (!filters.dueTo || assignment.dueDate <= filters.dueTo) &&
+    (!filters.overdue || isOverdue(assignment, today)) &&
+    (!filters.followUpDue || isFollowUpDue(assignment, today)) &&
+    words.every((word) => searchText.includes(word));
+}

@@ -1,0 +1,25 @@
+const UNACCENTED: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae' };
+
+/** Text as search compares it: without case, accents or punctuation. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’ʻ`]/g, '')
+    .replace(/[đłøıßæ]/g, (letter) => UNACCENTED[letter] ?? letter)
+    .replace(/[\s!-/:-@[-_{-~]+/g, ' ')
+    .trim();
+}
+
+/** The words of a search. They hold no punctuation, so none is a wildcard in SQL. */
+export function searchWords(query = ''): string[] {
+  return foldText(query).split(' ').filter(Boolean);
+}
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}

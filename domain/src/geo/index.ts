@@ -1,0 +1,3 @@
+export * from './distance';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,26 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export interface MaybePoint {
+  lat: number | null;
+  lng: number | null;
+}
+
+export interface Distance {
+  meters: number;
+  /** A straight line in place of a road. */
+  approximate: boolean;
+}
+
+export interface Leg extends Distance {
+  seconds: number;
+  /** The road's shape, encoded with precision 6. A straight line has none. */
+  polyline: string | null;
+}
+
+export interface DistanceTable {
+  meters: number[][];
+  approximate: boolean;
+}

@@ -1,0 +1,6 @@
+export * from './following';
+export * from './legs';
+export * from './progress';
+export * from './schemas';
+export * from './stopList';
+export * from './types';

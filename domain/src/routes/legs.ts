@@ -1,0 +1,112 @@
+// A route is measured twice: along its list, for the plan, and in the order visited, for mileage.
+// A leg is known by its two ends, so it survives every change that leaves them neighbours.
+import { compareText } from '../common';
+import { pointOf, straightLeg, type Distance, type Leg, type Point } from '../geo';
+import type { Route, RouteStop } from './types';
+
+export interface Hop {
+  key: string;
+  from: Point;
+  to: Point;
+}
+
+type Waypoint = Pick<RouteStop, 'id' | 'lat' | 'lng' | 'withdrawn'>;
+
+const END = 'end';
+const NO_LEG: Leg = { meters: 0, seconds: 0, approximate: false, polyline: null };
+
+const placeKey = ({ lat, lng }: Point) => `${lat},${lng}`;
+
+/** The hop that leads to each waypoint, by the waypoint's id. */
+function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop> {
+  const hops = new Map<string, Hop>();
+  let from = start;
+  let fromKey = start && placeKey(start);
+  for (const waypoint of waypoints) {
+    // A withdrawn stop has lost its place, but the leg that left it was still driven.
+    if (waypoint.withdrawn) fromKey = waypoint.id;
+    const to = pointOf(waypoint);
+    if (!to) continue;
+    if (fromKey) hops.set(waypoint.id, { key: `${fromKey}>${placeKey(to)}`, from: from ?? to, to });
+    from = to;
+    fromKey = placeKey(to);
+  }
+  return hops;
+}
+
+export function visitedStops({ stops }: Route): RouteStop[] {
+  return stops
+    .filter(({ state, arrivedAt }) => state === 'done' && arrivedAt)
+    .sort((a, b) => compareText(a.arrivedAt ?? '', b.arrivedAt ?? '') || a.order - b.order);
+}
+
+function plannedHops({ start, stops }: Route) {
+  return hopsAlong(
+    start,
+    stops.filter(({ state }) => state !== 'skipped'),
+  );
+}
+
+function drivenHops(route: Route) {
+  const visited = visitedStops(route);
+  const end = route.end && visited.length > 0 ? [{ ...route.end, id: END, withdrawn: false }] : [];
+  return hopsAlong(route.start, [...visited, ...end]);
+}
+
+function storedLegs(route: Route) {
+  const [planned, driven] = [plannedHops(route), drivenHops(route)];
+  const legs = new Map<string, Leg>();
+  const distances = new Map<string, Distance>();
+  for (const { id, legMeters, legSeconds, approximate, polyline } of route.stops) {
+    const hop = planned.get(id);
+    if (hop) legs.set(hop.key, { meters: legMeters, seconds: legSeconds, approximate, polyline });
+  }
+  for (const waypoint of [...route.stops, { id: END, driven: route.drivenToEnd }]) {
+    const hop = driven.get(waypoint.id);
+    if (hop && waypoint.driven) distances.set(hop.key, waypoint.driven);
+  }
+  return { legs, distances, hops: [...planned.values(), ...driven.values()] };
+}
+
+/** The hops that are still straight lines, each once. */
+export function approximateHops(route: Route): Hop[] {
+  const { legs, distances, hops } = storedLegs(route);
+  const straight = hops.filter(
+    ({ key }) => legs.get(key)?.approximate || distances.get(key)?.approximate,
+  );
+  return [...new Map(straight.map((hop) => [hop.key, hop])).values()];
+}
+
+/** Numbers the stops and gives each its leg: from `roads`, else as before, else a straight line. */
+export function measureRoute(
+  route: Route,
+  before: Route,
+  roads: ReadonlyMap<string, Leg> = new Map(),
+): Route {
+  const stored = storedLegs(before);
+  const [planned, driven] = [plannedHops(route), drivenHops(route)];
+  const legOf = ({ key, from, to }: Hop) =>
+    roads.get(key) ?? stored.legs.get(key) ?? straightLeg(from, to);
+  const drivenTo = (id: string): Distance | null => {
+    const hop = driven.get(id);
+    if (!hop) return null;
+    const { meters, approximate } = legOf(hop);
+    return (approximate && stored.distances.get(hop.key)) || { meters, approximate };
+  };
+
+  const stops = route.stops.map((stop, index): RouteStop => {
+    const order = index + 1;
+    if (stop.withdrawn && stop.state === 'done') return { ...stop, order };
+    const hop = planned.get(stop.id);
+    const { meters, seconds, approximate, polyline } = hop ? legOf(hop) : NO_LEG;
+    const leg = { legMeters: meters, legSeconds: seconds, approximate, polyline };
+    return { ...stop, order, ...leg, driven: drivenTo(stop.id) };
+  });
+  return {
+    ...route,
+    stops,
+    totalMeters: stops.reduce((sum, stop) => sum + stop.legMeters, 0),
+    totalSeconds: stops.reduce((sum, stop) => sum + stop.legSeconds, 0),
+    drivenToEnd: drivenTo(END),
+  };
+}

@@ -1,0 +1,34 @@
+import Joi from 'joi';
+import { field } from '../common';
+import { pointFields } from '../geo';
+import { addressField } from '../students';
+import { MAX_STOPS, ROUTE_STATE_LABELS, STOP_STATE_LABELS } from './types';
+import type { RouteInput, StopUpdate } from './types';
+
+const place = Joi.object({ ...pointFields, label: field.text(300).empty('') }).allow(null);
+
+export const routeDetailFields = {
+  name: field.text(60).label('Name'),
+  date: field.date().label('Date'),
+  start: place,
+  end: place,
+};
+
+export const routeStateField = field.oneOf(Object.keys(ROUTE_STATE_LABELS));
+
+export const routeSchema = Joi.object<RouteInput>({
+  id: field.id(),
+  name: routeDetailFields.name.required(),
+  date: routeDetailFields.date.empty(null).required(),
+});
+
+export const stopsField = Joi.array()
+  .items(Joi.object({ assignmentId: field.id().required(), address: addressField.allow('', null) }))
+  .max(MAX_STOPS)
+  .label('The stop list')
+  .required();
+
+export const stopUpdateSchema = Joi.object<StopUpdate>({
+  state: field.oneOf(Object.keys(STOP_STATE_LABELS)).required(),
+  arrivedAt: field.instant().empty(null),
+});

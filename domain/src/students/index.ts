@@ -1,0 +1,3 @@
+export * from './naming';
+export * from './schemas';
+export * from './types';

@@ -1,0 +1,76 @@
+import { assertNotClosed, withStudent } from '../assignments';
+import { assertSameStudent, recordAttempt, reviseAttempt } from '../attempts';
+import { refuse } from '../common';
+import { assertUnfinished, isUnfinished, stopFor, updateStop } from '../routes';
+import type { Student } from '../students';
+import type { ChangePayloads } from './types';
+import { heldAssignment, ownRoute, putAssignment, putRoute } from './workingSet';
+import type { ChangeContext, ChangeHandlers } from './workingSet';
+
+/** Marks the stop that the outcome was recorded at. No problem with a route refuses an outcome. */
+function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): void {
+  const { assignmentId, routeId, contactMade, at, arrivedAt = at } = outcome;
+  const visited = [...context.routes.values()].find((route) => {
+    const stop = stopFor(route, assignmentId);
+    if (!stop || stop.arrivedAt || route.advocateId !== context.user.id) return false;
+    return routeId
+      ? route.id === routeId && isUnfinished(route)
+      : contactMade && route.state === 'in_progress' && stop.state === 'pending';
+  });
+  if (!visited) return;
+  putRoute(
+    context,
+    updateStop(visited, assignmentId, { state: 'done', skipReason: null, arrivedAt }),
+  );
+}
+
+function putStudent(context: ChangeContext, student: Student): void {
+  for (const assignment of context.assignments.values()) {
+    if (assignment.studentId === student.id)
+      putAssignment(context, withStudent(assignment, student));
+  }
+}
+
+export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 'proposal'> = {
+  attempt(context, payload, changeId) {
+    const input = { ...payload, id: payload.id ?? changeId };
+    const history = context.assignments.get(input.assignmentId)?.attempts;
+    if (history?.some(({ id }) => id === input.id)) return;
+    visitStop(context, input);
+    const assignment = heldAssignment(context, input.assignmentId);
+    putAssignment(context, recordAttempt(assignment, input, context));
+  },
+
+  revision(context, payload, changeId) {
+    const assignment = heldAssignment(context, payload.assignmentId);
+    const input = { ...payload, id: payload.id ?? changeId };
+    putAssignment(context, reviseAttempt(assignment, input, context));
+  },
+
+  pin(context, { assignmentId, routeId, address, lat, lng }) {
+    const assignment = heldAssignment(context, assignmentId);
+    assertNotClosed(assignment);
+    const route = routeId ? ownRoute(context, routeId) : null;
+    if (route && stopFor(route, assignmentId)?.address === address) {
+      assertUnfinished(route);
+      putRoute(context, updateStop(route, assignmentId, { lat, lng }));
+      return;
+    }
+    const { student } = assignment;
+    if (student.address !== address) {
+      throw refuse.conflict('address_changed', 'The address has changed since.', assignment);
+    }
+    putStudent(context, { ...student, lat, lng, pinPlaced: true, version: student.version + 1 });
+  },
+
+  proposal(context, { assignmentId, studentId, ...details }, id) {
+    const assignment = heldAssignment(context, assignmentId);
+    const { student } = assignment;
+    if (student.proposals.some((proposal) => proposal.id === id)) return;
+    assertNotClosed(assignment);
+    assertSameStudent(assignment, studentId);
+    const { user, now } = context;
+    const proposal = { id, ...details, at: now, by: user.id, byName: user.name };
+    putStudent(context, { ...student, proposals: [...student.proposals, proposal] });
+  },
+};
