@@ -1,0 +1,3 @@
+export type AuthQueries = object;
+
+export const authQueries = (): AuthQueries => ({});

@@ -1,0 +1,3 @@
+export type BrowsingQueries = object;
+
+export const browsingQueries = (): BrowsingQueries => ({});

@@ -1,0 +1,3 @@
+export type GeoQueries = object;
+
+export const geoQueries = (): GeoQueries => ({});

@@ -1,0 +1,2 @@
+export { createServer, type ServerParts } from './createServer';
+export { openPostgresStore } from './store/postgresStore';

@@ -1,0 +1,3 @@
+export type ReportQueries = object;
+
+export const reportQueries = (): ReportQueries => ({});

@@ -1,0 +1,13 @@
+import type { Route } from '@porchlight/domain';
+
+export interface RouteRow extends Omit<Route, 'advocateName'> {
+  /** Its stops' assignments, so that the routes holding one can be found. */
+  assignmentIds: string[];
+  /** It has straight lines that the router has not been asked about. */
+  awaitsRoads: boolean;
+  stamp: number;
+}
+
+export interface RouteRows {
+  routes: RouteRow;
+}

@@ -1,0 +1,3 @@
+export const browsing = `
+create index on assignments ("districtId", "academicYear", type, "dueDate", id);
+`;

@@ -1,0 +1,3 @@
+export const geo = `
+create index on students ("districtId") where lat is null;
+`;

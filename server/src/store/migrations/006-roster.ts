@@ -1,0 +1,3 @@
+export const roster = `
+create index on students ("districtId", "searchText", id);
+`;

@@ -1,0 +1,3 @@
+export const reports = `
+create index on audit ("districtId", at, id);
+`;

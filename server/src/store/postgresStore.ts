@@ -1,0 +1,43 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import { authQueries } from '../auth/store';
+import { browsingQueries } from '../browsing/store';
+import { geoQueries } from '../geo/store';
+import { reportQueries } from '../reports/store';
+import { studentQueries } from '../students/store';
+import { teamQueries } from '../team/store';
+import { migrate } from './migrate';
+import { createPool } from './pool';
+import { PostgresTable, type Sql } from './postgresTable';
+import { openDb } from './scoping';
+import type { Queries, Rows, Scope, Store } from './types';
+
+const QUERIES: { [Name in keyof Queries]: (db: Sql, scope: Scope) => Queries[Name] } = {
+  auth: authQueries,
+  browsing: browsingQueries,
+  geo: geoQueries,
+  reports: reportQueries,
+  students: studentQueries,
+  team: teamQueries,
+};
+
+const scopedOn = (db: Sql) => (scope: Scope) =>
+  openDb(
+    (table) => new PostgresTable(db, table, scope),
+    (feature) => QUERIES[feature](db, scope),
+  );
+
+/** Connects, and brings the database up to date. */
+export async function openPostgresStore(databaseUrl: string): Promise<Store> {
+  const db = new Kysely<Rows>({ dialect: new PostgresDialect({ pool: createPool(databaseUrl) }) });
+  try {
+    await migrate(db);
+  } catch (cause) {
+    await db.destroy();
+    throw new Error(`The database at DATABASE_URL cannot be used. ${String(cause)}`, { cause });
+  }
+  return {
+    scoped: scopedOn(db),
+    transaction: (work) => db.transaction().execute((transaction) => work(scopedOn(transaction))),
+    close: () => db.destroy(),
+  };
+}

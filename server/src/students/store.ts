@@ -1,0 +1,3 @@
+export type StudentQueries = object;
+
+export const studentQueries = (): StudentQueries => ({});

@@ -1,0 +1,147 @@
+// Queued changes and single calls take the same path. A queued change gets a verdict of its own
+// and a receipt; a single call succeeds or fails whole.
+import { randomUUID } from 'node:crypto';
+import {
+  byId,
+  CLOCK_TOLERANCE_MS,
+  isBasedOn,
+  recordsNamedBy,
+  Refusal,
+  unique,
+  validateChange,
+} from '@porchlight/domain';
+import type {
+  BatchRequest,
+  Change,
+  ChangeContext,
+  ChangeEntity,
+  ChangeResult,
+  NewChange,
+} from '@porchlight/domain';
+import type { Caller, Context } from '../context';
+import { write } from '../writing/write';
+import { loadBatchRecords, saveBatchRecords } from './batchRecords';
+import { judge, type Hearing } from './judge';
+import type { ReceiptRow } from './rows';
+
+type Verdict = Pick<ReceiptRow, 'status' | 'error' | 'routeId' | 'version'>;
+
+const SUCCESS: Partial<Record<ChangeEntity, number>> = {
+  attempt: 201,
+  revision: 201,
+  proposal: 201,
+  route: 201,
+  routeDeletion: 204,
+};
+
+function orRefusal<Result>(attempt: () => Result): Result | Refusal {
+  try {
+    return attempt();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+async function locateStops(context: Context, districtId: string, changes: Change[]) {
+  const stops = changes.flatMap(({ payload }) => ('stops' in payload ? payload.stops : []));
+  const addresses = unique(stops.flatMap(({ address }) => address || []));
+  const points = addresses.length > 0 ? await context.geo.locate(districtId, addresses) : [];
+  return (address: string) => points[addresses.indexOf(address)] ?? null;
+}
+
+async function hear<Result>(
+  context: Context,
+  caller: Caller,
+  changes: Change[],
+  decide: (hearing: Hearing) => Promise<Result>,
+): Promise<Result> {
+  const locate = await locateStops(context, caller.district.id, changes);
+  const { result, routeIds } = await write(context, caller, async (writing) => {
+    const records = await loadBatchRecords(writing, changes);
+    const { user, now, timeZone } = writing;
+    const work: ChangeContext = {
+      assignments: new Map(records.assignments),
+      routes: new Map(records.routes),
+      user,
+      now,
+      timeZone,
+      locate,
+      departureOf: (id) => {
+        const removal = records.removals.get(id);
+        return removal?.kind === 'assignments' ? removal.departure : null;
+      },
+      queued: false,
+      versionAfter: () => null,
+    };
+    const hearing: Hearing = { writing, records, work, changedLateNotes: new Map() };
+    const result = await decide(hearing);
+    await writing.db.lateNotes.save([...hearing.changedLateNotes.values()]);
+    return { result, routeIds: await saveBatchRecords(writing, records, work) };
+  });
+  await context.geo.addRoadLegs(caller.district.id, routeIds);
+  return result;
+}
+
+export function applyNow(context: Context, caller: Caller, asked: NewChange[]): Promise<void> {
+  const changes = asked.map((change) => ({ ...change, id: randomUUID() }));
+  return hear(context, caller, changes, async (hearing) => {
+    for (const change of changes) judge(hearing, change);
+  });
+}
+
+function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
+  if (change instanceof Refusal)
+    return { status: change.status, error: change.body, routeId: null, version: null };
+  const { work } = hearing;
+  const { routeId } = recordsNamedBy(change);
+  const route = () => (routeId ? work.routes.get(routeId) : undefined);
+  const before = route();
+  // Adding stops never conflicts, but a later edit must not use it to overwrite a list that its
+  // device has never seen.
+  const isBlind =
+    change.entity === 'addedStops' && before && !isBasedOn(work, before, change.payload);
+  const refusal = orRefusal(() => judge(hearing, change));
+  if (refusal instanceof Refusal) return verdictOn(hearing, refusal);
+  const version = isBlind ? null : (route()?.version ?? null);
+  return { status: SUCCESS[change.entity] ?? 200, error: null, routeId, version };
+}
+
+export async function applyQueued(
+  context: Context,
+  caller: Caller,
+  { changes, sentAt }: BatchRequest,
+): Promise<ChangeResult[]> {
+  if (changes.length === 0) return [];
+  const checked = changes.map((raw) => ({
+    id: raw.id,
+    change: orRefusal(() => validateChange(raw)),
+  }));
+  const valid = checked.flatMap(({ change }) => (change instanceof Refusal ? [] : change));
+  const earlierIds = valid.flatMap(({ payload }) => ('after' in payload && payload.after) || []);
+  const owner = { districtId: caller.district.id, userId: caller.user.id };
+
+  return hear(context, caller, valid, async (hearing) => {
+    const { db, now } = hearing.writing;
+    const ids = [...changes.map(({ id }) => id), ...earlierIds];
+    const receipts = byId(await db.receipts.find({ userId: owner.userId, id: { in: ids } }));
+    Object.assign(hearing.work, {
+      queued: true,
+      clockIsOff: !(Math.abs(Date.parse(sentAt ?? now) - Date.parse(now)) <= CLOCK_TOLERANCE_MS),
+      versionAfter(changeId, route) {
+        const receipt = receipts.get(changeId);
+        return receipt?.routeId === route.id ? receipt.version : null;
+      },
+    } satisfies Partial<ChangeContext>);
+
+    const issued: ReceiptRow[] = [];
+    const results = checked.map(({ id, change }) => {
+      const receipt = receipts.get(id) ?? { ...owner, id, ...verdictOn(hearing, change) };
+      if (!receipts.has(id)) issued.push(receipt);
+      receipts.set(id, receipt);
+      return { id, status: receipt.status, ...(receipt.error && { error: receipt.error }) };
+    });
+    await db.receipts.save(issued);
+    return results;
+  });
+}

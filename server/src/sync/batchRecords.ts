@@ -1,0 +1,78 @@
+// A batch reads all that it needs up front and writes what changed at the end, so its cost in
+// queries does not grow with its length.
+import { byId, recordsNamedBy, unique } from '@porchlight/domain';
+import type { Change, WorkingSet } from '@porchlight/domain';
+import { findAssignments } from '../assignments/load';
+import { storeAssignments } from '../assignments/save';
+import { deleteRoutes, saveRoutes, toRoutes } from '../routes/records';
+import { saveStudents } from '../students/save';
+import type { Writing } from '../writing/write';
+
+export type BatchRecords = Awaited<ReturnType<typeof loadBatchRecords>>;
+
+export async function loadBatchRecords({ visible, db, user }: Writing, changes: Change[]) {
+  const named = changes.map(recordsNamedBy);
+  const assignmentIds = unique(named.flatMap((records) => records.assignmentIds));
+  const assignments = byId(await findAssignments(visible, { id: { in: assignmentIds } }));
+
+  const holding = byId(
+    await visible.routes.find({
+      assignmentIds: { overlaps: assignmentIds },
+      state: { not: 'completed' },
+    }),
+  );
+  const routeIds = unique(named.flatMap(({ routeId }) => routeId ?? []));
+  // Across the district, since a new route must not take the id of another advocate's.
+  const others = await db.routes.find({ id: { in: routeIds.filter((id) => !holding.has(id)) } });
+  const own = others.filter(({ advocateId }) => advocateId === user.id);
+  const routes = byId(await toRoutes(db, [...holding.values(), ...own]));
+
+  const missingIds = [...assignmentIds, ...routeIds].filter(
+    (id) => !assignments.has(id) && !routes.has(id),
+  );
+  const removals = await db.removals.find({ advocateId: user.id, id: { in: missingIds } });
+
+  const outcomes = changes.filter((change) => change.entity === 'attempt');
+  const attemptIds = outcomes.map(({ id, payload }) => payload.id ?? id);
+  const studentIds = new Set([...assignments.values()].map(({ studentId }) => studentId));
+  const mentioned = [...removals, ...outcomes.map(({ payload }) => payload)].flatMap(
+    ({ studentId }) => (studentId && !studentIds.has(studentId) ? studentId : []),
+  );
+  for (const { id } of await db.students.find({ id: { in: mentioned } })) studentIds.add(id);
+  return {
+    assignments,
+    routes,
+    foreignRouteIds: new Set(others.map(({ id }) => id).filter((id) => !routes.has(id))),
+    removals: byId(removals),
+    studentIds,
+    attempts: byId(await db.attempts.find({ id: { in: attemptIds } })),
+    lateNotes: byId(await db.lateNotes.find({ id: { in: attemptIds } })),
+  };
+}
+
+/** Stores the difference. Returns the routes that changed, for `addRoadLegs`. */
+export async function saveBatchRecords(
+  writing: Writing,
+  before: WorkingSet,
+  after: WorkingSet,
+): Promise<string[]> {
+  const updates = [...after.assignments.values()]
+    .map((assignment) => ({ before: before.assignments.get(assignment.id), after: assignment }))
+    .filter((update) => update.before !== update.after);
+  await storeAssignments(writing, updates);
+
+  await deleteRoutes(
+    writing,
+    [...before.routes.values()].filter(({ id }) => !after.routes.has(id)),
+  );
+  const routes = [...after.routes.values()].filter(
+    (route) => before.routes.get(route.id) !== route,
+  );
+  const routeIds = await saveRoutes(writing, routes);
+
+  // Last, since it reads back the rows above and reaches other advocates' work too.
+  const students = updates
+    .filter((update) => update.before?.student !== update.after.student)
+    .map((update) => update.after.student);
+  return unique([...routeIds, ...(await saveStudents(writing, [...byId(students).values()]))]);
+}

@@ -1,0 +1,15 @@
+import type { Instant, User } from '@porchlight/domain';
+
+export interface UserRow extends User {
+  /** Null until an invitation is accepted. */
+  passwordHash: string | null;
+  lastSyncAt: Instant | null;
+}
+
+export interface TeamRows {
+  users: UserRow;
+}
+
+export function toUser({ id, districtId, email, name, role, active, createdAt }: User): User {
+  return { id, districtId, email, name, role, active, createdAt };
+}

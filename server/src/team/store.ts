@@ -1,0 +1,3 @@
+export type TeamQueries = object;
+
+export const teamQueries = (): TeamQueries => ({});
