@@ -1,0 +1,15 @@
+import type { AxiosRequestConfig } from 'axios';
+
+/** The `code` of the Refusal that a call throws when it gets no usable reply. */
+export const OFFLINE = 'offline';
+
+type Send = <Reply>(path: string, body?: unknown, config?: AxiosRequestConfig) => Promise<Reply>;
+
+/** Paths are under /api. Every failure is a Refusal. */
+export interface Api {
+  get: <Reply>(path: string, query?: object, config?: AxiosRequestConfig) => Promise<Reply>;
+  post: Send;
+  put: Send;
+  patch: Send;
+  delete: (path: string) => Promise<void>;
+}

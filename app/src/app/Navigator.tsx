@@ -1,0 +1,105 @@
+import type { Role } from '@porchlight/domain';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useColorScheme } from 'nativewind';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../hooks/useClient';
+import { useIsWide } from '../hooks/useIsWide';
+import { BottomBar, SideBar } from '../layouts';
+import { usePalette } from '../theme';
+import { linkingFor } from './linking';
+import { destinationsFor, pagesFor } from './tabs';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const HOME = 'Assignments';
+
+function Tabs() {
+  const { role } = useSession().user;
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) =>
+        !isWide && (
+          <BottomBar
+            destinations={destinationsFor(
+              role,
+              false,
+              state.routeNames[state.index] ?? HOME,
+              (tab) => navigation.navigate(tab, undefined, { merge: true }),
+            )}
+          />
+        )
+      }
+    >
+      {pagesFor(role).tabs.map(([name, { component, title }]) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function useNavigationTheme() {
+  const base = useColorScheme().colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { page, accent } = usePalette();
+  return useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: page, primary: accent } }),
+    [base, page, accent],
+  );
+}
+
+/** Without a role it holds the pages for signing in. */
+export function Navigator({ role }: { role: Role | undefined }) {
+  const isWide = useIsWide();
+  const linking = useMemo(() => linkingFor(role), [role]);
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Porchlight'].filter(Boolean).join(' · '),
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // Outside the stack, so that the side bar stays while a detail page is open.
+        layout={({
+          state: {
+            routes: [tabs],
+          },
+          navigation,
+          children,
+        }) => (
+          <View className="flex-1 flex-row bg-page">
+            {role && isWide && tabs && (
+              <SideBar
+                destinations={destinationsFor(
+                  role,
+                  true,
+                  getFocusedRouteNameFromRoute(tabs) ?? HOME,
+                  (screen) => navigation.navigate('Tabs', { screen, merge: true }, { pop: true }),
+                )}
+              />
+            )}
+            <View className="flex-1">{children}</View>
+          </View>
+        )}
+      >
+        {role && <Stack.Screen name="Tabs" component={Tabs} />}
+        {pagesFor(role).stack.map(([name, { component, title }]) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

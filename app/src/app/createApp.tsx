@@ -1,0 +1,48 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '../components/common';
+import { useAppliedAppearance } from '../hooks/useAppearance';
+import { FONTS } from '../theme/fonts';
+import { ClientProvider } from './ClientProvider';
+import { ServerGate } from './ServerGate';
+import { Session, type SessionProps } from './Session';
+
+export interface AppParts extends SessionProps {
+  /** Without one, a browser uses the page's own server and a phone asks. */
+  serverUrl?: string;
+}
+
+export function createApp({ serverUrl, notifierFor }: AppParts) {
+  void SplashScreen.preventAutoHideAsync();
+
+  return function App() {
+    const [fontsLoaded, fontError] = useFonts(FONTS);
+    const ready = fontsLoaded || fontError !== null;
+    useAppliedAppearance();
+    useEffect(() => {
+      if (ready) SplashScreen.hide();
+    }, [ready]);
+
+    return (
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider>
+          <View className="flex-1 bg-page">
+            <ServerGate builtIn={serverUrl}>
+              {(url) => (
+                <ClientProvider serverUrl={url}>
+                  {ready && <Session notifierFor={notifierFor} />}
+                </ClientProvider>
+              )}
+            </ServerGate>
+          </View>
+          <ToastHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  instantAt,
+  isPlainDate,
+  wallTimeIn,
+  type Instant,
+  type PlainDate,
+} from '@porchlight/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { DateInput } from '../../platform/DateInput';
+import { Field, InputBox, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+
+/** Each takes and gives an empty string for no value. */
+interface DateFieldProps<Value> extends FieldProps {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function DateField({
+  value,
+  onChange,
+  clearable,
+  ...field
+}: DateFieldProps<PlainDate> & { clearable?: boolean }) {
+  return (
+    <Field {...field}>
+      <InputBox invalid={Boolean(field.error)}>
+        <DateInput label={field.label} mode="date" value={value} onChange={onChange} />
+        {clearable && value !== '' && (
+          <IconButton
+            bare
+            icon="close-circle"
+            label={`Clear ${field.label}`}
+            onPress={() => onChange('')}
+          />
+        )}
+      </InputBox>
+    </Field>
+  );
+}
+
+/** Shows the district's time, as every other screen does. */
+export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Instant>) {
+  const { timeZone } = useSession().district;
+  // Half-typed, the two parts make no instant, so they are kept here until they do.
+  const [partial, setPartial] = useState('T');
+  const [date = '', time = ''] = (value ? wallTimeIn(timeZone, value) : partial).split('T');
+
+  function change(newDate: string, newTime: string) {
+    setPartial(`${newDate}T${newTime}`);
+    onChange(isPlainDate(newDate) && newTime ? instantAt(timeZone, `${newDate}T${newTime}`) : '');
+  }
+  return (
+    <Field {...field}>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="grow basis-40">
+          <InputBox invalid={Boolean(field.error)}>
+            <DateInput
+              label={`${field.label}: date`}
+              mode="date"
+              value={date}
+              onChange={(picked) => change(picked, time)}
+            />
+          </InputBox>
+        </View>
+        <View className="grow basis-36">
+          <InputBox invalid={Boolean(field.error)}>
+            <DateInput
+              label={`${field.label}: time`}
+              mode="time"
+              value={time}
+              onChange={(picked) => change(date, picked)}
+            />
+          </InputBox>
+        </View>
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,63 @@
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Beside the label, such as a link or a count. */
+  aside?: ReactNode;
+  className?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  aside,
+  className,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View className={clsx('gap-2', className)}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {aside}
+      </View>
+      {children}
+      {error ? (
+        <View role="alert" aria-live="polite" className="flex-row items-center gap-1">
+          <Icon name="alert-circle" size={16} color="danger" />
+          <Text variant="caption" color="danger" className="flex-1">
+            {error}
+          </Text>
+        </View>
+      ) : (
+        hint !== undefined && (
+          <Text variant="caption" color="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}
+
+export function InputBox({ invalid, children }: { invalid?: boolean; children: ReactNode }) {
+  return (
+    <View
+      className={clsx(
+        'min-h-12 flex-row items-center rounded-xl border',
+        invalid ? 'border-danger' : 'border-outline',
+      )}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import clsx from 'clsx';
+import { View } from 'react-native';
+import { TINT_CLASSES, usePalette, type ColorName, type Tone } from '../../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Always decoration: the words beside it, or its button's label, carry the meaning. */
+export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+}
+
+const TILE_SHAPES = {
+  tile: { className: 'h-[42px] w-[42px] rounded-xl', iconSize: 20 },
+  small: { className: 'h-[40px] w-[40px] rounded-full', iconSize: 20 },
+  large: { className: 'h-[80px] w-[80px] rounded-full', iconSize: 36 },
+  hero: { className: 'h-[128px] w-[128px] rounded-full', iconSize: 72 },
+};
+
+interface IconTileProps {
+  name: IconName;
+  shape?: keyof typeof TILE_SHAPES;
+  tone?: Tone;
+}
+
+export function IconTile({ name, shape = 'tile', tone = 'accent' }: IconTileProps) {
+  const { className, iconSize } = TILE_SHAPES[shape];
+  return (
+    <View className={clsx('items-center justify-center', className, TINT_CLASSES[tone])}>
+      <Icon name={name} size={iconSize} color={tone} />
+    </View>
+  );
+}

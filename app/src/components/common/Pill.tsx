@@ -1,0 +1,46 @@
+import { STATUS_LABELS, type AssignmentStatus } from '@porchlight/domain';
+import clsx from 'clsx';
+import { View } from 'react-native';
+import { useQueue } from '../../hooks/useClient';
+import { TINT_CLASSES, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Pill({ label, tone = 'muted', icon }: PillProps) {
+  return (
+    <View
+      className={clsx(
+        'max-w-full flex-row items-center gap-1 self-start rounded-full px-3 py-1',
+        TINT_CLASSES[tone],
+      )}
+    >
+      {icon && <Icon name={icon} size={13} color={tone} />}
+      <Text variant="badge" color={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const STATUS_TONES: Record<AssignmentStatus, Tone> = {
+  assigned: 'accent',
+  completed: 'success',
+  completed_closed: 'muted',
+  pending_closed: 'warning',
+};
+
+export function StatusPill({ status }: { status: AssignmentStatus }) {
+  return <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
+/** Shows only while a queued change names this assignment or route. */
+export function WaitingPill({ recordId }: { recordId: string }) {
+  const isWaiting = useQueue((queue) => queue.waitingIds.has(recordId));
+  return isWaiting && <Pill label="Waiting to send" tone="warning" icon="cloud-upload-outline" />;
+}

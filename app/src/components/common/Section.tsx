@@ -1,0 +1,70 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../../theme';
+import { Card } from './Card';
+import { Icon, IconTile, type IconName } from './Icon';
+import { Text } from './Text';
+import { RowText } from './Toggles';
+import { Touchable } from './Touchable';
+
+interface SectionProps {
+  title: string;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, aside, children }: SectionProps) {
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="section" heading={2} className="shrink">
+          {title}
+        </Text>
+        {aside}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** An overline above one card of rows. */
+export function Group({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <View className="gap-2">
+      {title ? (
+        <Text variant="overline" color="muted" heading={2} className="ml-1">
+          {title}
+        </Text>
+      ) : null}
+      <Card flush>
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} className={index > 0 ? 'border-t border-line px-4' : 'px-4'}>
+            {row}
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+interface GroupRowProps {
+  icon: IconName;
+  label: string;
+  detail?: string;
+  tone?: Tone;
+  onPress?: () => unknown;
+  /** At the far end. A control belongs here only when the row itself cannot be pressed. */
+  trailing?: ReactNode;
+}
+
+export function GroupRow({ icon, tone, onPress, trailing, ...text }: GroupRowProps) {
+  const Row = onPress ? Touchable : View;
+  return (
+    <Row {...(onPress && { onPress })} className="flex-row items-center gap-3 py-3">
+      <IconTile name={icon} tone={tone} />
+      <RowText {...text} />
+      {trailing}
+      {onPress && <Icon name="chevron-forward" />}
+    </Row>
+  );
+}

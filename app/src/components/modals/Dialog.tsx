@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { messageOf } from '../../hooks/useSchemaForm';
+import { Banner, Button, Text } from '../common';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** The dialog closes when this succeeds, and shows why when it fails. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  onConfirm,
+  onClose,
+  children,
+}: DialogProps) {
+  const [failure, setFailure] = useState<string>();
+  async function confirm() {
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setFailure(messageOf(error));
+    }
+  }
+  return (
+    <Overlay title={title} onClose={onClose} className="justify-center bg-black/70 p-6">
+      <ScrollView
+        className="w-full max-w-[340px] grow-0 rounded-2xl bg-card"
+        contentContainerClassName="gap-3 p-6"
+      >
+        <Text variant="dialog" heading={2}>
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+        {children}
+        <Banner message={failure} />
+        <View className="mt-2 flex-row flex-wrap justify-end gap-3">
+          <Button small look="secondary" label={cancelLabel} onPress={onClose} />
+          <Button
+            small
+            look={destructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={confirm}
+          />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+export function DiscardDialog(props: Pick<DialogProps, 'onConfirm' | 'onClose'>) {
+  return (
+    <Dialog
+      title="Discard what you entered?"
+      message="It has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      destructive
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Banner, Button } from '../common';
+import { DiscardDialog } from './Dialog';
+import type { OverlayProps } from './Overlay';
+import { Sheet } from './Sheet';
+
+interface FormSheetProps extends OverlayProps {
+  form: { dirty: boolean; busy: boolean; failure?: string; submit: () => Promise<void> };
+  submitLabel: string;
+  disabledBecause?: string | null;
+}
+
+/** A sheet around a `useSchemaForm`. It asks before it throws typed text away. */
+export function FormSheet({
+  title,
+  form,
+  submitLabel,
+  disabledBecause,
+  onClose,
+  children,
+}: FormSheetProps) {
+  const [asking, setAsking] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      onClose={form.dirty ? () => setAsking(true) : onClose}
+      footer={
+        <>
+          <Banner message={form.failure} />
+          <Button
+            label={submitLabel}
+            busy={form.busy}
+            disabledBecause={disabledBecause}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+      {asking && <DiscardDialog onConfirm={onClose} onClose={() => setAsking(false)} />}
+    </Sheet>
+  );
+}

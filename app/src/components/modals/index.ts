@@ -1,0 +1,6 @@
+export * from './ActionSheet';
+export * from './Dialog';
+export * from './FormSheet';
+export * from './LeaveGuard';
+export * from './OptionSheet';
+export * from './Sheet';

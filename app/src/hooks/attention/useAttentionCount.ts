@@ -1,0 +1,3 @@
+import { useQueue } from '../useClient';
+
+export const useAttentionCount = () => useQueue((queue) => queue.refused.length);

@@ -1,0 +1,2 @@
+export { createApp } from './app/createApp';
+export type { Notice, Notifier } from './platform/notifier';

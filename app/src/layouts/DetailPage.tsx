@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { IconButton, Text } from '../components/common';
+import { PageFrame } from './PageFrame';
+
+interface DetailPageProps {
+  title: string;
+  /** Opposite the back button. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard: the place for the page's main button. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A page with a back button. Its content scrolls by itself, in a List or a PageScroll. */
+export function DetailPage({ title, action, footer, children }: DetailPageProps) {
+  const navigation = useNavigation();
+  return (
+    <PageFrame>
+      <View className="flex-row items-center gap-2 px-4 py-3">
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        <Text variant="section" heading={1} numberOfLines={2} className="flex-1 text-center">
+          {title}
+        </Text>
+        <View className="min-w-[48px] items-end">{action}</View>
+      </View>
+      <View className="flex-1">{children}</View>
+      {footer ? <PageFooter>{footer}</PageFooter> : null}
+    </PageFrame>
+  );
+}
+
+export function PageFooter({ children }: { children: ReactNode }) {
+  return (
+    <View className="border-t border-line">
+      <View className="w-full max-w-2xl gap-2 self-center px-4 py-3">{children}</View>
+    </View>
+  );
+}
+
+/** Scrolling content, held to a readable width unless `full`. */
+export function PageScroll({ full, children }: { full?: boolean; children: ReactNode }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={clsx(
+        'w-full grow gap-5 self-center px-4 pb-8 pt-2',
+        !full && 'max-w-2xl',
+      )}
+    >
+      {children}
+    </ScrollView>
+  );
+}

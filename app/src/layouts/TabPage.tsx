@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton, Text } from '../components/common';
+import { useAttentionCount } from '../hooks/attention/useAttentionCount';
+import { useIsWide } from '../hooks/useIsWide';
+import { PageFrame } from './PageFrame';
+
+function Bell() {
+  const navigation = useNavigation();
+  const count = useAttentionCount();
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={count > 0 ? `Needs attention, ${count}` : 'Needs attention'}
+      count={count}
+      countIsUrgent
+      onPress={() => navigation.navigate('NeedsAttention')}
+    />
+  );
+}
+
+interface TabPageProps {
+  /** The muted line above the title. */
+  lead: string;
+  title: string;
+  /** Before the bell. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab's page. Its content scrolls by itself, in a List or a PageScroll. */
+export function TabPage({ lead, title, actions, children }: TabPageProps) {
+  return (
+    <PageFrame aboveTabBar={!useIsWide()}>
+      <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+        <View className="flex-1">
+          <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            {lead}
+          </Text>
+          <Text variant="page" heading={1} maxFontSizeMultiplier={1.2}>
+            {title}
+          </Text>
+        </View>
+        {actions}
+        <Bell />
+      </View>
+      <View className="flex-1">{children}</View>
+    </PageFrame>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './DetailPage';
+export * from './NavigationBars';
+export * from './PageFrame';
+export * from './TabPage';

@@ -1,0 +1,3 @@
+import type { Api } from '../api/types';
+
+export const reviewService = (_api: Api) => ({});

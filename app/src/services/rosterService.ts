@@ -1,0 +1,3 @@
+import type { Api } from '../api/types';
+
+export const rosterService = (_api: Api) => ({});

@@ -1,0 +1,3 @@
+import type { Api } from '../api/types';
+
+export const teamService = (_api: Api) => ({});
