@@ -1,0 +1,3 @@
+import type { AuthQueries } from '@porchlight/server/auth/store';
+
+export const authQueries = (): AuthQueries => ({});

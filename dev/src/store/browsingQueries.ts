@@ -1,0 +1,3 @@
+import type { BrowsingQueries } from '@porchlight/server/browsing/store';
+
+export const browsingQueries = (): BrowsingQueries => ({});

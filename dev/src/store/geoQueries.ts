@@ -1,0 +1,3 @@
+import type { GeoQueries } from '@porchlight/server/geo/store';
+
+export const geoQueries = (): GeoQueries => ({});

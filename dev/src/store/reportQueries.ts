@@ -1,0 +1,3 @@
+import type { ReportQueries } from '@porchlight/server/reports/store';
+
+export const reportQueries = (): ReportQueries => ({});

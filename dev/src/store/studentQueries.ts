@@ -1,0 +1,3 @@
+import type { StudentQueries } from '@porchlight/server/students/store';
+
+export const studentQueries = (): StudentQueries => ({});

@@ -1,0 +1,3 @@
+import type { TeamQueries } from '@porchlight/server/team/store';
+
+export const teamQueries = (): TeamQueries => ({});

@@ -1,0 +1,6 @@
+export * from './actor';
+export * from './chromium';
+export * from './mailbox';
+export * from './production';
+export * from './scratch';
+export * from './testDistrict';

@@ -1,0 +1,34 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const CONTROLS =
+  'input, select, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab]';
+const SMALLEST_TARGET = 44;
+
+async function violations(page: Page) {
+  const results = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+  return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+function smallTargets(page: Page) {
+  return page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], smallest) =>
+        controls
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < smallest)
+          .map((control) => control.ariaLabel ?? control.innerText),
+      SMALLEST_TARGET,
+    );
+}
+
+/** Checks what is on the screen now, in both themes. It polls, since colours are off mid-fade. */
+export async function expectAccessible(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => violations(page), `${page.url()}, ${colorScheme}`).toEqual([]);
+  }
+  expect(await smallTargets(page), `Targets under 44 points on ${page.url()}`).toEqual([]);
+}

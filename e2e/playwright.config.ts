@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions, TEST_TIME_ZONE } from '@porchlight/dev/testing';
+import { PHONE } from './viewports';
+
+export default defineConfig({
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: PHONE,
+    timezoneId: TEST_TIME_ZONE,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
