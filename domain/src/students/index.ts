@@ -1,3 +1,4 @@
+export * from './editing';
 export * from './naming';
 export * from './schemas';
 export * from './types';

@@ -1,4 +1,76 @@
-import { field } from '../common';
+import Joi from 'joi';
+import { field, pageFields, type PageRequest } from '../common';
+import { latitude, longitude } from '../geo/schemas';
+import type { Contact, StudentEdit, StudentFilters, StudentInput } from './types';
 
-export const addressField = field.text(300).label('Address');
-export const phoneField = field.text(40).label('Phone');
+export const MAX_CONTACTS = 12;
+export const MAX_SAFETY_NOTE_LENGTH = 500;
+
+/** The most characters that each kind of text may have. */
+export const STUDENT_LIMITS = {
+  studentNumber: 40,
+  name: 100,
+  school: 120,
+  phone: 40,
+  address: 300,
+  homeLanguage: 60,
+  relationship: 60,
+};
+
+export const addressField = field.text(STUDENT_LIMITS.address).label('Address');
+export const phoneField = field.text(STUDENT_LIMITS.phone).label('Phone');
+export const studentNumberField = field.text(STUDENT_LIMITS.studentNumber).label('Student number');
+
+const nameField = field.text(STUDENT_LIMITS.name);
+const mayBeBlank = (text: Joi.StringSchema) => text.allow('').empty(null);
+
+const contactSchema = Joi.object<Contact>({
+  name: nameField.label('Name').required(),
+  relationship: mayBeBlank(field.text(STUDENT_LIMITS.relationship))
+    .label('Relationship')
+    .default(''),
+  phone: mayBeBlank(phoneField).default(''),
+  doNotContact: Joi.boolean().default(false),
+});
+
+export const studentFields = {
+  studentNumber: studentNumberField,
+  firstName: nameField.label('First name'),
+  lastName: nameField.label('Last name'),
+  grade: Joi.number().integer().min(0).max(12).empty(Joi.valid('', null)).label('Grade'),
+  school: field.text(STUDENT_LIMITS.school).label('School'),
+  guardianName: mayBeBlank(nameField).label('Guardian name'),
+  guardianPhone: mayBeBlank(phoneField),
+  address: mayBeBlank(addressField),
+  lat: latitude.allow(null),
+  lng: longitude.allow(null),
+  homeLanguage: mayBeBlank(field.text(STUDENT_LIMITS.homeLanguage)).label('Home language'),
+  contacts: Joi.array().items(contactSchema).max(MAX_CONTACTS).label('Contacts'),
+  safetyNote: Joi.object({
+    text: field.text(MAX_SAFETY_NOTE_LENGTH).label('Safety note').required(),
+    date: field.date().label('Date').required(),
+  }).allow(null),
+};
+
+const wholePin: Joi.CustomValidator<StudentInput> = (student, helpers) =>
+  typeof student.lat === typeof student.lng
+    ? student
+    : helpers.message({ custom: 'Give lat and lng together, or neither.' });
+
+export const studentSchema = Joi.object<StudentInput>({ id: field.id(), ...studentFields })
+  .fork(['studentNumber', 'firstName', 'lastName', 'grade', 'school'], (one) => one.required())
+  .fork(['guardianName', 'guardianPhone', 'address'], (one) => one.default(''))
+  .custom(wholePin);
+
+export const studentEditSchema = Joi.object<StudentEdit>({
+  ...studentFields,
+  version: field.version().required(),
+}).custom(wholePin);
+
+export const studentQuerySchema = Joi.object<StudentFilters & PageRequest>({
+  ...pageFields,
+  q: field.text(200).empty('').label('Search'),
+  school: studentFields.school.empty(''),
+  grade: studentFields.grade,
+  noLocation: Joi.boolean().empty(''),
+});

@@ -43,3 +43,33 @@ export interface Student extends MaybePoint {
   createdBy: string;
   version: number;
 }
+
+export type StudentDetails = Pick<
+  Student,
+  | 'studentNumber'
+  | 'firstName'
+  | 'lastName'
+  | 'grade'
+  | 'school'
+  | 'guardianName'
+  | 'guardianPhone'
+  | 'address'
+>;
+
+/** `lat` and `lng` place the pin. Without them it comes from the address. */
+export type StudentInput = StudentDetails &
+  Partial<Pick<Student, 'id' | 'lat' | 'lng' | 'homeLanguage' | 'contacts' | 'safetyNote'>>;
+
+/** Null for `lat` and `lng` takes a placed pin away. */
+export type StudentChanges = Partial<Omit<StudentInput, 'id'>>;
+
+export interface StudentEdit extends StudentChanges {
+  version: number;
+}
+
+export interface StudentFilters {
+  q?: string;
+  school?: string;
+  grade?: number;
+  noLocation?: boolean;
+}

@@ -1,3 +1,30 @@
-export type StudentQueries = object;
+import { searchWords, withoutUndefined, type StudentFilters } from '@porchlight/domain';
+import { sql } from 'kysely';
+import { scopedCondition, type Sql } from '../store/postgresTable';
+import type { Scope, Where } from '../store/types';
+import type { StudentRow } from './rows';
 
-export const studentQueries = (): StudentQueries => ({});
+export interface StudentQueries {
+  /** In the order of `searchText`, then id. Every word of `q` must be somewhere in that text. */
+  search(
+    filters: StudentFilters,
+    page: { after?: [searchText: string, id: string]; limit: number },
+  ): Promise<StudentRow[]>;
+}
+
+export function exactFilters({ school, grade, noLocation }: StudentFilters): Where<StudentRow> {
+  return withoutUndefined({ school, grade, lat: noLocation ? null : undefined });
+}
+
+export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
+  search(filters, { after, limit }) {
+    let query = db
+      .selectFrom('students')
+      .selectAll()
+      .where(scopedCondition('students', scope, exactFilters(filters)));
+    for (const word of searchWords(filters.q))
+      query = query.where('searchText', 'like', `%${word}%`);
+    if (after) query = query.where(sql<boolean>`("searchText", id) > (${sql.join(after)})`);
+    return query.orderBy('searchText').orderBy('id').limit(limit).execute();
+  },
+});
