@@ -1,4 +1,6 @@
+export * from './describe';
 export * from './history';
+export * from './phones';
 export * from './record';
 export * from './revise';
 export * from './schemas';

@@ -21,6 +21,7 @@ export function newAttempt(input: PlacedAttempt, recording: Recording): Attempt 
     assignmentId: input.assignmentId,
     ...outcomeOf(input, timeZone),
     doorId: input.doorId ?? null,
+    byPhone: input.byPhone ?? false,
     createdBy: user.id,
     createdByName: user.name,
     receivedAt: now,

@@ -42,6 +42,7 @@ export const attemptSchema = outcomeSchema.append<AttemptInput>({
   id: field.id(),
   studentId: field.id(),
   doorId: field.id().empty(null),
+  byPhone: Joi.boolean(),
   routeId: field.id().empty(null),
   arrivedAt: field.instant().empty(null),
 });

@@ -42,6 +42,8 @@ export interface AttemptInput extends Outcome {
   studentId?: string;
   /** Shared by the attempts of siblings who were seen at one door. */
   doorId?: string;
+  /** The advocate phoned about a home visit, so no door was reached. */
+  byPhone?: boolean;
   routeId?: string;
   arrivedAt?: Instant;
 }
@@ -67,6 +69,8 @@ export interface Attempt extends Outcome {
   id: string;
   assignmentId: string;
   doorId: string | null;
+  /** A call about a home visit. An attempt on a phone call has no need of it. */
+  byPhone: boolean;
   createdBy: string;
   createdByName: string;
   receivedAt: Instant;

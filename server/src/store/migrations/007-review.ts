@@ -24,5 +24,6 @@ create table "replacedDetails" (
 );
 create index on "replacedDetails" ("studentId");
 
+alter table attempts add "byPhone" boolean not null default false;
 create index on students ("districtId") where "hasProposals";
 `;
