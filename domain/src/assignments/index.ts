@@ -1,3 +1,4 @@
+export * from './bulk';
 export * from './editing';
 export * from './schemas';
 export * from './status';

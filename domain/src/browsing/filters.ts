@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { assignmentFields, isFollowUpDue, isOverdue, statusField } from '../assignments';
 import type { Assignment, AssignmentStatus, AssignmentType } from '../assignments';
 import { field, searchWords, type PlainDate } from '../common';
+import { studentSearchText, type Student } from '../students';
 
 export interface AssignmentFilters {
   year?: string;
@@ -32,6 +33,17 @@ export const assignmentFilterFields = {
   advocateId: field.id().empty(''),
   studentId: field.id().empty(''),
 };
+
+// Folding thousands of names again on each keystroke would be most of a search's cost.
+const searchTexts = new WeakMap<Student, string>();
+
+export function searchTextOf({ student }: { student: Student }): string {
+  const known = searchTexts.get(student);
+  if (known !== undefined) return known;
+  const searchText = studentSearchText(student);
+  searchTexts.set(student, searchText);
+  return searchText;
+}
 
 const allows = <Value>(wanted: Value | undefined, actual: Value) =>
   wanted === undefined || wanted === actual;

@@ -1,9 +1,43 @@
+import Joi from 'joi';
 import type { AssignmentDetail, AssignmentStatus } from '../assignments';
-import type { Page } from '../common';
+import { pageFields, type Page, type PageRequest, type PlainDate } from '../common';
+import { assignmentFilterFields, assignmentMatcher, searchTextOf } from './filters';
+import type { AssignmentFilters } from './filters';
+import { assignmentOrderFields, type AssignmentOrder } from './order';
 
 export type StatusCounts = Record<AssignmentStatus, number>;
+
+export const NO_COUNTS: Readonly<StatusCounts> = {
+  assigned: 0,
+  completed: 0,
+  completed_closed: 0,
+  pending_closed: 0,
+};
 
 export interface AssignmentPage extends Page<AssignmentDetail> {
   /** Under every filter but `status`. */
   counts: StatusCounts;
+}
+
+export type AssignmentQuery = AssignmentFilters & AssignmentOrder & PageRequest;
+
+export const assignmentQuerySchema = Joi.object<AssignmentQuery>({
+  ...assignmentFilterFields,
+  ...assignmentOrderFields,
+  ...pageFields,
+  // It holds a name, which can be long in a script with several bytes a letter.
+  cursor: pageFields.cursor.max(8000),
+});
+
+/** The assignments that pass the filters, in the order given, and their counts. */
+export function filterAssignments(
+  assignments: AssignmentDetail[],
+  { status, ...others }: AssignmentFilters,
+  today: PlainDate,
+): Omit<AssignmentPage, 'nextCursor'> {
+  const matches = assignmentMatcher(others, today);
+  const counted = assignments.filter((assignment) => matches(assignment, searchTextOf(assignment)));
+  const counts = { ...NO_COUNTS };
+  for (const assignment of counted) counts[assignment.status] += 1;
+  return { counts, items: counted.filter((assignment) => !status || assignment.status === status) };
 }

@@ -1,3 +1,5 @@
 export const browsing = `
-create index on assignments ("districtId", "academicYear", type, "dueDate", id);
+create index on assignments
+  ("districtId", "academicYear", type, status, "dueDate", "searchText", id)
+  include ("advocateId", "lastAttemptAt", "followUpDate", grade, school);
 `;

@@ -1,0 +1,48 @@
+import { assignmentFilterFields, byId, dateIn, field, listPosition } from '@porchlight/domain';
+import type {
+  AssignmentPage,
+  AssignmentQuery,
+  AssignmentSort,
+  ListPosition,
+} from '@porchlight/domain';
+import type Joi from 'joi';
+import { findAssignments } from '../assignments/load';
+import type { Caller, Context } from '../context';
+import { cursorReader, pageOf } from '../http/paging';
+
+const anyText = field.text(8000).trim(false).allow('');
+
+const readerWith = (key: Joi.Schema) =>
+  cursorReader<ListPosition>(key, field.date(), anyText, field.id());
+
+const CURSOR_READERS: Record<AssignmentSort, ReturnType<typeof readerWith>> = {
+  student: readerWith(anyText),
+  grade: readerWith(assignmentFilterFields.grade),
+  school: readerWith(anyText),
+  advocate: readerWith(anyText),
+  dueDate: readerWith(field.date()),
+  lastAttempt: readerWith(field.instant()),
+  status: readerWith(anyText),
+};
+
+export async function listAssignments(
+  context: Context,
+  { scope, district }: Caller,
+  { sort, descending, cursor, limit, ...filters }: AssignmentQuery,
+): Promise<AssignmentPage> {
+  const db = context.store.scoped(scope);
+  const today = dateIn(district.timeZone, context.now());
+  const window = { sort, descending, after: CURSOR_READERS[sort](cursor), limit: limit + 1 };
+
+  async function readPage() {
+    const ids = await db.queries.browsing.ids(filters, today, window);
+    const found = byId(await findAssignments(db, { id: { in: ids } }));
+    const inOrder = ids.flatMap((id) => found.get(id) ?? []);
+    return pageOf(inOrder, limit, (assignment) => listPosition(assignment, sort));
+  }
+  const [page, counts] = await Promise.all([
+    readPage(),
+    db.queries.browsing.counts({ ...filters, status: undefined }, today),
+  ]);
+  return { ...page, counts };
+}
