@@ -84,6 +84,13 @@ module.exports = defineConfig([
   importRule(['server/src/**', 'app/index.ts', 'app/src/*'], [workspaces('app', 'server', 'dev')]),
   layerRules,
   {
+    // Its inner loops index flat arrays, where a check on every read would double the time.
+    files: ['domain/src/ordering/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  {
     files: ['{app,domain}/src/**'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {

@@ -41,6 +41,7 @@ export function createApp({ serverUrl, notifierFor }: AppParts) {
             </ServerGate>
           </View>
           <ToastHost />
+          <StatusBar style="auto" />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

@@ -1,0 +1,61 @@
+import { uniformInt } from 'pure-rand/distribution/uniformInt';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { Tour } from './tour';
+
+// A fixed count and seed, not a time limit, so that every device gives the same order.
+const SHAKE_UPS = 550;
+const SEED = 1;
+// An order this little longer than the best is kept too, as a way out of a dead end.
+const WANDER = 1.01;
+// Stands for a pair with no road: longer than any drive, yet small enough to add up exactly.
+const UNREACHABLE_METERS = 1e9;
+
+export function tourLength(meters: number[][], order: number[]): number {
+  return order.slice(1).reduce((sum, to, index) => sum + meters[order[index]!]![to]!, 0);
+}
+
+function nearestNeighbourOrder(meters: number[][]): number[] {
+  const order = [0];
+  const left = new Set([...meters.keys()].slice(1));
+  while (left.size > 0) {
+    const row = meters[order.at(-1)!]!;
+    const nearest = [...left].reduce((best, stop) => (row[stop]! < row[best]! ? stop : best));
+    left.delete(nearest);
+    order.push(nearest);
+  }
+  return order;
+}
+
+/** Puts three neighbouring stretches in the opposite order, which no single move undoes. */
+function shake(tour: Tour, draw: (from: number, to: number) => number): void {
+  const { order } = tour;
+  const cut = () => draw(1, order.length - 1);
+  const cuts = [cut(), cut(), cut(), cut()].sort((a, b) => a - b);
+  const [a = 1, b, c, d] = cuts;
+  const stretches = [order.slice(c, d), order.slice(b, c), order.slice(a, b)];
+  stretches[draw(0, 5)]?.reverse();
+  tour.follow(order.slice(0, a).concat(...stretches, order.slice(d)), a - 1);
+  tour.shorten(cuts.flatMap((at) => order.slice(at - 1, at + 1)));
+}
+
+/** `meters[i][j]` is the distance from i to j. Returns every index once, 0 (the start) first. */
+export function planStopOrder(meters: number[][]): number[] {
+  if (meters.length <= 2) return [...meters.keys()];
+  const table = meters.map((row) =>
+    row.map((distance) =>
+      Number.isFinite(distance) ? Math.min(distance, UNREACHABLE_METERS) : UNREACHABLE_METERS,
+    ),
+  );
+  const tour = new Tour(table, nearestNeighbourOrder(table));
+  tour.shorten(tour.order);
+
+  const random = xoroshiro128plus(SEED);
+  let best = { order: tour.order, length: tour.length };
+  for (let round = 0; round < SHAKE_UPS; round++) {
+    const before = tour.order;
+    shake(tour, (from, to) => uniformInt(random, from, to));
+    if (tour.length < best.length) best = { order: tour.order, length: tour.length };
+    else if (tour.length > best.length * WANDER) tour.follow(before);
+  }
+  return best.order.slice(0, -1);
+}
