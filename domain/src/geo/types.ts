@@ -24,3 +24,17 @@ export interface DistanceTable {
   meters: number[][];
   approximate: boolean;
 }
+
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** The street map that a district imported. */
+export interface DistrictMap {
+  /** Changes with each import. */
+  id: string;
+  bounds: Bounds;
+}
