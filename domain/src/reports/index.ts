@@ -1,1 +1,3 @@
-export {};
+export * from './calendar';
+export * from './csv';
+export * from './filters';

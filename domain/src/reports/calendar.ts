@@ -1,0 +1,71 @@
+// Days and hours in the district become instants here, so that a store needs no time zone rules
+// of its own and cannot disagree with the screens.
+import { addDays, dateIn, daysBetween, formatDate, instantAt } from '../common';
+import type { Instant, PlainDate } from '../common';
+
+/** Both days are included. */
+export interface DateRange {
+  from: PlainDate;
+  to: PlainDate;
+}
+
+export const WEEKDAYS = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
+export const DAY_PARTS = [
+  { label: 'Before 10 AM', starts: '00:00' },
+  { label: '10 AM–1 PM', starts: '10:00' },
+  { label: '1–4 PM', starts: '13:00' },
+  { label: 'After 4 PM', starts: '16:00' },
+];
+
+/** One part of one day. It lasts until the next one starts. */
+export interface TimeSlot {
+  date: PlainDate;
+  weekday: number;
+  dayPart: number;
+  starts: Instant;
+}
+
+export const weekdayOf = (date: PlainDate) => (Number(formatDate(date, 'd')) + 6) % 7;
+
+export function startOfDay(timeZone: string, date: PlainDate): Instant {
+  const midnight = instantAt(timeZone, `${date}T00:00`);
+  // Where clocks go forward at midnight, that day starts at one.
+  return dateIn(timeZone, midnight) === date ? midnight : instantAt(timeZone, `${date}T01:00`);
+}
+
+export function timeSlots({ from, to }: DateRange, timeZone: string): TimeSlot[] {
+  const dates = Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
+  const firstWeekday = weekdayOf(from);
+  return dates.flatMap((date, day) =>
+    DAY_PARTS.map(({ starts }, dayPart) => ({
+      date,
+      weekday: (firstWeekday + day) % 7,
+      dayPart,
+      starts: dayPart === 0 ? startOfDay(timeZone, date) : instantAt(timeZone, `${date}T${starts}`),
+    })),
+  );
+}
+
+/** Monday to Sunday, with the first and the last cut to the range. */
+export function weeksOf({ from, to }: DateRange): DateRange[] {
+  const weeks: DateRange[] = [];
+  for (let first = from; first <= to; first = addDays(first, 7 - weekdayOf(first))) {
+    const sunday = addDays(first, 6 - weekdayOf(first));
+    weeks.push({ from: first, to: sunday < to ? sunday : to });
+  }
+  return weeks;
+}
+
+/** Fifty-two weeks back, so that a Monday is compared with a Monday. */
+export function aYearEarlier({ from, to }: DateRange): DateRange {
+  return { from: addDays(from, -52 * 7), to: addDays(to, -52 * 7) };
+}
