@@ -1,1 +1,6 @@
-export {};
+export * from './arranging';
+export * from './dayPlan';
+export * from './doors';
+export * from './figures';
+export * from './mileage';
+export * from './optimizing';

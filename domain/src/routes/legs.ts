@@ -1,6 +1,6 @@
 // A route is measured twice: along its list, for the plan, and in the order visited, for mileage.
 // A leg is known by its two ends, so it survives every change that leaves them neighbours.
-import { compareText } from '../common';
+import { compareText, type Instant } from '../common';
 import { pointOf, straightLeg, type Distance, type Leg, type Point } from '../geo';
 import type { Route, RouteStop } from './types';
 
@@ -34,18 +34,20 @@ function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop>
   return hops;
 }
 
-export function visitedStops({ stops }: Route): RouteStop[] {
+/** A stop can also be done with nobody going there, when its visit was completed some other way. */
+export const wasVisited = (stop: RouteStop): stop is RouteStop & { arrivedAt: Instant } =>
+  stop.state === 'done' && stop.arrivedAt !== null;
+
+/** The route's line passes through it. */
+export const isOnTheWay = (stop: RouteStop) => stop.state === 'pending' || wasVisited(stop);
+
+export function visitedStops({ stops }: Route) {
   return stops
-    .filter(({ state, arrivedAt }) => state === 'done' && arrivedAt)
-    .sort((a, b) => compareText(a.arrivedAt ?? '', b.arrivedAt ?? '') || a.order - b.order);
+    .filter(wasVisited)
+    .sort((a, b) => compareText(a.arrivedAt, b.arrivedAt) || a.order - b.order);
 }
 
-function plannedHops({ start, stops }: Route) {
-  return hopsAlong(
-    start,
-    stops.filter(({ state }) => state !== 'skipped'),
-  );
-}
+const plannedHops = ({ start, stops }: Route) => hopsAlong(start, stops.filter(isOnTheWay));
 
 function drivenHops(route: Route) {
   const visited = visitedStops(route);

@@ -88,3 +88,10 @@ export interface Route extends RouteDetails {
   completedAt: Instant | null;
   version: number;
 }
+
+export interface RouteFilters {
+  advocateId?: string;
+  state?: RouteState;
+  from?: PlainDate;
+  to?: PlainDate;
+}

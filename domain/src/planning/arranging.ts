@@ -1,0 +1,84 @@
+// What an advocate does to a list of stops, as the changes to save. Each keeps siblings together.
+import type { PlainDate } from '../common';
+import { pendingStops, type Route, type RouteInput, type StopInput } from '../routes';
+import type { NewChange } from '../sync';
+import { withSiblingsTogether, type PlannedStop, type Visits } from './doors';
+
+export const visitIdsOf = (stops: StopInput[]) => stops.map(({ assignmentId }) => assignmentId);
+
+const listOf = (route: Route, stops: StopInput[]): NewChange => ({
+  entity: 'stopList',
+  payload: { routeId: route.id, stops },
+});
+
+const bare = ({ assignmentId }: StopInput): StopInput => ({ assignmentId });
+
+export const isSameOrder = (a: StopInput[], b: StopInput[]) =>
+  visitIdsOf(a).join() === visitIdsOf(b).join();
+
+export function toCreateRoute(route: Required<RouteInput>, stops: StopInput[] = []): NewChange[] {
+  const creation: NewChange = { entity: 'route', payload: route };
+  if (stops.length === 0) return [creation];
+  return [creation, { entity: 'addedStops', payload: { routeId: route.id, stops } }];
+}
+
+/** Adding and ordering are two changes, since only a new order can meet a conflict. */
+export function toAddStops(route: Route, stops: StopInput[], visits: Visits): NewChange[] {
+  const present = new Set(visitIdsOf(route.stops));
+  const added = stops.filter(({ assignmentId }) => !present.has(assignmentId));
+  const appended: PlannedStop[] = [...route.stops, ...added];
+  const gathered = withSiblingsTogether(appended, visits);
+  const addition: NewChange = { entity: 'addedStops', payload: { routeId: route.id, stops } };
+  return isSameOrder(appended, gathered)
+    ? [addition]
+    : [addition, listOf(route, gathered.map(bare))];
+}
+
+/** Stops that `visitIds` does not name follow those that it does. */
+export function toReorder(route: Route, visitIds: string[], visits: Visits): NewChange[] {
+  const ranks = new Map(visitIds.map((id, rank) => [id, rank]));
+  const rankOf = ({ assignmentId }: StopInput) => ranks.get(assignmentId) ?? visitIds.length;
+  const sorted = [...route.stops].sort((a, b) => rankOf(a) - rankOf(b));
+  const stops = withSiblingsTogether(sorted, visits);
+  return isSameOrder(stops, route.stops) ? [] : [listOf(route, stops.map(bare))];
+}
+
+/** Puts these straight after the finished stops, so that no leg leads back through one of those. */
+export function toVisitNext(route: Route, visitIds: string[], visits: Visits): NewChange[] {
+  const finished = visitIdsOf(route.stops.filter(({ state }) => state !== 'pending'));
+  const next = visitIds.filter((id) => !finished.includes(id));
+  return toReorder(route, [...finished, ...next], visits);
+}
+
+export function toRemoveStops(route: Route, visitIds: string[]): NewChange[] {
+  const kept = route.stops.filter(({ assignmentId }) => !visitIds.includes(assignmentId));
+  return [listOf(route, kept.map(bare))];
+}
+
+/** Null goes back to the student's own address. */
+export function toReaddress(
+  route: Route,
+  visitIds: string[],
+  address: string | null,
+  visits: Visits,
+): NewChange[] {
+  const readdress = <Stop extends StopInput>(stop: Stop): Stop =>
+    visitIds.includes(stop.assignmentId) ? { ...stop, address } : stop;
+  const stops = withSiblingsTogether(route.stops.map(readdress), visits);
+  return [listOf(route, stops.map(bare).map(readdress))];
+}
+
+/** The pending stops become a draft for that date. A route with nothing finished moves whole. */
+export function toMoveRest(route: Route, date: PlainDate, newRouteId: string): NewChange[] {
+  const { id: routeId, name, start, end } = route;
+  const rest = pendingStops(route).map(({ assignmentId, address }) => ({ assignmentId, address }));
+  if (rest.length === route.stops.length) {
+    return [{ entity: 'routeDetails', payload: { routeId, date } }];
+  }
+  const ends: NewChange = { entity: 'routeDetails', payload: { routeId: newRouteId, start, end } };
+  return [
+    ...toCreateRoute({ id: newRouteId, name, date }, rest),
+    ...(start || end ? [ends] : []),
+    ...toRemoveStops(route, visitIdsOf(rest)),
+  ];
+}

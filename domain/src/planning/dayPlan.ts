@@ -1,0 +1,50 @@
+import { isOpenVisit, isOverdue, type AssignmentWithStudent } from '../assignments';
+import { compareText, groupBy, householdKey, type PlainDate } from '../common';
+import { haversineMeters } from '../geo';
+import { sharedPoint } from './doors';
+
+/** The visits that a route can take, earliest due first. */
+export function openVisitsByDueDate<Visit extends AssignmentWithStudent>(all: Iterable<Visit>) {
+  return [...all]
+    .filter(isOpenVisit)
+    .sort(
+      (a, b) =>
+        compareText(a.dueDate, b.dueDate) ||
+        compareText(a.createdAt, b.createdAt) ||
+        compareText(a.id, b.id),
+    );
+}
+
+/**
+ * Chooses up to `size` visits, by household: the most overdue first, then whichever is nearest to
+ * one already chosen. A household is never split, so one that does not fit is passed over.
+ */
+export function chooseDay<Visit extends AssignmentWithStudent>(
+  candidates: Visit[],
+  size: number,
+  today: PlainDate,
+): Visit[][] {
+  const homeOf = ({ id, student }: Visit) => householdKey(student.address) || id;
+  let waiting = [...groupBy(openVisitsByDueDate(candidates), homeOf).values()].map((visits) => ({
+    visits,
+    point: sharedPoint(visits.map(({ student }) => student)),
+    metersAway: Infinity,
+  }));
+  const chosen: Visit[][] = [];
+  let room = size;
+
+  for (;;) {
+    waiting = waiting.filter(({ visits }) => visits.length <= room && visits !== chosen.at(-1));
+    const [earliest] = waiting;
+    if (!earliest) return chosen;
+    const { visits, point } = isOverdue(earliest.visits[0], today)
+      ? earliest
+      : waiting.reduce((nearest, home) => (home.metersAway < nearest.metersAway ? home : nearest));
+    chosen.push(visits);
+    room -= visits.length;
+    for (const home of waiting) {
+      if (!point || !home.point) continue;
+      home.metersAway = Math.min(home.metersAway, haversineMeters(point, home.point));
+    }
+  }
+}

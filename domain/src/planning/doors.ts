@@ -1,0 +1,61 @@
+// A stop is one child's visit; a door is where the advocate parks. Siblings share a door.
+import type { AssignmentWithStudent } from '../assignments';
+import { groupBy, householdKey } from '../common';
+import { pointOf, type MaybePoint, type Point } from '../geo';
+import { isUnfinished, pendingStops } from '../routes';
+import type { Route, RouteStop, StopInput, StopState } from '../routes';
+
+export type Visits = Pick<ReadonlyMap<string, AssignmentWithStudent>, 'get'>;
+
+/** A stop of a route, or one that is about to be. */
+export type PlannedStop = StopInput & { state?: StopState; withdrawn?: boolean };
+
+/** Stops at one home that are all in one state. */
+export type Door = [RouteStop, ...RouteStop[]];
+
+export function stopAddress(stop: PlannedStop, visits: Visits): string {
+  if (stop.withdrawn) return '';
+  return stop.address || (visits.get(stop.assignmentId)?.student.address ?? '');
+}
+
+function doorKey(stop: PlannedStop, visits: Visits): string {
+  const home = householdKey(stopAddress(stop, visits)) || stop.assignmentId;
+  return `${stop.state ?? 'pending'} ${home}`;
+}
+
+/** The route's list as it stands, with each run of siblings as one door. */
+export function doorsOf({ stops }: Route, visits: Visits): Door[] {
+  const keys = stops.map((stop) => doorKey(stop, visits));
+  const doors: Door[] = [];
+  stops.forEach((stop, index) => {
+    if (keys[index] === keys[index - 1]) doors.at(-1)?.push(stop);
+    else doors.push([stop]);
+  });
+  return doors;
+}
+
+/** The doors still to visit, each once, however its stops are scattered. */
+export function pendingDoors(route: Route, visits: Visits): Door[] {
+  return [...groupBy(pendingStops(route), (stop) => doorKey(stop, visits)).values()];
+}
+
+/** Brings each pending stop up to the first of its siblings. */
+export function withSiblingsTogether<Stop extends PlannedStop>(stops: Stop[], visits: Visits) {
+  const keyOf = (stop: Stop) =>
+    (stop.state ?? 'pending') === 'pending' ? doorKey(stop, visits) : stop.assignmentId;
+  return [...groupBy(stops, keyOf).values()].flatMap((door): Stop[] => door);
+}
+
+/** One sibling's pin serves them all. */
+export function sharedPoint(places: MaybePoint[]): Point | null {
+  return places.map(pointOf).find(Boolean) ?? null;
+}
+
+/** For each visit that is waiting on an unfinished route, that route. */
+export function plannedVisits(routes: Iterable<Route>, exceptRouteId?: string): Map<string, Route> {
+  return new Map(
+    [...routes]
+      .filter((route) => isUnfinished(route) && route.id !== exceptRouteId)
+      .flatMap((route) => pendingStops(route).map((stop) => [stop.assignmentId, route] as const)),
+  );
+}
