@@ -1,57 +1,50 @@
 import compress from '@fastify/compress';
-import cookie from '@fastify/cookie';
-import cors from '@fastify/cors';
-import fastifyStatic from '@fastify/static';
-import '@fastify/swagger';
-import { check, refuse } from '@porchlight/domain';
+import { refuse } from '@porchlight/domain';
 import Fastify from 'fastify';
-import type Joi from 'joi';
 import { createContext, type OutsideParts } from './context';
-import { endpoints, jobs } from './features';
-import { serveEndpoint } from './http/endpoint';
+import { jobs } from './features';
+import { serveApi } from './http/api';
+import { protectBrowsers } from './http/browserSafety';
 import { answerError } from './http/errors';
+import { DEFAULT_BODY_LIMIT } from './http/limits';
+import { loggerFor, type LogDestination } from './http/logging';
+import { serveWebApp } from './http/webApp';
 import { runJobs } from './runJobs';
+
+// The largest body, over a weak signal.
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface ServerParts extends Omit<OutsideParts, 'reportFault'> {
   /** The folder of the web build, when this server is to serve it. */
   webRoot?: string;
   /** Where log lines go. Without it there are none. */
-  logTo?: { write: (line: string) => void };
+  logTo?: LogDestination;
 }
 
 export async function createServer({ webRoot, logTo, ...parts }: ServerParts) {
   const server = Fastify({
-    logger: logTo ? { stream: logTo } : false,
+    logger: loggerFor(logTo),
     disableRequestLogging: true,
+    trustProxy: parts.settings.trustProxy,
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
   });
   const context = createContext({
     ...parts,
-    reportFault: (err, during) => server.log.error({ err, during }, 'background work failed'),
+    reportFault: (err, during) => server.log.error({ err, during }),
   });
 
   server.setErrorHandler(answerError);
-  server.setValidatorCompiler<Joi.Schema>(({ schema }) => (input) => {
-    const checked = check(schema, input ?? {});
-    return checked.fields ? { error: refuse.invalid(checked.fields) } : checked;
-  });
-  await server.register(cookie);
-  await server.register(compress);
-  await server.register(cors, {
-    origin: [parts.settings.publicUrl],
-    credentials: true,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  });
-  await server.register(
-    async (api) => endpoints.forEach((served) => serveEndpoint(api, context, served)),
-    { prefix: '/api' },
-  );
-  if (webRoot) await server.register(fastifyStatic, { root: webRoot });
-  server.setNotFoundHandler((request, reply) => {
-    if (!webRoot || request.url.startsWith('/api/')) throw refuse.notFound('page');
-    return reply.sendFile('index.html');
-  });
+  await protectBrowsers(server, parts.settings.publicUrl);
+  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await server.register((api) => serveApi(api, context), { prefix: '/api' });
+  if (webRoot) await serveWebApp(server, webRoot);
+  else server.setNotFoundHandler(() => Promise.reject(refuse.notFound('page')));
 
   const stopJobs = runJobs(context, jobs);
+  // Otherwise a connection that finishes its request during shutdown is kept alive for a minute.
+  server.addHook('preClose', async () => void (server.server.keepAliveTimeout = 1));
   server.addHook('onClose', async () => {
     await stopJobs();
     await context.geo.close();

@@ -8,9 +8,11 @@ import { reports } from './reports';
 import { review } from './review';
 import { roster } from './roster';
 import { routes } from './routes';
+import { status } from './status';
 import { students } from './students';
 import { sync } from './sync';
 import { team } from './team';
+import { writing } from './writing';
 import type { Feature } from './feature';
 
 const features: Feature[] = [
@@ -24,9 +26,11 @@ const features: Feature[] = [
   review,
   roster,
   routes,
+  status,
   students,
   sync,
   team,
+  writing,
 ];
 
 export const endpoints = features.flatMap((feature) => feature.endpoints ?? []);

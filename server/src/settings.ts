@@ -6,8 +6,8 @@ export interface Settings {
   /** Where people reach Porchlight, without a final slash. */
   publicUrl: string;
   dataDir: string;
-  /** The proxies whose forwarding headers are believed: their addresses, or how many there are. */
-  trustProxy: boolean | number | string;
+  /** The proxies whose forwarding headers are believed. */
+  trustProxy: boolean | string;
 }
 
 export interface ProcessSettings extends Settings {
@@ -50,12 +50,11 @@ const fields = {
   DATA_DIR: Joi.string().default('.data'),
   TRUST_PROXY: Joi.alternatives(
     Joi.boolean(),
-    Joi.number().integer().min(0),
     Joi.string().pattern(/^((loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:/]+)(, ?|$))+$/i),
   )
     .default(false)
     .messages({
-      'alternatives.match': '{#label} must be a number of proxies or a list of their addresses',
+      'alternatives.match': '{#label} must be a list of proxy addresses, or loopback',
     }),
 };
 

@@ -1,9 +1,10 @@
 // Every page and what it is opened with. Parameters end up in URLs, so they hold no names or notes.
-import type { AssignmentFilters } from '@porchlight/domain';
+import type { AssignmentFilters, AssignmentSort, AssignmentType } from '@porchlight/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-export interface AssignmentsParams extends Omit<AssignmentFilters, 'q'> {
-  sort?: string;
+export interface AssignmentsParams extends Omit<AssignmentFilters, 'q' | 'type'> {
+  type?: AssignmentType | 'all';
+  sort?: AssignmentSort;
   descending?: boolean;
   /** The assignment shown beside the table. */
   selected?: string;
@@ -30,7 +31,13 @@ export type StackParams = {
   NewAssignment: { studentId?: string; followUpOf?: string; dueDate?: string } | undefined;
   EditAssignment: { id: string };
   /** `refusedId` re-enters that refused change. */
-  Outcome: { id: string; routeId?: string; arrivedAt?: string; refusedId?: string };
+  Outcome: {
+    id: string;
+    routeId?: string;
+    arrivedAt?: string;
+    refusedId?: string;
+    byPhone?: boolean;
+  };
   CorrectAttempt: { id: string; attemptId: string };
   Route: { id: string };
   RouteImport: { id: string };

@@ -20,31 +20,36 @@ function Bell() {
   );
 }
 
-interface TabPageProps {
+interface TabHeaderProps {
   /** The muted line above the title. */
   lead: string;
   title: string;
   /** Before the bell. */
   actions?: ReactNode;
-  children: ReactNode;
+}
+
+export function TabHeader({ lead, title, actions }: TabHeaderProps) {
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+      <View className="flex-1">
+        <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {lead}
+        </Text>
+        <Text variant="page" heading={1} maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+      </View>
+      {actions}
+      <Bell />
+    </View>
+  );
 }
 
 /** A tab's page. Its content scrolls by itself, in a List or a PageScroll. */
-export function TabPage({ lead, title, actions, children }: TabPageProps) {
+export function TabPage({ children, ...header }: TabHeaderProps & { children: ReactNode }) {
   return (
     <PageFrame aboveTabBar={!useIsWide()}>
-      <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
-        <View className="flex-1">
-          <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {lead}
-          </Text>
-          <Text variant="page" heading={1} maxFontSizeMultiplier={1.2}>
-            {title}
-          </Text>
-        </View>
-        {actions}
-        <Bell />
-      </View>
+      <TabHeader {...header} />
       <View className="flex-1">{children}</View>
     </PageFrame>
   );

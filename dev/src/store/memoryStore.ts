@@ -48,6 +48,7 @@ export function createMemoryStore(): Store {
           throw error;
         }
       }),
+    ping: async () => {},
     close: async () => tables.clear(),
   };
 }

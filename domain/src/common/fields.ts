@@ -8,11 +8,25 @@ const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 const INSTANT_WITH_ZONE = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 const MAX_VERSION = 2 ** 31 - 1;
 
+// joi reads every item before it looks at the length, which would make a huge list slow to refuse.
+const lengthFirst: Joi.Root = Joi.extend({
+  type: 'array',
+  base: Joi.array(),
+  prepare(value: unknown, { schema, error }: Joi.CustomHelpers) {
+    const limit = schema.$_getRule('max')?.args?.limit;
+    return Array.isArray(value) && value.length > limit
+      ? { errors: error('array.max', { limit }) }
+      : undefined;
+  },
+});
+
 /** The building blocks of every schema. */
 export const field = {
   id: () => Joi.string().lowercase().pattern(UUID_PATTERN),
   text: (maxLength: number) => Joi.string().replace(UNSTORABLE, '').trim().max(maxLength),
   oneOf: (values: readonly string[]) => Joi.string().valid(...values),
+  list: <Item>(item: Joi.Schema<Item>, maxLength: number) =>
+    lengthFirst.array().items(item).max(maxLength),
   email: () => field.text(254).lowercase().email({ tlds: false }).label('Email'),
   version: () => Joi.number().integer().min(0).max(MAX_VERSION),
   date: () =>

@@ -5,8 +5,6 @@ import { Tour } from './tour';
 // A fixed count and seed, not a time limit, so that every device gives the same order.
 const SHAKE_UPS = 550;
 const SEED = 1;
-// An order this little longer than the best is kept too, as a way out of a dead end.
-const WANDER = 1.01;
 // Stands for a pair with no road: longer than any drive, yet small enough to add up exactly.
 const UNREACHABLE_METERS = 1e9;
 
@@ -52,10 +50,9 @@ export function planStopOrder(meters: number[][]): number[] {
   const random = xoroshiro128plus(SEED);
   let best = { order: tour.order, length: tour.length };
   for (let round = 0; round < SHAKE_UPS; round++) {
-    const before = tour.order;
     shake(tour, (from, to) => uniformInt(random, from, to));
     if (tour.length < best.length) best = { order: tour.order, length: tour.length };
-    else if (tour.length > best.length * WANDER) tour.follow(before);
+    else tour.follow(best.order);
   }
   return best.order.slice(0, -1);
 }

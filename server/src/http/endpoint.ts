@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 
 import type Joi from 'joi';
 import { authenticate } from '../auth/authenticate';
 import type { Caller, Context } from '../context';
+import { rateLimitFor } from './limits';
 
 /** Who may call. There is no default, so no route can be left open by accident. */
 export type Access = Role | 'staff' | 'public';
@@ -41,6 +42,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller?: Caller;
   }
+  interface FastifyContextConfig extends Partial<Pick<Endpoint, 'access' | 'status'>> {}
 }
 
 /** Gives the handler the types that its URL, access and schemas imply. */
@@ -62,7 +64,7 @@ export function serveEndpoint(api: FastifyInstance, context: Context, served: En
     method,
     url,
     bodyLimit,
-    config: { access, status },
+    config: { access, status, rateLimit: rateLimitFor(method, url, access === 'public') },
     schema: { summary, ...(query && { querystring: query }), ...(body && { body }) },
     // Before the body is read, so that a stranger costs nothing and learns nothing from a 422.
     async onRequest(request) {

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import { authQueries } from '../auth/store';
 import { browsingQueries } from '../browsing/store';
 import { geoQueries } from '../geo/store';
@@ -38,6 +38,7 @@ export async function openPostgresStore(databaseUrl: string): Promise<Store> {
   return {
     scoped: scopedOn(db),
     transaction: (work) => db.transaction().execute((transaction) => work(scopedOn(transaction))),
+    ping: async () => void (await sql`select 1`.execute(db)),
     close: () => db.destroy(),
   };
 }

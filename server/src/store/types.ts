@@ -95,5 +95,7 @@ export interface Store {
   scoped(scope: Scope): Db;
   /** Rolls back if `work` throws. A district's records are written through `write` instead. */
   transaction<Result>(work: (scoped: (scope: Scope) => Db) => Promise<Result>): Promise<Result>;
+  /** Throws when the store does not answer. */
+  ping(): Promise<void>;
   close(): Promise<void>;
 }

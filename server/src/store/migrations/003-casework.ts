@@ -67,6 +67,7 @@ create table attempts (
   at timestamptz not null,
   "receivedAt" timestamptz not null,
   "contactMade" boolean not null,
+  "byPhone" boolean not null,
   voided boolean not null,
   "clockSuspect" boolean not null,
   "followUp" boolean not null,

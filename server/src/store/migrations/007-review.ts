@@ -23,7 +23,5 @@ create table "replacedDetails" (
   foreign key ("districtId", "studentId") references students
 );
 create index on "replacedDetails" ("studentId");
-
-alter table attempts add "byPhone" boolean not null default false;
 create index on students ("districtId") where "hasProposals";
 `;
