@@ -96,6 +96,8 @@ create table routes (
   "awaitsRoads" boolean not null,
   "totalMeters" bigint not null,
   "totalSeconds" bigint not null,
+  "firstArrivalAt" timestamptz,
+  "lastArrivalAt" timestamptz,
   "completedAt" timestamptz,
   version integer not null,
   stamp bigint not null,
@@ -109,6 +111,7 @@ create table routes (
 create index on routes ("advocateId", stamp, id);
 create index on routes ("districtId", stamp, id);
 create index on routes ("districtId", date, id);
+create index on routes ("districtId", "lastArrivalAt", "firstArrivalAt");
 create index on routes using gin ("assignmentIds") with (fastupdate = off);
 create index on routes ("districtId") where "awaitsRoads";
 
