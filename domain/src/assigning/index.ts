@@ -1,1 +1,2 @@
-export {};
+export { homeOf } from './households';
+export * from './split';

@@ -48,29 +48,42 @@ export function withStudent<Kept extends Assignment>(assignment: Kept, student: 
   return { ...assignment, student, studentId: student.id, grade, school };
 }
 
+// Either change would alter what the attempts on record say happened.
+const FIXED_BY_ATTEMPTS: Record<string, string> = {
+  studentId: 'Its attempts are about this student. Create a new assignment for the other one.',
+  type: 'Its type cannot change once it has attempts. Create a new assignment instead.',
+};
+
+function assertHistoryHolds(current: AssignmentDetail, changed: string[]): void {
+  const message = changed.map((name) => FIXED_BY_ATTEMPTS[name]).find(Boolean);
+  if (message && current.attempts.length > 0) {
+    throw refuse.conflict('has_attempts', message, current);
+  }
+}
+
 export function editAssignment(
   current: AssignmentDetail,
   { version, status, closeNote, ...fields }: AssignmentEdit,
-  { student, advocate }: Parties,
+  newParties: Partial<Parties>,
   acting: Acting,
 ): AssignmentDetail {
   if (version !== current.version) throw refuse.staleVersion('assignment', current);
   const changed = changedFields(current, fields);
-  const moved = status ? moveStatus(current, status, acting, closeNote) : current;
+  // A caller who sends the whole record back with one field changed is not asking for a move.
+  const isMove = status !== undefined && (status !== current.status || changed.length === 0);
+  const moved = isMove ? moveStatus(current, status, acting, closeNote) : current;
   if (changed.length > 0 && isClosed(moved)) assertNotClosed(current);
-  if (changed.includes('studentId') && current.attempts.length > 0) {
-    throw refuse.conflict(
-      'has_attempts',
-      'Its attempts are about this student. Create a new assignment for the other one.',
-      current,
-    );
+  if (!isMove && closeNote && closeNote !== current.closeNote) {
+    assertNotClosed(current);
+    throw refuse.invalid({ closeNote: 'A note goes with closing. Send the status too.' });
   }
+  assertHistoryHolds(current, changed);
   const edited = {
     ...moved,
     ...withoutUndefined(fields),
-    advocateName: advocate.name,
+    advocateName: newParties.advocate?.name ?? current.advocateName,
     updatedAt: acting.now,
     version: version + 1,
   };
-  return withStudent(edited, student);
+  return withStudent(edited, newParties.student ?? current.student);
 }

@@ -19,11 +19,18 @@ export interface AssignmentPage extends Page<AssignmentDetail> {
   counts: StatusCounts;
 }
 
-export type AssignmentQuery = AssignmentFilters & AssignmentOrder & PageRequest;
+/** The most that "all that match" selects. */
+export const MAX_SELECTION = 10_000;
 
-export const assignmentQuerySchema = Joi.object<AssignmentQuery>({
+export type AssignmentView = AssignmentFilters & AssignmentOrder;
+export type AssignmentQuery = AssignmentView & PageRequest;
+
+export const assignmentViewSchema = Joi.object<AssignmentView>({
   ...assignmentFilterFields,
   ...assignmentOrderFields,
+});
+
+export const assignmentQuerySchema = assignmentViewSchema.append<AssignmentQuery>({
   ...pageFields,
   // It holds a name, which can be long in a script with several bytes a letter.
   cursor: pageFields.cursor.max(8000),

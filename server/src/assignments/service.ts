@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  byId,
   changedFields,
   editAssignment,
   isClosed,
@@ -12,29 +13,27 @@ import type {
   AssignmentDetail,
   AssignmentEdit,
   AssignmentInput,
+  User,
 } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
 import type { Tables } from '../store/types';
+import { getStudent } from '../students/load';
 import { toStudent } from '../students/rows';
 import type { AuditEntry } from '../writing/audit';
 import { write } from '../writing/write';
 import { findAssignments, getAssignment } from './load';
-import { deleteAssignments, saveAssignments } from './save';
+import { deleteAssignments, saveAssignments, type AssignmentUpdate } from './save';
 
-async function getStudent(db: Tables, id: string) {
-  const student = await db.students.first({ id });
-  if (!student) throw refuse.notFound('student');
-  return toStudent(student);
-}
-
-export async function getActiveAdvocate(db: Tables, id: string) {
-  const advocate = await db.users.first({ id });
-  if (!advocate) throw refuse.notFound('advocate');
-  if (advocate.role !== 'advocate' || !advocate.active) {
+function asActiveAdvocate(user: User | undefined): User {
+  if (!user) throw refuse.notFound('advocate');
+  if (user.role !== 'advocate' || !user.active) {
     throw refuse.invalid({ advocateId: 'Choose an active advocate.' });
   }
-  return advocate;
+  return user;
 }
+
+export const getActiveAdvocate = async (db: Tables, id: string) =>
+  asActiveAdvocate(await db.users.first({ id }));
 
 export function auditOfAssignment(verb: string, { id, studentId, status }: Assignment): AuditEntry {
   return { action: `assignment.${verb}`, recordId: id, studentId, status };
@@ -55,22 +54,47 @@ export function auditOfEdit(before: Assignment, after: Assignment): AuditEntry {
   return { ...auditOfAssignment(fields.includes('status') ? move : 'update', after), fields };
 }
 
+/**
+ * Reads all that the inputs name at once. `add` then takes them one by one, and gives back the
+ * existing assignment for a repeat; `save` stores those that were new.
+ */
+export async function startCreating(writing: Writing, inputs: Required<AssignmentInput>[]) {
+  const { visible, now } = writing;
+  const named = (key: 'id' | 'studentId' | 'advocateId') => ({
+    id: { in: inputs.map((input) => input[key]) },
+  });
+  const existing = byId(await findAssignments(visible, named('id')));
+  const removed = byId(await visible.removals.find(named('id')));
+  const students = byId((await visible.students.find(named('studentId'))).map(toStudent));
+  const users = byId(await visible.users.find(named('advocateId')));
+  const updates: AssignmentUpdate[] = [];
+
+  function add(input: Required<AssignmentInput>): AssignmentDetail {
+    const repeated = existing.get(input.id);
+    if (repeated?.studentId === input.studentId) return repeated;
+    if (repeated || removed.has(input.id)) throw refuse.idTaken();
+    const student = students.get(input.studentId);
+    if (!student) throw refuse.notFound('student');
+    const advocate = asActiveAdvocate(users.get(input.advocateId));
+    const assignment = newAssignment(input, { student, advocate }, now);
+    existing.set(assignment.id, assignment);
+    updates.push({ after: assignment });
+    writing.audit(auditOfAssignment('create', assignment));
+    return assignment;
+  }
+  return { add, save: () => saveAssignments(writing, updates) };
+}
+
 export function createAssignment(
   context: Context,
   caller: Caller,
-  { id = randomUUID(), ...input }: AssignmentInput,
+  { id = randomUUID(), ...fields }: AssignmentInput,
 ): Promise<AssignmentDetail> {
+  const input = { ...fields, id };
   return write(context, caller, async (writing) => {
-    const { visible, now } = writing;
-    const [existing] = await findAssignments(visible, { id });
-    if (existing && existing.studentId !== input.studentId) throw refuse.idTaken();
-    if (existing) return existing;
-    if (await visible.removals.first({ id })) throw refuse.idTaken();
-    const student = await getStudent(visible, input.studentId);
-    const advocate = await getActiveAdvocate(visible, input.advocateId);
-    const assignment = newAssignment({ ...input, id }, { student, advocate }, now);
-    await saveAssignments(writing, [{ after: assignment }]);
-    writing.audit(auditOfAssignment('create', assignment));
+    const creating = await startCreating(writing, [input]);
+    const assignment = creating.add(input);
+    await creating.save();
     return assignment;
   });
 }
@@ -84,13 +108,11 @@ export async function updateAssignment(
   const { after, routeIds } = await write(context, caller, async (writing) => {
     const { visible } = writing;
     const before = await getAssignment(visible, id);
-    const { studentId = before.studentId, advocateId = before.advocateId } = edit;
-    const student =
-      studentId === before.studentId ? before.student : await getStudent(visible, studentId);
+    const { studentId, advocateId = before.advocateId } = edit;
+    const student = studentId ? await getStudent(visible, studentId) : undefined;
+    // Work can stay with an advocate who has been deactivated; it only cannot be given to one.
     const advocate =
-      advocateId === before.advocateId
-        ? { id: advocateId, name: before.advocateName }
-        : await getActiveAdvocate(visible, advocateId);
+      advocateId === before.advocateId ? undefined : await getActiveAdvocate(visible, advocateId);
     const after = editAssignment(before, edit, { student, advocate }, writing);
     writing.audit(auditOfEdit(before, after));
     return { after, routeIds: await saveAssignments(writing, [{ before, after }]) };

@@ -1,7 +1,7 @@
-import { assignmentQuerySchema } from '@porchlight/domain';
+import { assignmentQuerySchema, assignmentViewSchema } from '@porchlight/domain';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
-import { listAssignments } from './service';
+import { listAssignmentIds, listAssignments } from './service';
 
 export const browsing: Feature = {
   endpoints: [
@@ -12,6 +12,16 @@ export const browsing: Feature = {
       access: 'staff',
       query: assignmentQuerySchema,
       handle: ({ context, caller, query }) => listAssignments(context, caller, query),
+    }),
+    endpoint({
+      method: 'GET',
+      url: '/assignments/ids',
+      summary: 'The ids of the assignments that match the filters, for a bulk change',
+      access: 'coordinator',
+      query: assignmentViewSchema,
+      handle: async ({ context, caller, query }) => ({
+        ids: await listAssignmentIds(context, caller, query),
+      }),
     }),
   ],
 };

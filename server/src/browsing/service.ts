@@ -1,8 +1,16 @@
-import { assignmentFilterFields, byId, dateIn, field, listPosition } from '@porchlight/domain';
+import {
+  assignmentFilterFields,
+  byId,
+  dateIn,
+  field,
+  listPosition,
+  MAX_SELECTION,
+} from '@porchlight/domain';
 import type {
   AssignmentPage,
   AssignmentQuery,
   AssignmentSort,
+  AssignmentView,
   ListPosition,
 } from '@porchlight/domain';
 import type Joi from 'joi';
@@ -45,4 +53,14 @@ export async function listAssignments(
     db.queries.browsing.counts({ ...filters, status: undefined }, today),
   ]);
   return { ...page, counts };
+}
+
+export async function listAssignmentIds(
+  context: Context,
+  { scope, district }: Caller,
+  { sort, descending, ...filters }: AssignmentView,
+): Promise<string[]> {
+  const today = dateIn(district.timeZone, context.now());
+  const window = { sort, descending, limit: MAX_SELECTION };
+  return context.store.scoped(scope).queries.browsing.ids(filters, today, window);
 }

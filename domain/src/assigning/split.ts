@@ -1,0 +1,88 @@
+// Sharing referrals among advocates. The team is halved again and again, and the households are
+// cut to match, so that each advocate ends with one compact area and caseloads come out level.
+import { divideByPlace, divideByStreet, homeOf, householdsOf, sumOf } from './households';
+import type { Cutter, Household, Splittable } from './households';
+
+export interface Caseload {
+  advocateId: string;
+  /** How many open assignments they have. */
+  open: number;
+}
+
+type Divide<Home> = (homes: Home[], cut: Cutter<Home>) => [Home[], Home[]];
+
+/** How many of `count` new assignments each takes, if the lightest caseload always gets the next. */
+function levelShares(team: Caseload[], count: number): number[] {
+  const loads = team.map(({ open }) => ({ open, share: 0 }));
+  for (let given = 0; given < count; given++) {
+    loads.reduce((a, b) => (b.open + b.share < a.open + a.share ? b : a)).share += 1;
+  }
+  return loads.map(({ share }) => share);
+}
+
+/** Takes households from the front of the line until they come as near to the quota as they can. */
+function cutAt<Home extends Household>(line: Home[], quota: number): [Home[], Home[]] {
+  const taken = new Set<Home>();
+  let room = quota;
+  const fits = (home: Home) => home.size <= room;
+  const comesNearer = (home: Home) => home.size < 2 * room;
+  for (const isWanted of [fits, comesNearer]) {
+    for (const home of line) {
+      if (taken.has(home) || !isWanted(home)) continue;
+      taken.add(home);
+      room -= home.size;
+    }
+  }
+  return [[...taken], line.filter((home) => !taken.has(home))];
+}
+
+function share<Home extends Household>(
+  homes: Home[],
+  team: Caseload[],
+  divide: Divide<Home>,
+): [Home, Caseload][] {
+  if (homes.length === 0 || team.length <= 1) {
+    return team.flatMap((only) => homes.map((home): [Home, Caseload] => [home, only]));
+  }
+  const half = Math.floor(team.length / 2);
+  const shares = levelShares(team, sumOf(homes.map(({ size }) => size)));
+  const [near, far] = divide(homes, (line) => cutAt(line, sumOf(shares.slice(0, half))));
+  return [...share(near, team.slice(0, half), divide), ...share(far, team.slice(half), divide)];
+}
+
+/**
+ * Gives each referral an advocate from the team, which must not be empty. A referral that names
+ * its own keeps them and draws its household along; `held` does the same for a household whose
+ * open work is already with one of the team.
+ */
+export function proposeSplit<Referral extends Splittable>(
+  referrals: Referral[],
+  team: Caseload[],
+  held: { home: string; advocateId: string }[] = [],
+): (Referral & { advocateId: string })[] {
+  const loads = new Map(team.map((caseload) => [caseload.advocateId, { ...caseload }]));
+  const advocateAt = new Map<string, string>();
+  for (const { home, advocateId } of held) {
+    if (loads.has(advocateId)) advocateAt.set(home, advocateId);
+  }
+  for (const { student, advocateId } of referrals) {
+    if (advocateId) advocateAt.set(homeOf(student), advocateId);
+  }
+  const advocateOf = ({ student, advocateId }: Referral) =>
+    advocateId ?? advocateAt.get(homeOf(student)) ?? '';
+
+  for (const referral of referrals) {
+    const caseload = loads.get(advocateOf(referral));
+    if (caseload) caseload.open += 1;
+  }
+  function handOut<Home extends Household>(homes: Home[], divide: Divide<Home>) {
+    for (const [{ key, size }, caseload] of share(homes, [...loads.values()], divide)) {
+      advocateAt.set(key, caseload.advocateId);
+      caseload.open += size;
+    }
+  }
+  const { doors, others } = householdsOf(referrals.filter((referral) => !advocateOf(referral)));
+  handOut(doors, divideByPlace);
+  handOut(others, divideByStreet);
+  return referrals.map((referral) => ({ ...referral, advocateId: advocateOf(referral) }));
+}
