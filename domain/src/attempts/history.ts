@@ -1,6 +1,6 @@
 import type { Acting } from '../accounts';
 import { isClosed, withStatus, type AssignmentDetail } from '../assignments';
-import { compareText, dateIn, type Instant } from '../common';
+import { compareText, dateIn, type Instant, type PlainDate } from '../common';
 import type { Attempt, Outcome } from './types';
 
 /** Only the reported fields, without those that do not apply. */
@@ -32,6 +32,14 @@ export function compareAttempts(a: Attempt, b: Attempt): number {
   );
 }
 
+/** A close ends a follow-up for good, unless a correction made since has set a new date. */
+function followUpFrom(last: Attempt, { statusChanges }: AssignmentDetail): PlainDate | null {
+  const redated = last.revisions.filter(({ before }) => before.followUpDate !== last.followUpDate);
+  const setAt = redated.at(-1)?.at ?? last.receivedAt;
+  const isEnded = statusChanges.some((change) => isClosed(change) && change.at > setAt);
+  return isEnded ? null : last.followUpDate;
+}
+
 /** Puts the attempt in the history, and brings the status and the summary in line with it. */
 export function withAttempt(
   assignment: AssignmentDetail,
@@ -54,7 +62,7 @@ export function withAttempt(
   };
   if (isClosed(assignment)) return summarized;
   return withStatus(
-    { ...summarized, followUpDate: last?.followUpDate ?? null },
+    { ...summarized, followUpDate: last ? followUpFrom(last, assignment) : null },
     firstContact ? 'completed' : 'assigned',
     acting,
   );

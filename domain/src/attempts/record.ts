@@ -1,11 +1,14 @@
 import type { Acting } from '../accounts';
 import { assertNotClosed, type AssignmentDetail } from '../assignments';
-import { refuse } from '../common';
+import { refuse, type Instant } from '../common';
 import { outcomeOf, withAttempt } from './history';
 import type { Attempt, AttemptInput } from './types';
 
 // Wide enough for a slow upload and a phone that is a few minutes out.
 export const CLOCK_TOLERANCE_MS = 10 * 60_000;
+
+export const isInFuture = (at: Instant, now: Instant) =>
+  Date.parse(at) - Date.parse(now) > CLOCK_TOLERANCE_MS;
 
 export interface Recording extends Acting {
   /** The device's own time, sent with the batch, was far from the server's. */
@@ -25,7 +28,7 @@ export function newAttempt(input: PlacedAttempt, recording: Recording): Attempt 
     createdBy: user.id,
     createdByName: user.name,
     receivedAt: now,
-    clockSuspect: clockIsOff || Date.parse(input.at) - Date.parse(now) > CLOCK_TOLERANCE_MS,
+    clockSuspect: clockIsOff || isInFuture(input.at, now),
     voided: false,
     revisions: [],
   };

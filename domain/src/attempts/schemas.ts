@@ -1,11 +1,14 @@
 import Joi from 'joi';
 import { field } from '../common';
+import { addressField, phoneField } from '../students';
 import {
   ABSENCE_REASON_LABELS,
   MAX_NOTES_LENGTH,
   NO_CONTACT_RESULT_LABELS,
   type AttemptInput,
+  type Correction,
   type Outcome,
+  type OutcomeEntry,
   type RevisionInput,
 } from './types';
 
@@ -22,10 +25,10 @@ const reported = {
   followUpDate: field.date().label('Follow-up date'),
 };
 
-const requiredOnContact = (schema: Joi.Schema) =>
+const requiredOnContact = (schema: Joi.Schema, contactMade = 'contactMade') =>
   schema
     .empty(BLANK)
-    .when('contactMade', { is: true, then: Joi.required(), otherwise: Joi.any().default(null) });
+    .when(contactMade, { is: true, then: Joi.required(), otherwise: Joi.any().default(null) });
 
 export const outcomeSchema = Joi.object<Outcome>({
   at: reported.at.required(),
@@ -47,11 +50,36 @@ export const attemptSchema = outcomeSchema.append<AttemptInput>({
   arrivedAt: field.instant().empty(null),
 });
 
+const reasonField = field.text(500).label('Reason').required();
+
 export const revisionSchema = Joi.object<RevisionInput>({
   ...reported,
   id: field.id(),
-  reason: field.text(500).label('Reason').required(),
+  reason: reasonField,
   voided: Joi.boolean(),
 }).fork(['personContacted', 'absenceReason', 'result', 'notes', 'followUpDate'], (schema) =>
   schema.allow('', null),
 );
+
+export const correctionSchema = outcomeSchema.append<Correction>({ reason: reasonField });
+
+export const voidingSchema = Joi.object<{ reason: string }>({ reason: reasonField });
+
+const siblingSchema = Joi.object({
+  assignmentId: field.id().required(),
+  studentId: field.id().required(),
+  ticked: Joi.boolean().required(),
+}).when('.ticked', {
+  is: true,
+  then: Joi.object({
+    absenceReason: requiredOnContact(reported.absenceReason, '/contactMade'),
+    notes: outcomeSchema.extract('notes'),
+  }),
+});
+
+export const outcomeEntrySchema = outcomeSchema.append<OutcomeEntry>({
+  byPhone: Joi.boolean().required(),
+  siblings: Joi.array().items(siblingSchema).required(),
+  newAddress: addressField.allow(''),
+  newPhone: phoneField.allow(''),
+});

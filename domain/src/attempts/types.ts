@@ -48,6 +48,31 @@ export interface AttemptInput extends Outcome {
   arrivedAt?: Instant;
 }
 
+/** Another child at the same door. Their reason and notes are their own. */
+export interface SiblingEntry extends Pick<Outcome, 'absenceReason' | 'notes'> {
+  assignmentId: string;
+  studentId: string;
+  ticked: boolean;
+}
+
+/** All that the Outcome form holds. */
+export interface OutcomeEntry extends Outcome {
+  byPhone: boolean;
+  siblings: SiblingEntry[];
+  /** What the advocate learned when the address or the number was wrong. Either may be empty. */
+  newAddress: string;
+  newPhone: string;
+}
+
+export interface Correction extends Outcome {
+  reason: string;
+}
+
+/** A form's values while "Contact made" may still be unanswered. */
+export type Unfinished<Entry extends Outcome> = Omit<Entry, 'contactMade'> & {
+  contactMade: boolean | null;
+};
+
 export interface Revision {
   id: string;
   at: Instant;

@@ -1,1 +1,4 @@
+export * from './lateNotes';
+export * from './proposals';
+export * from './schemas';
 export * from './types';

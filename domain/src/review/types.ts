@@ -1,4 +1,6 @@
+import type { Assignment } from '../assignments';
 import type { Attempt } from '../attempts';
+import type { Student } from '../students';
 
 /** An outcome that arrived after its assignment was closed, moved or deleted. */
 export interface LateNote {
@@ -10,4 +12,30 @@ export interface LateNote {
   /** The code of the refusal that set it aside. */
   cause: string;
   state: 'waiting' | 'filed' | 'dismissed';
+}
+
+export interface LateNoteDetail extends LateNote {
+  student: Student;
+  /** Where it can be filed: that student's assignments, latest first. */
+  assignments: Pick<Assignment, 'id' | 'type' | 'dueDate' | 'status'>[];
+}
+
+export interface LateNoteFilters {
+  state: Exclude<LateNote['state'], 'filed'>;
+}
+
+export interface LateNoteDecision {
+  state: Exclude<LateNote['state'], 'waiting'>;
+  /** Another of the student's assignments to file it on. */
+  assignmentId?: string;
+}
+
+export interface ProposalDecision {
+  accepted: boolean;
+}
+
+/** What waits for a coordinator. */
+export interface ReviewCounts {
+  lateNotes: number;
+  studentsWithProposals: number;
 }

@@ -18,3 +18,5 @@ export interface ReviewRows {
   lateNotes: LateNoteRow;
   replacedDetails: ReplacedDetailRow;
 }
+
+export const toLateNote = ({ districtId, receivedAt, ...note }: LateNoteRow): LateNote => note;

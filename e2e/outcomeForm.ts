@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+import { button, choose, expect, input } from './fixtures';
+
+export const answer = (page: Page, question: string, name: 'Yes' | 'No') =>
+  page.getByRole('radiogroup', { name: question }).getByRole('radio', { name }).click();
+
+export async function saveOutcome(page: Page) {
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+}
+
+/** These two fill in and save the Outcome form that is open. */
+export async function recordNoAnswer(page: Page, notes = '') {
+  await choose(page, 'No answer');
+  if (notes) await input(page, 'Notes').fill(notes);
+  await saveOutcome(page);
+}
+
+export async function recordContact(page: Page, notes = '') {
+  await answer(page, 'Contact made', 'Yes');
+  await input(page, 'Person contacted').fill('Mother');
+  await input(page, 'Absence reason').selectOption('Illness');
+  if (notes) await input(page, 'Notes').fill(notes);
+  await saveOutcome(page);
+}
