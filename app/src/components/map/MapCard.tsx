@@ -1,0 +1,55 @@
+import type { Point } from '@porchlight/domain';
+import clsx from 'clsx';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { StreetMap } from '../../platform/map/StreetMap';
+import type { MapHandle, StreetMapProps } from '../../platform/map/types';
+import { Icon, IconButton, Text } from '../common';
+
+interface MapCardProps extends Omit<StreetMapProps, 'ref'> {
+  /** Brought into view whenever it changes. */
+  focus?: Point | null;
+  /** Shown in place of the map while `frame` is empty. */
+  emptyHint: string;
+  className?: string;
+}
+
+export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardProps) {
+  const map = useRef<MapHandle>(null);
+  const { lat, lng } = focus ?? {};
+  useEffect(() => {
+    if (lat !== undefined && lng !== undefined) map.current?.reveal({ lat, lng });
+  }, [lat, lng]);
+
+  return (
+    <View className={clsx('overflow-hidden rounded-2xl border border-line bg-fill', className)}>
+      {mapProps.frame.length === 0 ? (
+        <View className="flex-1 items-center justify-center gap-2 p-6">
+          <Icon name="map-outline" size={32} />
+          <Text variant="secondary" color="muted" className="text-center">
+            {emptyHint}
+          </Text>
+        </View>
+      ) : (
+        <>
+          <StreetMap ref={map} {...mapProps} />
+          <View className="absolute right-2 top-2 rounded-xl border border-line bg-card">
+            <IconButton bare icon="add" label="Zoom in" onPress={() => map.current?.zoomBy(1)} />
+            <IconButton
+              bare
+              icon="remove"
+              label="Zoom out"
+              onPress={() => map.current?.zoomBy(-1)}
+            />
+            <IconButton
+              bare
+              icon="scan-outline"
+              label="Reset the view"
+              onPress={() => map.current?.reset()}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import { addressField, cornersOf, readCoordinates, refuse, roundPoint } from '@porchlight/domain';
+import type { Point } from '@porchlight/domain';
+import Joi from 'joi';
+import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { useTileSource } from '../../hooks/map/useTileSource';
+import { useServices } from '../../hooks/useClient';
+import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
+import type { MapLine } from '../../platform/map/types';
+import { Banner, Button, Text, TextField } from '../common';
+import { Sheet } from '../modals';
+import { MapCard } from './MapCard';
+import { PlacePin } from './Pins';
+
+const NO_LINES: MapLine[] = [];
+const HOW_TO = Platform.select({
+  web: 'Tap the map to place the pin, or move the map with the arrow keys and press Enter.',
+  default: 'Tap the map to place the pin.',
+});
+
+const searchSchema = Joi.object<{ address: string }>({ address: addressField.required() });
+
+interface PinSheetProps {
+  title: string;
+  initial: Point | null;
+  /** Where to look when there is no pin yet. Without it, the whole district. */
+  near?: Point;
+  onSave: (point: Point) => unknown;
+  onClose: () => void;
+}
+
+export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProps) {
+  const { geo } = useServices();
+  const tiles = useTileSource(true);
+  const [pin, setPin] = useState(initial);
+  const [lookingAt, lookAt] = useState(initial ?? near);
+  const [failure, setFailure] = useState<string>();
+  const frame = useMemo(() => {
+    if (lookingAt) return [lookingAt];
+    return tiles ? cornersOf(tiles.bounds) : [];
+  }, [lookingAt, tiles]);
+
+  const search = useSchemaForm(searchSchema, { address: '' }, async ({ address }) => {
+    const found = readCoordinates(address) ?? (await geo.geocode(address)).location;
+    if (!found) {
+      throw refuse.invalid({
+        address: 'That address is not on the map. Try a neighbor’s, or coordinates.',
+      });
+    }
+    setPin(found);
+    lookAt(found);
+  });
+
+  async function save() {
+    try {
+      if (pin) await onSave(pin);
+    } catch (error) {
+      setFailure(messageOf(error));
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Banner message={failure ?? search.failure} />
+          <Button label="Save pin" disabled={!pin} onPress={save} />
+        </>
+      }
+    >
+      <TextField
+        label="Address or coordinates"
+        autoCorrect={false}
+        returnKeyType="search"
+        onSubmitEditing={search.submit}
+        aside={<Button small look="link" icon="search" label="Find" onPress={search.submit} />}
+        {...search.field('address')}
+      />
+      <MapCard
+        label="Map for placing the pin"
+        emptyHint="Find an address, or paste coordinates such as 41.8781, -87.6298."
+        frame={frame}
+        markers={
+          pin ? [{ id: 'pin', point: pin, label: 'Pin', face: <PlacePin icon="home" /> }] : []
+        }
+        lines={NO_LINES}
+        tiles={tiles}
+        onPick={(point) => setPin(roundPoint(point))}
+        className="h-80"
+      />
+      <Text role="status" variant="secondary" color="muted">
+        {pin && `The pin is at ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}. `}
+        {frame.length > 0 && HOW_TO}
+      </Text>
+    </Sheet>
+  );
+}

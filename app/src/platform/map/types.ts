@@ -1,0 +1,46 @@
+import type { DistrictMap, Point } from '@porchlight/domain';
+import type { ReactElement, Ref } from 'react';
+
+/** A marker is a square this wide, centred on its point. */
+export const MARKER_SIZE = 44;
+
+export interface MapMarker {
+  id: string;
+  point: Point;
+  label: string;
+  face: ReactElement;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+export interface MapLine {
+  id: string;
+  points: Point[];
+  dashed: boolean;
+  /** Already driven. */
+  faded: boolean;
+}
+
+export interface TileSource extends DistrictMap {
+  authorization: () => Promise<{ apiUrl: string; accessToken: string }>;
+}
+
+export interface MapHandle {
+  zoomBy(steps: number): void;
+  /** Goes back to `frame`. */
+  reset(): void;
+  /** Moves only if the point is out of view. */
+  reveal(point: Point): void;
+}
+
+export interface StreetMapProps {
+  ref: Ref<MapHandle>;
+  label: string;
+  /** What to fit in view, again whenever this is another array. */
+  frame: Point[];
+  markers: MapMarker[];
+  lines: MapLine[];
+  /** The district's own streets. A phone draws its provider's instead. */
+  tiles: TileSource | null;
+  onPick?: (point: Point) => void;
+}
