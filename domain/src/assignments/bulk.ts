@@ -40,7 +40,7 @@ export interface BulkResult {
 }
 
 const listOf = (item: Joi.Schema) =>
-  Joi.array().items(item).min(1).max(MAX_BULK_LENGTH).label('Assignments').required();
+  field.list(item, MAX_BULK_LENGTH).min(1).label('Assignments').required();
 
 export const bulkCreateSchema = Joi.object<{ assignments: AssignmentInput[] }>({
   assignments: listOf(assignmentSchema),

@@ -20,7 +20,7 @@ import type { Tables } from '../store/types';
 import { getStudent } from '../students/load';
 import { toStudent } from '../students/rows';
 import type { AuditEntry } from '../writing/audit';
-import { write } from '../writing/write';
+import { write, type Writing } from '../writing/write';
 import { findAssignments, getAssignment } from './load';
 import { deleteAssignments, saveAssignments, type AssignmentUpdate } from './save';
 
