@@ -1,3 +1,26 @@
 import type { AuthQueries } from '@porchlight/server/auth/store';
+import type { Tables } from '@porchlight/server/store/types';
 
-export const authQueries = (): AuthQueries => ({});
+export const authQueries = (db: Tables): AuthQueries => ({
+  async findBearer(accessHash, now) {
+    const token = await db.accessTokens.first({ id: accessHash, expiresAt: { gt: now } });
+    if (!token) return undefined;
+    const { districtId, sessionId } = token;
+    const session = await db.sessions.first({ districtId, id: sessionId });
+    const user = session && (await db.users.first({ districtId, id: session.userId }));
+    const district = await db.districts.first({ id: districtId });
+    if (!session || !user || !district) return undefined;
+    const supersededHash = token.refreshHash === session.refreshHash ? session.previousHash : null;
+    return { user, district, sessionId, supersededHash };
+  },
+
+  holdAllowance: async (id, now) => (await db.allowances.first({ id })) ?? { id, fullAt: now },
+
+  async addCodeTries(id, tries) {
+    const code = await db.codes.first({ id, triesLeft: { gte: -tries } });
+    if (!code) return undefined;
+    const { triesLeft } = code;
+    const [changed] = await db.codes.update({ id, triesLeft }, { triesLeft: triesLeft + tries });
+    return changed ?? this.addCodeTries(id, tries);
+  },
+});

@@ -1,1 +1,4 @@
+export * from './schemas';
+export * from './serverAddress';
+export * from './team';
 export * from './types';

@@ -50,3 +50,37 @@ export interface SessionTokens {
   refreshToken?: string;
   user: User;
 }
+
+/** Resets a password, or accepts an invitation. */
+export interface ResetConfirmation extends Credentials {
+  code: string;
+}
+
+export interface PasswordChange {
+  currentPassword: string;
+  password: string;
+}
+
+/** A session, as its owner sees it. */
+export interface SignedInDevice {
+  id: string;
+  name: string;
+  signedInAt: Instant;
+  lastActiveAt: Instant;
+  current: boolean;
+}
+
+export type Invitation = Pick<User, 'email' | 'name' | 'role'> & { id?: string };
+
+export type UserEdit = Partial<Pick<User, 'active' | 'role' | 'name'>>;
+
+export interface Caseload {
+  openCount: number;
+  overdueCount: number;
+}
+
+export interface TeamMember extends User, Caseload {
+  /** They have not yet chosen a password. */
+  invited: boolean;
+  lastSyncAt: Instant | null;
+}

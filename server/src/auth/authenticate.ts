@@ -1,23 +1,33 @@
-import { createHash } from 'node:crypto';
-import { refuse } from '@porchlight/domain';
+import { refuse, type User } from '@porchlight/domain';
 import { scopeOf, type Caller, type Context } from '../context';
 import { EVERY_DISTRICT } from '../store/types';
 import { toUser } from '../team/rows';
+import { hashToken } from './tokens';
 
-export const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
+/** Its code tells a device to wipe the records that it holds. */
+export function assertActive(user: User): void {
+  if (user.active) return;
+  throw refuse.noSession('Your account was deactivated. Ask a coordinator.', 'deactivated');
+}
 
-export async function authenticate(context: Context, authorization = ''): Promise<Caller> {
-  const db = context.store.scoped(EVERY_DISTRICT);
-  const accessHash = hashToken(authorization.replace(/^Bearer /i, ''));
-  const session = await db.sessions.first({ accessHash, accessExpiresAt: { gt: context.now() } });
-  const user = session && (await db.users.first({ id: session.userId, active: true }));
-  const district = user && (await db.districts.first({ id: user.districtId }));
-  if (!district) throw refuse.noSession();
-  return {
-    user: toUser(user),
-    district,
-    scope: scopeOf(user),
-    sessionId: session.id,
-    lastSyncAt: user.lastSyncAt,
-  };
+export async function findBearer(context: Context, authorization = '') {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  if (!token) return undefined;
+  const { auth } = context.store.scoped(EVERY_DISTRICT).queries;
+  return auth.findBearer(hashToken(token), context.now());
+}
+
+export async function authenticate(context: Context, authorization?: string): Promise<Caller> {
+  const bearer = await findBearer(context, authorization);
+  if (!bearer) throw refuse.noSession();
+  const { user, district, sessionId, supersededHash } = bearer;
+  assertActive(user);
+  const scope = scopeOf(user);
+  if (supersededHash) {
+    // The reply to the last refresh arrived, so asking for it again is no longer a retry.
+    await context.store
+      .scoped(scope)
+      .sessions.update({ id: sessionId, previousHash: supersededHash }, { previousHash: null });
+  }
+  return { user: toUser(user), district, scope, sessionId, lastSyncAt: user.lastSyncAt };
 }

@@ -11,11 +11,20 @@ export interface Mailer {
   send: (mail: Mail) => Promise<void>;
 }
 
+// The library's own run to ten minutes, far past the outbox's claim on a mail.
+const TIMEOUTS = {
+  dnsTimeout: 10_000,
+  connectionTimeout: 10_000,
+  greetingTimeout: 10_000,
+  socketTimeout: 20_000,
+};
+
 export function smtpMailer(settings: Pick<ProcessSettings, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const { smtpUrl: url, mailFrom: from } = settings;
   return {
     async send(mail) {
-      if (!settings.smtpUrl) throw new Error('SMTP_URL is not set.');
-      await createTransport(settings.smtpUrl).sendMail({ ...mail, from: settings.mailFrom });
+      if (!url || !from) throw new Error('SMTP_URL and MAIL_FROM are not both set.');
+      await createTransport({ url, ...TIMEOUTS }).sendMail({ ...mail, from });
     },
   };
 }

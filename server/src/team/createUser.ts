@@ -1,18 +1,43 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
-import type { User } from '@porchlight/domain';
+import { Refusal, refuse, type Invitation, type User } from '@porchlight/domain';
+import { hashNewPassword } from '../auth/passwords';
 import type { Context } from '../context';
+import { queueCode } from '../mail/outbox';
+import { EVERY_DISTRICT } from '../store/types';
 import { write } from '../writing/write';
+import { toUser } from './rows';
 
-export type NewUser = Pick<User, 'districtId' | 'email' | 'name' | 'role'> & { password?: string };
+export type NewUser = Invitation & { districtId: string; password?: string };
 
-export async function createUser(context: Context, { password, ...input }: NewUser): Promise<User> {
-  const passwordHash = password ? await hash(password) : null;
-  const author = { user: null, scope: { districtId: input.districtId } };
-  return write(context, author, async ({ db, now, audit }) => {
-    const user = { ...input, id: randomUUID(), active: true, createdAt: now };
-    await db.users.save([{ ...user, passwordHash, lastSyncAt: null }]);
-    audit({ action: 'user.create', recordId: user.id });
+/** `current` is only ever someone of the caller's own district. */
+function emailTaken(current?: User): Refusal {
+  const message = current
+    ? `${current.name} already has that email address. Find them in Team.`
+    : 'That email address already has an account. Use another.';
+  return new Refusal(409, { code: 'email_taken', message, fields: { email: message } }, current);
+}
+
+/** Without a password, an invitation is left in the outbox. */
+export async function createUser(
+  context: Context,
+  { id = randomUUID(), districtId, email, name, role, password }: NewUser,
+  invitedBy: User | null = null,
+): Promise<User> {
+  const passwordHash = password === undefined ? null : await hashNewPassword(password, email);
+  const inUse = await context.store.scoped(EVERY_DISTRICT).users.first({ email });
+  return write(context, { user: invitedBy, scope: { districtId } }, async ({ db, now, audit }) => {
+    const sameEmail = await db.users.first({ email });
+    if (sameEmail?.id === id) return toUser(sameEmail);
+    if (sameEmail || inUse) throw emailTaken(sameEmail && toUser(sameEmail));
+    if (await db.users.first({ id })) throw refuse.idTaken();
+
+    const user = { id, districtId, email, name, role, active: true, createdAt: now };
+    await db.users.save([{ ...user, passwordHash, lastSyncAt: null }]).catch((error) => {
+      // Another district took the address in the same moment.
+      throw error.constraint === 'users_email_key' ? emailTaken() : error;
+    });
+    if (!passwordHash) await queueCode(db, user, now);
+    audit({ action: passwordHash ? 'user.create' : 'user.invite', recordId: id });
     return user;
   });
 }

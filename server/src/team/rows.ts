@@ -13,3 +13,8 @@ export interface TeamRows {
 export function toUser({ id, districtId, email, name, role, active, createdAt }: User): User {
   return { id, districtId, email, name, role, active, createdAt };
 }
+
+/** What a coordinator sees of someone, but for their caseload. */
+export function toMember(row: UserRow) {
+  return { ...toUser(row), invited: row.passwordHash === null, lastSyncAt: row.lastSyncAt };
+}

@@ -1,0 +1,60 @@
+import {
+  passwordChangeSchema,
+  resetCodeSchema,
+  resetRequestSchema,
+  resetSchema,
+} from '@porchlight/domain';
+import { endpoint } from '../http/endpoint';
+import { changePassword } from './changePassword';
+import { deviceCookie } from './cookies';
+import { checkCode, confirmReset, requestReset } from './reset';
+import { deviceKeyOf, networkOf } from './source';
+import { randomToken } from './tokens';
+
+export const passwordEndpoints = [
+  endpoint({
+    method: 'POST',
+    url: '/auth/reset',
+    summary: 'Mail a code, if the address has an account',
+    access: 'public',
+    body: resetRequestSchema,
+    status: 202,
+    async handle({ context, body }) {
+      await requestReset(context, body.email);
+      return {};
+    },
+  }),
+  endpoint({
+    method: 'POST',
+    url: '/auth/reset/check',
+    summary: 'Check a mailed code without using it up',
+    access: 'public',
+    body: resetCodeSchema,
+    status: 204,
+    handle: ({ context, body }) => checkCode(context, body.email, body.code),
+  }),
+  endpoint({
+    method: 'POST',
+    url: '/auth/reset/confirm',
+    summary: 'Choose a password with the code from a reset or an invitation',
+    access: 'public',
+    body: resetSchema,
+    status: 204,
+    async handle(call) {
+      const { context, body, request } = call;
+      const mark = randomToken();
+      const source = { network: networkOf(request.ip), deviceKey: deviceKeyOf(mark) };
+      await confirmReset(context, body, source);
+      deviceCookie(call).set(mark);
+    },
+  }),
+  endpoint({
+    method: 'POST',
+    url: '/auth/password',
+    summary: 'Change your password, and end your other sessions',
+    access: 'staff',
+    body: passwordChangeSchema,
+    status: 204,
+    handle: ({ context, caller, body }) => changePassword(context, caller, body),
+  }),
+];
