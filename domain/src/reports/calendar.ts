@@ -26,26 +26,35 @@ export const DAY_PARTS = [
   { label: 'After 4 PM', starts: '16:00' },
 ];
 
-/** One part of one day. It lasts until the next one starts. */
-export interface TimeSlot {
+/** Its start is included, and its end is not. */
+export interface Span {
+  starts: Instant;
+  ends: Instant;
+}
+
+/** One part of one day. */
+export interface TimeSlot extends Span {
   date: PlainDate;
   weekday: number;
   dayPart: number;
-  starts: Instant;
 }
 
-export const weekdayOf = (date: PlainDate) => (Number(formatDate(date, 'd')) + 6) % 7;
+const weekdayOf = (date: PlainDate) => (Number(formatDate(date, 'd')) + 6) % 7;
 
-export function startOfDay(timeZone: string, date: PlainDate): Instant {
+function startOfDay(timeZone: string, date: PlainDate): Instant {
   const midnight = instantAt(timeZone, `${date}T00:00`);
   // Where clocks go forward at midnight, that day starts at one.
   return dateIn(timeZone, midnight) === date ? midnight : instantAt(timeZone, `${date}T01:00`);
 }
 
+export function spanOf({ from, to }: DateRange, timeZone: string): Span {
+  return { starts: startOfDay(timeZone, from), ends: startOfDay(timeZone, addDays(to, 1)) };
+}
+
 export function timeSlots({ from, to }: DateRange, timeZone: string): TimeSlot[] {
   const dates = Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
   const firstWeekday = weekdayOf(from);
-  return dates.flatMap((date, day) =>
+  const slots = dates.flatMap((date, day) =>
     DAY_PARTS.map(({ starts }, dayPart) => ({
       date,
       weekday: (firstWeekday + day) % 7,
@@ -53,6 +62,8 @@ export function timeSlots({ from, to }: DateRange, timeZone: string): TimeSlot[]
       starts: dayPart === 0 ? startOfDay(timeZone, date) : instantAt(timeZone, `${date}T${starts}`),
     })),
   );
+  const { ends } = spanOf({ from, to }, timeZone);
+  return slots.map((slot, index) => ({ ...slot, ends: slots[index + 1]?.starts ?? ends }));
 }
 
 /** Monday to Sunday, with the first and the last cut to the range. */
@@ -66,6 +77,6 @@ export function weeksOf({ from, to }: DateRange): DateRange[] {
 }
 
 /** Fifty-two weeks back, so that a Monday is compared with a Monday. */
-export function aYearEarlier({ from, to }: DateRange): DateRange {
+export function yearEarlier({ from, to }: DateRange): DateRange {
   return { from: addDays(from, -52 * 7), to: addDays(to, -52 * 7) };
 }

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import type { AssignmentType } from '../assignments';
 import { ABSENCE_REASON_LABELS, type AbsenceReason } from '../attempts';
 import { assignmentFilterFields, type AssignmentFilters } from '../browsing';
 import { academicYearOf, academicYearRange, daysBetween, field, isPlainDate } from '../common';
@@ -19,6 +20,7 @@ export interface ReferralFilters extends AssignmentFilters {
 /** The filters of its assignment, and those of the attempt itself. */
 export interface AttemptFilters extends AssignmentFilters, Partial<DateRange> {
   madeBy?: string;
+  method?: AssignmentType;
   contactMade?: boolean;
   absenceReason?: AbsenceReason;
   /** Positions in WEEKDAYS and DAY_PARTS. They need `from` and `to`. */
@@ -78,13 +80,15 @@ export const attemptFiltersSchema = Joi.object<AttemptFilters>({
   ...assignmentFilterFields,
   ...dateRangeFields,
   madeBy: field.id(),
+  method: assignmentFilterFields.type.label('Method'),
   contactMade: Joi.boolean(),
   absenceReason: field.oneOf(Object.keys(ABSENCE_REASON_LABELS)),
   weekday: positionIn(WEEKDAYS),
   dayPart: positionIn(DAY_PARTS),
 })
   .with('weekday', 'from')
-  .with('dayPart', 'from');
+  .with('dayPart', 'from')
+  .messages({ 'object.with': 'A weekday or a time of day needs a first and a last day.' });
 
 /**
  * What a report counts. Assignments belong to it by year or due date, and to their present

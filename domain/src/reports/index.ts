@@ -1,3 +1,6 @@
 export * from './calendar';
 export * from './csv';
+export * from './figures';
 export * from './filters';
+export * from './overview';
+export * from './records';

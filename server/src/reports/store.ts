@@ -1,3 +1,13 @@
-export type ReportQueries = object;
+import type { Sql } from '../store/postgresTable';
+import type { Scope } from '../store/types';
+import { auditQueries, type AuditQueries } from './queries/audit';
+import { recordQueries, type RecordQueries } from './queries/records';
+import { sumQueries, type SumQueries } from './queries/sums';
 
-export const reportQueries = (): ReportQueries => ({});
+export type ReportQueries = AuditQueries & RecordQueries & SumQueries;
+
+export const reportQueries = (db: Sql, scope: Scope): ReportQueries => ({
+  ...auditQueries(db, scope),
+  ...recordQueries(db, scope),
+  ...sumQueries(db, scope),
+});

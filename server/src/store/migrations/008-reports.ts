@@ -5,6 +5,7 @@ create index on audit ("districtId", at, id);
 create index on audit ("districtId", action, at);
 create index on audit ("actorId", at);
 create index on audit ("studentId") where "studentId" is not null;
+create index on audit ("recordId") where action like 'export.%';
 
 create table disclosures (
   "districtId" uuid not null references districts,
