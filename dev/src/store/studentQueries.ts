@@ -1,4 +1,4 @@
-import { searchWords } from '@porchlight/domain';
+import { bareNumberOf, searchWords } from '@porchlight/domain';
 import type { Tables } from '@porchlight/server/store/types';
 import { exactFilters, type StudentQueries } from '@porchlight/server/students/store';
 
@@ -12,5 +12,9 @@ export const studentQueries = ({ students }: Tables): StudentQueries => ({
     return rows
       .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
       .slice(0, limit);
+  },
+  async withBareNumbers(bareNumbers) {
+    const wanted = new Set(bareNumbers);
+    return (await students.find({})).filter(({ numberKey }) => wanted.has(bareNumberOf(numberKey)));
   },
 });

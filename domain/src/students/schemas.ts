@@ -45,7 +45,7 @@ export const studentFields = {
   lat: latitude.allow(null),
   lng: longitude.allow(null),
   homeLanguage: mayBeBlank(field.text(STUDENT_LIMITS.homeLanguage)).label('Home language'),
-  contacts: Joi.array().items(contactSchema).max(MAX_CONTACTS).label('Contacts'),
+  contacts: field.list(contactSchema, MAX_CONTACTS).label('Contacts'),
   safetyNote: Joi.object({
     text: field.text(MAX_SAFETY_NOTE_LENGTH).label('Safety note').required(),
     date: field.date().label('Date').required(),

@@ -1,4 +1,4 @@
-import { studentSearchText, type Student } from '@porchlight/domain';
+import { numberKeyOf, studentSearchText, type Student } from '@porchlight/domain';
 
 export interface StudentRow extends Student {
   /** The student number as it is compared; unique in the district. */
@@ -10,8 +10,6 @@ export interface StudentRow extends Student {
 export interface StudentRows {
   students: StudentRow;
 }
-
-export const numberKeyOf = (studentNumber: string) => studentNumber.toUpperCase();
 
 export function toStudentRow(student: Student): StudentRow {
   return {

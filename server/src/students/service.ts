@@ -5,6 +5,7 @@ import {
   changeStudent,
   field,
   newStudent,
+  numberKeyOf,
   refuse,
 } from '@porchlight/domain';
 import type {
@@ -21,7 +22,7 @@ import { cursorReader, pageOf } from '../http/paging';
 import type { Tables } from '../store/types';
 import { write } from '../writing/write';
 import { getStudent } from './load';
-import { numberKeyOf, toStudent } from './rows';
+import { toStudent } from './rows';
 import { saveStudents } from './save';
 
 // Folding can spell one character with several, so the text outgrows the names' own limits.

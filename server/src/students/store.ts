@@ -10,6 +10,8 @@ export interface StudentQueries {
     filters: StudentFilters,
     page: { after?: [searchText: string, id: string]; limit: number },
   ): Promise<StudentRow[]>;
+  /** Those whose number is one of these once its leading zeros are dropped. */
+  withBareNumbers(bareNumbers: string[]): Promise<StudentRow[]>;
 }
 
 export function exactFilters({ school, grade, noLocation }: StudentFilters): Where<StudentRow> {
@@ -27,4 +29,11 @@ export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
     if (after) query = query.where(sql<boolean>`("searchText", id) > (${sql.join(after)})`);
     return query.orderBy('searchText').orderBy('id').limit(limit).execute();
   },
+  withBareNumbers: (bareNumbers) =>
+    db
+      .selectFrom('students')
+      .selectAll()
+      .where(scopedCondition('students', scope))
+      .where(sql<boolean>`ltrim("numberKey", '0') = any(${bareNumbers})`)
+      .execute(),
 });

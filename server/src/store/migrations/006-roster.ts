@@ -1,3 +1,13 @@
 export const roster = `
 create index on students ("districtId", "searchText", id);
+create index on students ("districtId", ltrim("numberKey", '0'));
+create index on students ("districtId", school);
+
+create table "rosterSettings" (
+  "districtId" uuid not null references districts,
+  id uuid not null,
+  mapping jsonb not null,
+  schools jsonb not null,
+  primary key ("districtId", id)
+);
 `;

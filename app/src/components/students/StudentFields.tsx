@@ -1,0 +1,93 @@
+import { studentName, type Student } from '@porchlight/domain';
+import { View } from 'react-native';
+import type { StudentForm } from '../../hooks/students/useStudentForm';
+import { Banner, Button, SelectField, TextField } from '../common';
+import { GRADE_OPTIONS } from './options';
+import { SchoolField } from './SchoolField';
+import { studentSummary } from './StudentCard';
+
+// These are somebody else's details, so the device must not offer the coordinator's own.
+export const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+export const PHONE_INPUT = { inputMode: 'tel', autoComplete: 'off' } as const;
+export const FIELD_ROW = 'flex-row flex-wrap gap-x-3 gap-y-4';
+export const HALF_ROW = 'flex-1 basis-32';
+
+interface StudentFieldsProps {
+  form: StudentForm;
+  /** What can be done with the student who turns out to have the number already. */
+  duplicateLabel: string;
+  onDuplicate: (student: Student) => void;
+}
+
+export function StudentFields({ form, duplicateLabel, onDuplicate }: StudentFieldsProps) {
+  const { field, duplicate } = form;
+  return (
+    <View className="gap-4">
+      {duplicate && (
+        <Banner
+          tone="warning"
+          title={`${studentName(duplicate)} already has this number`}
+          message={studentSummary(duplicate)}
+          action={
+            <Button
+              small
+              look="link"
+              label={duplicateLabel}
+              onPress={() => onDuplicate(duplicate)}
+            />
+          }
+        />
+      )}
+      <View className={FIELD_ROW}>
+        <TextField
+          label="First name"
+          className={HALF_ROW}
+          {...NAME_INPUT}
+          {...field('firstName')}
+        />
+        <TextField label="Last name" className={HALF_ROW} {...NAME_INPUT} {...field('lastName')} />
+      </View>
+      <View className={FIELD_ROW}>
+        <TextField
+          label="Student number"
+          className={HALF_ROW}
+          {...NAME_INPUT}
+          autoCapitalize="characters"
+          {...field('studentNumber')}
+        />
+        <SelectField
+          label="Grade"
+          className={HALF_ROW}
+          options={GRADE_OPTIONS}
+          {...field('grade')}
+        />
+      </View>
+      <SchoolField {...field('school')} />
+      <View className={FIELD_ROW}>
+        <TextField
+          label="Guardian name"
+          className={HALF_ROW}
+          {...NAME_INPUT}
+          {...field('guardianName')}
+        />
+        <TextField
+          label="Guardian phone"
+          className={HALF_ROW}
+          {...PHONE_INPUT}
+          {...field('guardianPhone')}
+        />
+      </View>
+      <TextField
+        label="Address"
+        hint="House number, street and ZIP code put the home on the map."
+        {...NAME_INPUT}
+        {...field('address')}
+      />
+      <TextField label="Home language" {...NAME_INPUT} {...field('homeLanguage')} />
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { changedFields, Refusal, studentSchema } from '@porchlight/domain';
+import type { Student, StudentInput } from '@porchlight/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useClient } from '../useClient';
+import { useSchemaForm } from '../useSchemaForm';
+import { useRefreshServerData } from '../useServerData';
+import { studentKey } from './useStudent';
+
+const valuesOf = (student: Partial<StudentInput>) => ({
+  studentNumber: student.studentNumber ?? '',
+  firstName: student.firstName ?? '',
+  lastName: student.lastName ?? '',
+  grade: student.grade ?? null,
+  school: student.school ?? '',
+  guardianName: student.guardianName ?? '',
+  guardianPhone: student.guardianPhone ?? '',
+  address: student.address ?? '',
+  homeLanguage: student.homeLanguage ?? '',
+  contacts: student.contacts ?? [],
+  safetyNote: student.safetyNote ?? null,
+});
+
+function currentIn(error: unknown, code: string): Student | undefined {
+  if (error instanceof Refusal && error.code === code) return error.current as Student;
+}
+
+function useStudentForm(
+  initial: Partial<StudentInput>,
+  save: (student: StudentInput) => Promise<Student>,
+  onSaved: (student: Student) => void,
+) {
+  const cache = useQueryClient();
+  const refresh = useRefreshServerData();
+  const [taken, setTaken] = useState<{ number: string; holder: Student }>();
+  const form = useSchemaForm(studentSchema, valuesOf(initial), async (valid) => {
+    try {
+      const student = await save(valid);
+      cache.setQueryData(studentKey(student.id), student);
+      refresh();
+      onSaved(student);
+    } catch (error) {
+      const holder = currentIn(error, 'duplicate_student');
+      if (holder) setTaken({ number: valid.studentNumber, holder });
+      throw error;
+    }
+  });
+  /** The student who already has the number that is typed. */
+  const duplicate = taken?.number === form.values.studentNumber.trim() ? taken.holder : undefined;
+  return { ...form, duplicate };
+}
+
+export type StudentForm = ReturnType<typeof useStudentForm>;
+
+export function useNewStudentForm(
+  onSaved: (student: Student) => void,
+  initial: Partial<StudentInput> = {},
+) {
+  const client = useClient();
+  const [id] = useState(() => client.newId());
+  return useStudentForm(
+    initial,
+    (valid) => client.services.students.create({ ...valid, id }),
+    onSaved,
+  );
+}
+
+/** If somebody else saved first, their changes join the form, and saving again keeps both. */
+export function useEditStudentForm(student: Student, onSaved: () => void): StudentForm {
+  const { students } = useClient().services;
+  const [base, setBase] = useState(student);
+
+  async function save(valid: StudentInput) {
+    const mine = Object.fromEntries(
+      changedFields(base, valid).map((name) => [name, Reflect.get(valid, name)]),
+    );
+    try {
+      return await students.update(base.id, { ...mine, version: base.version });
+    } catch (error) {
+      const latest = currentIn(error, 'version_conflict');
+      if (!latest) throw error;
+      setBase(latest);
+      form.set(valuesOf({ ...latest, ...mine }));
+      throw new Error(
+        'Someone else just changed this student. Their changes are now in the form with yours. Check it and save again.',
+      );
+    }
+  }
+  const form = useStudentForm(student, save, onSaved);
+  return form;
+}
