@@ -13,3 +13,9 @@ export interface Api {
   patch: Send;
   delete: (path: string) => Promise<void>;
 }
+
+/**
+ * Why a session ended: the user signed out, the server no longer accepts it, the account was
+ * deactivated, or the device went 30 days without reaching the server.
+ */
+export type EndReason = 'signedOut' | 'expired' | 'deactivated' | 'locked';

@@ -1,1 +1,2 @@
+export { createClient, type ClientParts } from './createClient';
 export type * from './types';

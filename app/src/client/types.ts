@@ -2,7 +2,6 @@ import type {
   AssignmentDetail,
   Credentials,
   District,
-  ErrorBody,
   Instant,
   NewChange,
   PendingChange,
@@ -10,11 +9,17 @@ import type {
   User,
 } from '@porchlight/domain';
 import type { StoreApi } from 'zustand/vanilla';
+import type { EndReason } from '../api/types';
 import type { Services } from '../services';
+import type { RefusedChange } from '../sync/outbox';
+
+export type { EndReason, RefusedChange };
 
 /** `district` is there as soon as `user` is. */
 export type SessionState =
-  { phase: 'opening' | 'signedOut' } | { phase: 'signedIn'; user: User; district: District };
+  | { phase: 'opening' }
+  | { phase: 'signedOut'; reason?: EndReason }
+  | { phase: 'signedIn'; user: User; district: District };
 
 /** The server's copy with the queue applied on top. */
 export interface WorkState {
@@ -30,12 +35,6 @@ export interface WorkState {
   unopenedIds: ReadonlySet<string>;
 }
 
-export interface RefusedChange {
-  change: PendingChange;
-  error: ErrorBody;
-  refusedAt: Instant;
-}
-
 export interface QueueState {
   pending: PendingChange[];
   /** The assignments and routes that a pending change names. */
@@ -48,6 +47,8 @@ export interface QueueState {
   failure: Error | null;
   lastSentAt: Instant | null;
   lastReceivedAt: Instant | null;
+  /** The feed's. It moves whenever anything in the district changes. */
+  cursor: string;
 }
 
 export interface Drafts {
@@ -74,6 +75,8 @@ export interface Client {
   newId(): string;
   /** Resumes the last session, with or without signal. */
   open(): Promise<void>;
+  /** Stops its timers and requests, and leaves the session to be resumed. */
+  close(): void;
   signIn(credentials: Credentials): Promise<void>;
   signOut(): Promise<void>;
   /**
@@ -83,6 +86,8 @@ export interface Client {
   save(changes: NewChange[], options?: SaveOptions): Promise<void>;
   /** Never rejects: the queue store tells how it went. */
   syncNow(): Promise<void>;
+  /** What the device says of its network. Replies, and their absence, say the rest. */
+  networkChanged(connected: boolean): void;
   discardRefused(changeId: string): Promise<void>;
   /** Each brings an advocate's earlier records into the work store. */
   loadYear(year: string): Promise<void>;

@@ -9,6 +9,7 @@ import type { ChangeContext, ChangeHandlers } from './workingSet';
 
 /** Marks the stop that the outcome was recorded at. No problem with a route refuses an outcome. */
 function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): void {
+  if (outcome.byPhone) return;
   const { assignmentId, routeId, contactMade, at, arrivedAt = at } = outcome;
   const visited = [...context.routes.values()].find((route) => {
     const stop = stopFor(route, assignmentId);

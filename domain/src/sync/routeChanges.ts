@@ -15,13 +15,9 @@ import type { Basis } from './types';
 import { assertPlansRoutes, ownRoute, putRoute } from './workingSet';
 import type { ChangeContext, ChangeHandlers } from './workingSet';
 
-export function isBasedOn(context: ChangeContext, route: Route, { version, after }: Basis) {
-  return route.version === (after ? context.versionAfter(after, route) : version);
-}
-
 function unchangedRoute(context: ChangeContext, payload: Basis & { routeId: string }): Route {
   const route = ownRoute(context, payload.routeId);
-  if (!isBasedOn(context, route, payload)) throw refuse.staleVersion('route', route);
+  if (!context.isCurrent(payload, route)) throw refuse.staleVersion('route', route);
   return route;
 }
 

@@ -59,12 +59,15 @@ export function validateChange(change: BatchRequest['changes'][number]): Change 
 export const feedRequestSchema = Joi.object<FeedRequest>({
   since: Joi.string().max(300).allow('').empty(null),
   records: Joi.boolean(),
+  year: field.academicYear(),
 });
 
 export const batchSchema = feedRequestSchema.append<BatchRequest>({
-  changes: Joi.array()
-    .items(Joi.object({ id: field.id().required(), entity: Joi.any(), payload: Joi.any() }))
-    .max(MAX_BATCH_LENGTH)
+  changes: field
+    .list(
+      Joi.object({ id: field.id().required(), entity: Joi.any(), payload: Joi.any() }),
+      MAX_BATCH_LENGTH,
+    )
     .label('A batch of changes')
     .required(),
   // However wrong the device's clock is, its notes must get through.

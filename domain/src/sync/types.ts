@@ -56,8 +56,13 @@ export interface ChangeResult {
 export interface FeedRequest {
   /** Empty or absent the first time. */
   since?: string;
-  /** False leaves out assignments and routes, for a device that reads them page by page. */
+  /**
+   * False is for a device that reads records page by page. It is told only of removals, and of the
+   * assignments that its own batch names.
+   */
   records?: boolean;
+  /** Keeps to one academic year, for a device that had no room to store it. */
+  year?: string;
 }
 
 export interface FeedPage {
@@ -68,6 +73,8 @@ export interface FeedPage {
   assignments: AssignmentDetail[];
   routes: Route[];
   removed: { assignments: string[]; routes: string[] };
+  /** Those of the removed assignments whose student was erased. */
+  erased?: string[];
   user: User;
   /** Sent first, and then whenever it changes. */
   district?: District;

@@ -2,7 +2,7 @@ import type { AssignmentDetail } from '../assignments';
 import type { Recording } from '../attempts';
 import { refuse } from '../common';
 import { followAssignment, type Route, type StopSources } from '../routes';
-import type { ChangeEntity, ChangePayloads } from './types';
+import type { Basis, ChangeEntity, ChangePayloads } from './types';
 
 /** The records that changes act on. The maps are edited in place; the records never are. */
 export interface WorkingSet {
@@ -11,8 +11,8 @@ export interface WorkingSet {
 }
 
 export interface ChangeContext extends WorkingSet, Recording, Omit<StopSources, 'assignments'> {
-  /** The version that an earlier change left this route at, if it went through. */
-  versionAfter: (changeId: string, route: Route) => number | null;
+  /** Whether an edit with this basis was made on the route as it now stands. */
+  isCurrent: (basis: Basis, route: Route) => boolean;
 }
 
 export type ChangeHandlers<Entity extends ChangeEntity> = {

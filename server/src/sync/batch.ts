@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import {
   byId,
   CLOCK_TOLERANCE_MS,
-  isBasedOn,
   recordsNamedBy,
   Refusal,
   unique,
@@ -72,7 +71,7 @@ async function hear<Result>(
         return removal?.kind === 'assignments' ? removal.departure : null;
       },
       queued: false,
-      versionAfter: () => null,
+      isCurrent: ({ version }, route) => version === route.version,
     };
     const hearing: Hearing = { writing, records, work, changedLateNotes: new Map() };
     const result = await decide(hearing);
@@ -100,7 +99,7 @@ function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
   // Adding stops never conflicts, but a later edit must not use it to overwrite a list that its
   // device has never seen.
   const isBlind =
-    change.entity === 'addedStops' && before && !isBasedOn(work, before, change.payload);
+    change.entity === 'addedStops' && before && !work.isCurrent(change.payload, before);
   const refusal = orRefusal(() => judge(hearing, change));
   if (refusal instanceof Refusal) return verdictOn(hearing, refusal);
   const version = isBlind ? null : (route()?.version ?? null);
@@ -128,9 +127,9 @@ export async function applyQueued(
     Object.assign(hearing.work, {
       queued: true,
       clockIsOff: !(Math.abs(Date.parse(sentAt ?? now) - Date.parse(now)) <= CLOCK_TOLERANCE_MS),
-      versionAfter(changeId, route) {
-        const receipt = receipts.get(changeId);
-        return receipt?.routeId === route.id ? receipt.version : null;
+      isCurrent({ version, after }, route) {
+        const basis = after ? receipts.get(after) : { routeId: route.id, version };
+        return basis?.routeId === route.id && basis.version === route.version;
       },
     } satisfies Partial<ChangeContext>);
 

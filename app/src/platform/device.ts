@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deviceCrypto } from './crypto';
+import type { Device } from './device.types';
+import { secrets } from './secrets';
+import { createTabs } from './tabs';
+
+export const device: Device = {
+  storage: AsyncStorage,
+  secrets,
+  crypto: deviceCrypto,
+  tabs: createTabs(),
+  clock: {
+    now: () => Date.now(),
+    after(milliseconds, callback) {
+      const timer = setTimeout(callback, milliseconds);
+      return () => clearTimeout(timer);
+    },
+  },
+};

@@ -1,0 +1,144 @@
+// One sync: send the queue in batches, read the feed to its end, store it, and only then let the
+// answered changes leave the queue. Stopping between any two steps costs only a repeat.
+import { byId, MAX_BATCH_LENGTH, recordsNamedBy } from '@porchlight/domain';
+import type { ChangeResult, FeedPage, Instant, PendingChange, Role } from '@porchlight/domain';
+import { unreachable } from '../api/http';
+import type { SyncService } from '../services/syncService';
+import type { Cache } from './cache';
+import { cacheUpdateFor, joinPages } from './feedPages';
+import type { Outbox } from './outbox';
+import { lostChanges } from './recovery';
+
+// At three bytes a character this still passes a proxy's usual limit of 1 MB.
+const MAX_BATCH_CHARACTERS = 250_000;
+
+interface ExchangeParts {
+  service: SyncService;
+  cache: Cache;
+  outbox: Outbox;
+  now: () => Instant;
+  newId: () => string;
+}
+
+/** Pages gathered so far. They outlast a failure, so a long load on a weak signal still ends. */
+interface Reading {
+  cacheCursor: string;
+  since: string;
+  role: Role;
+  feed?: FeedPage;
+}
+
+function nextBatch(pending: PendingChange[]): PendingChange[] {
+  let size = 0;
+  return pending.slice(0, MAX_BATCH_LENGTH).filter((change, index) => {
+    size += JSON.stringify(change).length;
+    return index === 0 || size <= MAX_BATCH_CHARACTERS;
+  });
+}
+
+export class Exchange {
+  private reading?: Reading;
+
+  constructor(private readonly parts: ExchangeParts) {}
+
+  async run(): Promise<void> {
+    const { outbox } = this.parts;
+    do {
+      const batch = nextBatch(outbox.contents.pending);
+      try {
+        const { feed, isFullLoad, results } = await this.converse(batch);
+        await this.receive(feed, isFullLoad);
+        if (batch.length > 0) await this.settle(results);
+      } catch (error) {
+        if (batch.length > 0) await this.countTry(batch).catch(() => {});
+        throw error;
+      }
+    } while (outbox.contents.pending.length > 0);
+  }
+
+  private async converse(batch: PendingChange[]) {
+    const { cursor, user } = this.parts.cache.head;
+    if (this.reading?.cacheCursor !== cursor) {
+      this.reading = { cacheCursor: cursor, since: cursor, role: user.role };
+    }
+    const { reading } = this;
+    const { results, ...first } = await this.request(reading, batch);
+    for (let page: FeedPage = first; ; page = await this.request(reading, [])) {
+      if (page.user.role !== reading.role) {
+        // Another role sees other records, so nothing read so far counts.
+        Object.assign(reading, { since: '', role: page.user.role, feed: undefined });
+        continue;
+      }
+      const feed = (reading.feed = joinPages(reading.feed, page));
+      if (page.more) continue;
+      this.reading = undefined;
+      return { feed, results, isFullLoad: feed.reset || reading.since === '' };
+    }
+  }
+
+  private async request({ feed, since, role }: Reading, batch: PendingChange[]) {
+    const { service, now } = this.parts;
+    const request = { since: feed?.cursor ?? since, records: role === 'advocate' };
+    if (batch.length === 0) return { ...(await service.pull(request)), results: [] };
+    const changes = batch.map(({ id, entity, payload }) => ({ id, entity, payload }));
+    const reply = await service.push({ ...request, changes, sentAt: now() });
+    if (!batch.every(({ id }, index) => reply.results[index]?.id === id)) throw unreachable();
+    return reply;
+  }
+
+  private async receive(feed: FeedPage, isFullLoad: boolean): Promise<void> {
+    const { cache, now } = this.parts;
+    // Both come before the cursor moves, after which nothing would call for them again.
+    if (isFullLoad) await this.queueLostChanges(feed);
+    if (feed.erased?.length) await this.forget(feed.erased);
+    await cache.update(() => cacheUpdateFor(cache, feed, { isFullLoad, now: now() }));
+  }
+
+  private async queueLostChanges(feed: FeedPage): Promise<void> {
+    const { cache, outbox, now, newId } = this.parts;
+    await cache.load(() => true);
+    const cached = cache.records.assignments.values();
+    const lost = lostChanges(cached, feed.assignments, cache.head, now());
+    await outbox.edit(({ pending, refused }) => {
+      const held = [...pending, ...refused.map(({ change }) => change)];
+      const heldIds = held.map(({ id, payload }) => ('id' in payload ? payload.id : id));
+      const again = lost
+        .filter(({ payload }) => !heldIds.includes(payload.id))
+        .map((change) => ({ ...change, id: newId(), createdAt: now(), tries: 0 }));
+      return { pending: [...again, ...pending] };
+    });
+  }
+
+  /** Drops the drafts and refused notes about students whom the district has erased. */
+  private async forget(assignmentIds: string[]): Promise<void> {
+    const { outbox } = this.parts;
+    await outbox.removeDrafts((key) => assignmentIds.some((id) => key.includes(id)));
+    const isAboutThem = (change: PendingChange) =>
+      recordsNamedBy(change).assignmentIds.some((id) => assignmentIds.includes(id));
+    await outbox.edit(({ refused }) => ({
+      refused: refused.filter(({ change }) => !isAboutThem(change)),
+    }));
+  }
+
+  private settle(results: ChangeResult[]): Promise<void> {
+    const verdicts = byId(results);
+    const now = this.parts.now();
+    return this.parts.outbox.edit(({ pending, refused }) => ({
+      pending: pending.filter(({ id }) => !verdicts.has(id)),
+      refused: refused.concat(
+        pending.flatMap((change) => {
+          const error = verdicts.get(change.id)?.error;
+          return error ? { change, error, refusedAt: now } : [];
+        }),
+      ),
+      lastSentAt: now,
+    }));
+  }
+
+  private countTry(batch: PendingChange[]): Promise<void> {
+    const tried = byId(batch);
+    return this.parts.outbox.edit(({ pending }) => ({
+      pending: pending.map((one) => (tried.has(one.id) ? { ...one, tries: one.tries + 1 } : one)),
+    }));
+  }
+}
