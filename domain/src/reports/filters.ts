@@ -39,7 +39,7 @@ const lastDayField = field
       : to;
   });
 
-const dateRangeFields = {
+export const dateRangeFields = {
   from: field.date().empty('').label('From'),
   to: Joi.any()
     .empty('')

@@ -1,3 +1,5 @@
+export * from './audit';
+export * from './auditActions';
 export * from './calendar';
 export * from './csv';
 export * from './figures';

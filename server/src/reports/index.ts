@@ -1,16 +1,20 @@
 import {
   attemptFiltersSchema,
+  auditFiltersSchema,
   CSV_MIME_TYPE,
   pageFields,
   recordFiltersSchema,
   referralFiltersSchema,
   reportFiltersSchema,
 } from '@porchlight/domain';
-import type { PageRequest, RecordFilters } from '@porchlight/domain';
+import type { AuditFilters, PageRequest, RecordFilters } from '@porchlight/domain';
 import type { FastifyReply } from 'fastify';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
+import { readAuditLog } from './auditLog';
+import { eraseStudent } from './erasure';
 import { exportAssignments, exportAttempts } from './exports';
+import { printHistory } from './history/print';
 import { readOverview } from './overview';
 import { listRecords } from './records';
 
@@ -54,6 +58,32 @@ export const reports: Feature = {
       query: attemptFiltersSchema,
       handle: async ({ context, caller, query, reply }) =>
         download(reply, 'attempts.csv', CSV, await exportAttempts(context, caller, query)),
+    }),
+    endpoint({
+      method: 'GET',
+      url: '/students/:id/history.pdf',
+      summary: 'A student’s contact history across years, as a PDF',
+      access: 'coordinator',
+      async handle({ context, caller, params, reply }) {
+        const pdf = await printHistory(context, caller, params.id);
+        return download(reply, 'contact-history.pdf', 'application/pdf', pdf);
+      },
+    }),
+    endpoint({
+      method: 'DELETE',
+      url: '/students/:id',
+      summary: 'Erase a student and everything recorded about them',
+      access: 'coordinator',
+      status: 204,
+      handle: ({ context, caller, params }) => eraseStudent(context, caller, params.id),
+    }),
+    endpoint({
+      method: 'GET',
+      url: '/audit',
+      summary: 'Who changed what, who signed in, and who exported or printed whose record',
+      access: 'coordinator',
+      query: auditFiltersSchema.append<AuditFilters & PageRequest>(pageFields),
+      handle: ({ context, caller, query }) => readAuditLog(context, caller, query),
     }),
   ],
 };

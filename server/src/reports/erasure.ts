@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Student } from '@porchlight/domain';
+import { findAssignments } from '../assignments/load';
+import { deleteAssignments, storeAssignments } from '../assignments/save';
+import type { Caller, Context } from '../context';
+import { getStudent } from '../students/load';
+import { write, type Writing } from '../writing/write';
+import { householdOf } from './household';
+import { editAssignmentText, editAttemptText, withoutNameOf } from './mentions';
+
+async function removeMentions(writing: Writing, erased: Student, sibling: Student): Promise<void> {
+  const { db } = writing;
+  const studentId = sibling.id;
+  const edit = withoutNameOf(erased, sibling);
+
+  const updates = (await findAssignments(db, { studentId }))
+    .map((before) => ({ before, after: editAssignmentText(before, edit) }))
+    .filter(({ before, after }) => !isDeepStrictEqual(before, after));
+  await storeAssignments(writing, updates);
+  for (const { after } of updates) {
+    writing.audit({ action: 'assignment.redact', recordId: after.id, studentId });
+  }
+
+  const lateNotes = await db.lateNotes.find({ studentId });
+  await db.lateNotes.save(
+    lateNotes.map((note) => ({ ...note, attempt: editAttemptText(note.attempt, edit) })),
+  );
+}
+
+/** Devices hear of it as deleted assignments, which take the student with them. */
+export async function eraseStudent(context: Context, caller: Caller, id: string): Promise<void> {
+  const routeIds = await write(context, caller, async (writing) => {
+    const { db } = writing;
+    const theirs = { studentId: id };
+    const student = await getStudent(writing.visible, id);
+    const assignments = await findAssignments(db, theirs);
+    for (const sibling of await householdOf(db, student, assignments)) {
+      await removeMentions(writing, student, sibling);
+    }
+
+    const changedRouteIds = await deleteAssignments(writing, assignments);
+    await db.removals.update(theirs, { studentId: null });
+    await db.lateNotes.remove(theirs);
+    await db.replacedDetails.remove(theirs);
+    await db.students.remove({ id });
+    writing.audit({ action: 'student.erase', recordId: id, ...theirs });
+    return changedRouteIds;
+  });
+  await context.geo.addRoadLegs(caller.district.id, routeIds);
+}
