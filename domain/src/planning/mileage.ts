@@ -5,6 +5,7 @@ import Joi from 'joi';
 import { compareText, dateIn, groupBy, unique, wallTimeIn } from '../common';
 import type { Instant, PlainDate } from '../common';
 import type { Distance } from '../geo';
+import { csvFile } from '../reports';
 import { visitedStops, type Route, type RouteStop } from '../routes';
 import { legsInMiles, sumMiles } from './figures';
 
@@ -139,8 +140,10 @@ export function mileageByAdvocate(trips: Trip[]): AdvocateMileage[] {
   }));
 }
 
-/** A header, then one row a leg. */
-export function mileageRows(trips: Trip[], timeZone: string): string[][] {
+export const mileageFileName = (month: Month) => `mileage-${month}.csv`;
+
+/** One row a leg. */
+export function mileageCsv(trips: Trip[], timeZone: string): string {
   const rows = trips.flatMap(({ advocateName, date, legs }) =>
     legs.map(({ from, to, arrivedAt, miles, approximate }) => [
       advocateName,
@@ -152,5 +155,5 @@ export function mileageRows(trips: Trip[], timeZone: string): string[][] {
       approximate ? 'yes' : 'no',
     ]),
   );
-  return [['advocate', 'date', 'from', 'to', 'arrived', 'miles', 'approximate'], ...rows];
+  return csvFile([['advocate', 'date', 'from', 'to', 'arrived', 'miles', 'approximate'], ...rows]);
 }

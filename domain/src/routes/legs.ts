@@ -16,6 +16,7 @@ const END = 'end';
 const NO_LEG: Leg = { meters: 0, seconds: 0, approximate: false, polyline: null };
 
 const placeKey = ({ lat, lng }: Point) => `${lat},${lng}`;
+const hopKey = (fromKey: string, to: Point) => `${fromKey}>${placeKey(to)}`;
 
 /** The hop that leads to each waypoint, by the waypoint's id. */
 function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop> {
@@ -27,7 +28,7 @@ function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop>
     if (waypoint.withdrawn) fromKey = waypoint.id;
     const to = pointOf(waypoint);
     if (!to) continue;
-    if (fromKey) hops.set(waypoint.id, { key: `${fromKey}>${placeKey(to)}`, from: from ?? to, to });
+    if (fromKey) hops.set(waypoint.id, { key: hopKey(fromKey, to), from: from ?? to, to });
     from = to;
     fromKey = placeKey(to);
   }
@@ -70,11 +71,13 @@ function storedLegs(route: Route) {
   return { legs, distances, hops: [...planned.values(), ...driven.values()] };
 }
 
-/** The hops that are still straight lines, each once. */
+/** The hops that are still straight lines, each once. One from a withdrawn stop has to stay so. */
 export function approximateHops(route: Route): Hop[] {
   const { legs, distances, hops } = storedLegs(route);
   const straight = hops.filter(
-    ({ key }) => legs.get(key)?.approximate || distances.get(key)?.approximate,
+    ({ key, from, to }) =>
+      key === hopKey(placeKey(from), to) &&
+      (legs.get(key)?.approximate || distances.get(key)?.approximate),
   );
   return [...new Map(straight.map((hop) => [hop.key, hop])).values()];
 }

@@ -22,9 +22,11 @@ export const routeSchema = Joi.object<RouteInput>({
   date: routeDetailFields.date.empty(null).required(),
 });
 
-export const stopsField = Joi.array()
-  .items(Joi.object({ assignmentId: field.id().required(), address: addressField.allow('', null) }))
-  .max(MAX_STOPS)
+export const stopsField = field
+  .list(
+    Joi.object({ assignmentId: field.id().required(), address: addressField.allow('', null) }),
+    MAX_STOPS,
+  )
   .label('The stop list')
   .required();
 

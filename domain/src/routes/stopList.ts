@@ -83,6 +83,7 @@ export function replaceStops(route: Route, inputs: StopInput[], sources: StopSou
 
 /** Adds the visits that the route does not have yet, so it is safe to repeat. */
 export function appendStops(route: Route, inputs: StopInput[], sources: StopSources): Route {
+  assertUnfinished(route);
   const stops = new Map<string, StopInput>();
   for (const stop of [...route.stops, ...inputs]) {
     if (!stops.has(stop.assignmentId)) stops.set(stop.assignmentId, stop);

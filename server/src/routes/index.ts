@@ -13,8 +13,9 @@ import Joi from 'joi';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
 import { applyNow } from '../sync/batch';
+import { mileageEndpoints } from './mileageEndpoints';
 import { getRoute } from './records';
-import { changeRoute, listRoutes, type RouteQuery } from './service';
+import { changeRoute, listRouteAssignments, listRoutes, type RouteQuery } from './service';
 
 const DETAILS = Object.keys(routeDetailFields);
 
@@ -50,6 +51,13 @@ export const routes: Feature = {
       access: 'staff',
       handle: ({ context, caller, params }) =>
         getRoute(context.store.scoped(caller.scope), params.id),
+    }),
+    endpoint({
+      method: 'GET',
+      url: '/routes/:id/assignments',
+      summary: 'The assignments that a route visits',
+      access: 'staff',
+      handle: ({ context, caller, params }) => listRouteAssignments(context, caller, params.id),
     }),
     endpoint({
       method: 'POST',
@@ -124,5 +132,6 @@ export const routes: Feature = {
           payload: { ...body, routeId, assignmentId },
         }),
     }),
+    ...mileageEndpoints,
   ],
 };

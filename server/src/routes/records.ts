@@ -6,10 +6,12 @@ import type { RouteRow } from './rows';
 
 export async function toRoutes(db: Tables, rows: RouteRow[]): Promise<Route[]> {
   const nameOf = await advocateNames(db, rows);
-  return rows.map(({ assignmentIds, awaitsRoads, stamp, ...route }) => ({
-    ...route,
-    advocateName: nameOf(route.advocateId),
-  }));
+  return rows.map(
+    ({ assignmentIds, awaitsRoads, firstArrivalAt, lastArrivalAt, stamp, ...route }) => ({
+      ...route,
+      advocateName: nameOf(route.advocateId),
+    }),
+  );
 }
 
 export async function findRoutes(
@@ -28,10 +30,13 @@ export async function getRoute(db: Tables, id: string): Promise<Route> {
 
 export function toRouteRow(route: Route, stamp: number): RouteRow {
   const { advocateName, ...stored } = route;
+  const visited = visitedStops(route);
   return {
     ...stored,
     assignmentIds: route.stops.map(({ assignmentId }) => assignmentId),
     awaitsRoads: approximateHops(route).length > 0,
+    firstArrivalAt: visited[0]?.arrivedAt ?? null,
+    lastArrivalAt: visited.at(-1)?.arrivedAt ?? null,
     stamp,
   };
 }

@@ -1,23 +1,19 @@
 import { field, withoutUndefined } from '@porchlight/domain';
 import type {
+  AssignmentDetail,
   NewChange,
   Page,
   PageRequest,
-  PlainDate,
   Route,
-  RouteState,
+  RouteFilters,
 } from '@porchlight/domain';
+import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { cursorReader, pageOf } from '../http/paging';
 import { applyNow } from '../sync/batch';
 import { findRoutes, getRoute } from './records';
 
-export interface RouteQuery extends PageRequest {
-  advocateId?: string;
-  state?: RouteState;
-  from?: PlainDate;
-  to?: PlainDate;
-}
+export type RouteQuery = RouteFilters & PageRequest;
 
 const readCursor = cursorReader(field.date(), field.id());
 
@@ -32,6 +28,17 @@ export async function listRoutes(
     { orderBy: ['date', 'id'], descending: true, after: readCursor(cursor), limit: limit + 1 },
   );
   return pageOf(routes, limit, ({ date, id }) => [date, id]);
+}
+
+export async function listRouteAssignments(
+  context: Context,
+  caller: Caller,
+  routeId: string,
+): Promise<Page<AssignmentDetail>> {
+  const db = context.store.scoped(caller.scope);
+  const { stops } = await getRoute(db, routeId);
+  const ids = stops.filter(({ withdrawn }) => !withdrawn).map(({ assignmentId }) => assignmentId);
+  return { items: await findAssignments(db, { id: { in: ids } }), nextCursor: null };
 }
 
 /** Applies the changes as one, and answers with the route that they leave. */
