@@ -1,3 +1,4 @@
+import { formatDate } from '../common';
 import { ABSENCE_REASON_LABELS, NO_CONTACT_RESULT_LABELS, type Outcome } from './types';
 
 type Described = Pick<Outcome, 'contactMade' | 'personContacted' | 'absenceReason' | 'result'>;
@@ -12,3 +13,6 @@ export function describeAttempt(attempt: Described): string {
   const reason = attempt.absenceReason && ABSENCE_REASON_LABELS[attempt.absenceReason];
   return [headline(attempt), reason].filter(Boolean).join(' · ');
 }
+
+export const describeFollowUp = ({ followUpDate }: Pick<Outcome, 'followUpDate'>) =>
+  followUpDate ? `Follow-up needed by ${formatDate(followUpDate)}` : 'Follow-up needed';

@@ -1,6 +1,6 @@
 // The Outcome form's rules: what it starts with, what applies, and the changes that it becomes.
 import type { Assignment, AssignmentType } from '../assignments';
-import { refuse, type Instant } from '../common';
+import { changedFields, refuse, type Instant } from '../common';
 import { stopFor, type Route } from '../routes';
 import type { NewChange } from '../sync';
 import { isInFuture } from './record';
@@ -27,10 +27,17 @@ export const asksForPhone = ({ contactMade, result }: Answered) =>
   !contactMade && result === 'bad_number';
 
 /** A form keeps what was typed under "Yes" in case of a slip, but does not save it under "No". */
-export function asShown<Entry extends Outcome>(entry: Entry): Entry {
+function asShown<Entry extends Outcome>(entry: Entry): Entry {
   return entry.contactMade
     ? { ...entry, result: null }
     : { ...entry, personContacted: null, absenceReason: null };
+}
+
+/** Only what was changed, so that a correction cannot undo another that it never saw. */
+export function correctedFields(opened: Outcome, corrected: Outcome): Partial<Outcome> {
+  const after = asShown(corrected);
+  const changed = changedFields(asShown(opened), after);
+  return Object.fromEntries(changed.map((name) => [name, after[name]]));
 }
 
 /** Siblings start ticked when the advocate came for them too, on the same route. */

@@ -1,5 +1,5 @@
 import type { Acting } from '../accounts';
-import { isClosed, withStatus, type AssignmentDetail } from '../assignments';
+import { isClosed, withStatus, type AssignmentDetail, type StatusChange } from '../assignments';
 import { compareText, dateIn, type Instant, type PlainDate } from '../common';
 import type { Attempt, Outcome } from './types';
 
@@ -67,3 +67,18 @@ export function withAttempt(
     acting,
   );
 }
+
+/** Attempts and status changes together, newest first. */
+export function timelineOf({
+  attempts,
+  statusChanges,
+}: AssignmentDetail): (Attempt | StatusChange)[] {
+  const timeOf = (event: Attempt | StatusChange) =>
+    'status' in event ? event.at : happenedAt(event);
+  return [...attempts, ...statusChanges]
+    .sort((a, b) => compareText(timeOf(a), timeOf(b)))
+    .reverse();
+}
+
+export const isOnlyContact = ({ attempts }: AssignmentDetail, { id }: Attempt) =>
+  attempts.every((attempt) => (attempt.contactMade && !attempt.voided) === (attempt.id === id));

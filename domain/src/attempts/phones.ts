@@ -1,5 +1,5 @@
 // Phone fields are free text, as rosters and people write them. Only digits reach the dialer.
-import { foldText } from '../common';
+import { foldText, groupBy, unique } from '../common';
 import type { Contact, Student } from '../students';
 
 const GAP = String.raw`[\s.\u2010-\u2015-]*`;
@@ -35,22 +35,27 @@ export const barredContacts = ({ contacts }: Pick<Student, 'contacts'>) =>
 export const hasDoorWarnings = (student: Pick<Student, 'contacts' | 'safetyNote'>) =>
   student.safetyNote !== null || barredContacts(student).length > 0;
 
-/** Each number once, the guardian's first. Do-not-contact bars the person and their number alike. */
-export function calleesOf(
-  student: Pick<Student, 'guardianName' | 'guardianPhone' | 'contacts'>,
-): Callee[] {
-  const barred = barredContacts(student);
-  const barredNames = new Set(barred.map(({ name }) => foldText(name)).filter(Boolean));
-  const taken = new Set(barred.flatMap(({ phone }) => phoneNumbersIn(phone)).map(lineOf));
-  const guardian = {
-    name: student.guardianName,
-    relationship: 'Guardian',
-    phone: student.guardianPhone,
-  };
-  return [guardian, ...student.contacts]
-    .filter(({ name }) => !barredNames.has(foldText(name)))
-    .flatMap(({ name, relationship, phone }) =>
-      phoneNumbersIn(phone).map((number) => ({ name, relationship, ...number })),
-    )
-    .filter((callee) => !taken.has(lineOf(callee)) && taken.add(lineOf(callee)));
+type Family = Pick<Student, 'guardianName' | 'guardianPhone' | 'contacts'>;
+
+/** The guardian first. One who is also listed as a do-not-contact is left out like any other. */
+function allowedContacts(family: Family) {
+  const { guardianName: name, guardianPhone: phone, contacts } = family;
+  const barredNames = new Set(barredContacts(family).map((contact) => foldText(contact.name)));
+  return [{ name, phone, relationship: 'Guardian' }, ...contacts].filter(
+    (contact) => !barredNames.has(foldText(contact.name)),
+  );
+}
+
+export const peopleToContact = (family: Family) =>
+  unique(allowedContacts(family).flatMap(({ name }) => name || []));
+
+/** Each number once, and none that a do-not-contact shares. */
+export function calleesOf(family: Family): Callee[] {
+  const barred = barredContacts(family).flatMap(({ phone }) => phoneNumbersIn(phone).map(lineOf));
+  const callees = allowedContacts(family).flatMap(({ name, relationship, phone }) =>
+    phoneNumbersIn(phone).map((number) => ({ name, relationship, ...number })),
+  );
+  return [...groupBy(callees, lineOf)].flatMap(([line, [first]]) =>
+    barred.includes(line) ? [] : first,
+  );
 }

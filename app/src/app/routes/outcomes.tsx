@@ -1,10 +1,116 @@
-import { NotLoaded } from '../../components/common';
+import { check, field, isClosed, mayRevise } from '@porchlight/domain';
+import type { AssignmentDetail, Attempt } from '@porchlight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { toast } from '../../components/common';
 import { useAssignment } from '../../hooks/door/useAssignment';
-import type { Pages } from '../pages';
+import { useCorrectionForm } from '../../hooks/door/useCorrectionForm';
+import { useOutcomeDraft } from '../../hooks/door/useOutcomeDraft';
+import { useOutcomeForm } from '../../hooks/door/useOutcomeForm';
+import { useOutcomeSubject, type OutcomeSubject } from '../../hooks/door/useOutcomeSubject';
+import type { StackParams } from '../../hooks/navigation';
+import { useOnline, useSession } from '../../hooks/useClient';
+import { AssignmentScreen } from '../../screens/private/door/AssignmentScreen';
+import { CorrectAttemptScreen } from '../../screens/private/door/CorrectAttemptScreen';
+import { OutcomeScreen } from '../../screens/private/door/OutcomeScreen';
+import { UnavailableScreen } from '../../screens/private/door/UnavailableScreen';
+import type { PageProps, Pages } from '../pages';
 
-export function AssignmentPane({ id }: { id: string; onClose: () => void }) {
-  const { error, refetch } = useAssignment(id);
-  return <NotLoaded error={error} onRetry={refetch} />;
+/** With `onClose` it is the pane beside the table; without, a page. */
+export function AssignmentPane({ id, onClose }: { id: string; onClose?: () => void }) {
+  const { navigate } = useNavigation();
+  const loaded = useAssignment(id);
+  const studentId = loaded.assignment?.studentId;
+  return (
+    <AssignmentScreen
+      {...loaded}
+      isCoordinator={useSession().isCoordinator}
+      hasDraft={Boolean(useOutcomeDraft(loaded.assignment)?.entry)}
+      onRecord={() => navigate('Outcome', { id })}
+      onCorrect={(attemptId) => navigate('CorrectAttempt', { id, attemptId })}
+      onEdit={() => navigate('EditAssignment', { id })}
+      onOpenStudent={(student) => navigate('Student', { id: student })}
+      onAssignFollowUp={(dueDate) =>
+        navigate('NewAssignment', { followUpOf: id, studentId, dueDate })
+      }
+      onHide={onClose}
+    />
+  );
 }
 
-export const outcomesPages: Pages = {};
+const AssignmentPage = ({ route }: PageProps<'Assignment'>) => (
+  <AssignmentPane id={route.params.id} />
+);
+
+function OutcomeEditor({ subject, isLate }: { subject: OutcomeSubject; isLate: boolean }) {
+  const { goBack } = useNavigation();
+  const online = useOnline();
+  const form = useOutcomeForm(subject, () => {
+    toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.');
+    goBack();
+  });
+  return <OutcomeScreen subject={subject} form={form} isLate={isLate} />;
+}
+
+function Outcome({ params }: { params: StackParams['Outcome'] }) {
+  const { subject, isLate, ...loading } = useOutcomeSubject(params);
+  // A draft that was begun before the close can still go to a coordinator.
+  if (subject && (!isClosed(subject.assignment) || subject.draft.entry)) {
+    return <OutcomeEditor subject={subject} isLate={isLate} />;
+  }
+  const closed = 'This assignment is closed. Ask a coordinator if there is more to record.';
+  return (
+    <UnavailableScreen title="Outcome" lockedBecause={subject ? closed : undefined} {...loading} />
+  );
+}
+
+// A link can change an open page's parameters, and the key gives the next child a form of their own.
+const OutcomePage = ({ route: { params } }: PageProps<'Outcome'>) => (
+  <Outcome key={`${params.id}:${params.refusedId}`} params={params} />
+);
+
+function CorrectionEditor(record: { assignment: AssignmentDetail; attempt: Attempt }) {
+  const { goBack } = useNavigation();
+  const form = useCorrectionForm(record.attempt, ({ voided }) => {
+    toast.success(voided ? 'Attempt voided' : 'Correction saved');
+    goBack();
+  });
+  return <CorrectAttemptScreen {...record} form={form} />;
+}
+
+function CorrectAttemptPage({ route: { params } }: PageProps<'CorrectAttempt'>) {
+  const { user } = useSession();
+  const { assignment, ...loading } = useAssignment(params.id);
+  const attempt = assignment?.attempts.find(({ id }) => id === params.attemptId);
+  if (assignment && attempt && mayRevise(assignment, attempt, user)) {
+    return <CorrectionEditor key={attempt.id} assignment={assignment} attempt={attempt} />;
+  }
+  const locked = assignment && 'You cannot correct this attempt. Go back to see its history.';
+  return <UnavailableScreen title="Correct attempt" lockedBecause={locked} {...loading} />;
+}
+
+function readInstant(text: string) {
+  const checked = check(field.instant(), text);
+  return checked.fields ? undefined : checked.value;
+}
+
+export const outcomesPages: Pages = {
+  Assignment: {
+    component: AssignmentPage,
+    title: 'Assignment',
+    path: 'assignments/:id',
+    access: 'staff',
+  },
+  Outcome: {
+    component: OutcomePage,
+    title: 'Outcome',
+    path: 'assignments/:id/outcome',
+    parse: { arrivedAt: readInstant, byPhone: (text) => text === 'true' },
+    access: 'staff',
+  },
+  CorrectAttempt: {
+    component: CorrectAttemptPage,
+    title: 'Correct attempt',
+    path: 'assignments/:id/attempts/:attemptId',
+    access: 'staff',
+  },
+};

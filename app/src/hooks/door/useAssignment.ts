@@ -1,4 +1,4 @@
-import { refuse, Refusal, type AssignmentDetail } from '@porchlight/domain';
+import { refuse, Refusal, UUID_PATTERN, type AssignmentDetail } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useClient, useSession, useWork } from '../useClient';
@@ -26,6 +26,7 @@ export function useAssignment(id: string): LoadedAssignment {
     staleTime: 0,
     gcTime: 0,
     async queryFn() {
+      if (!UUID_PATTERN.test(id)) throw NOT_FOUND;
       if (isCoordinator) client.keepOpened(await client.services.assignments.get(id));
       else await client.loadAssignments([id]);
       return id;

@@ -1,0 +1,40 @@
+import { formatDate, gradeLabel, isFollowUpDue, isOverdue, studentName } from '@porchlight/domain';
+import type { AssignmentDetail } from '@porchlight/domain';
+import { View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
+import { Avatar, Pill, StatusPill, Text, WaitingPill } from '../common';
+
+export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail }) {
+  const today = useToday();
+  const { student, followUpDate } = assignment;
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={studentName(student)} />
+        <View className="flex-1">
+          <Text variant="name" heading={2}>
+            {studentName(student)}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {gradeLabel(assignment.grade)} · {assignment.school}
+          </Text>
+          <Text variant="secondary" color="muted" selectable>
+            Student ID {student.studentNumber}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <StatusPill status={assignment.status} />
+        {isOverdue(assignment, today) && <Pill label="Overdue" tone="danger" />}
+        {followUpDate !== null && (
+          <Pill
+            icon="flag"
+            label={`Follow-up ${formatDate(followUpDate, 'MMM D')}`}
+            tone={isFollowUpDue(assignment, today) ? 'warning' : 'muted'}
+          />
+        )}
+        <WaitingPill recordId={assignment.id} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  assignmentEditSchema,
+  formatDate,
+  isOpen,
+  MIN_CLOSE_NOTE_LENGTH,
+  STATUS_LABELS,
+} from '@porchlight/domain';
+import type { Assignment, PlainDate } from '@porchlight/domain';
+import { useState } from 'react';
+import { useStatusMove } from '../../hooks/door/useStatusMove';
+import { useOfflineReason } from '../../hooks/useClient';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { Banner, CheckRow, Text, TextField, toast } from '../common';
+import { FormSheet } from '../modals';
+
+interface CloseSheetProps {
+  assignment: Assignment;
+  onAssignFollowUp: (dueDate: PlainDate) => void;
+  onClose: () => void;
+}
+
+export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheetProps) {
+  const { followUpDate, version } = assignment;
+  const move = useStatusMove(assignment);
+  const [carryOn, setCarryOn] = useState(false);
+  const isUnreached = isOpen(assignment);
+  const status = isUnreached ? 'pending_closed' : 'completed_closed';
+
+  const form = useSchemaForm(assignmentEditSchema, { version, closeNote: '' }, async (edit) => {
+    await move(status, edit.closeNote);
+    toast.success('Assignment closed');
+    onClose();
+    if (carryOn && followUpDate) onAssignFollowUp(followUpDate);
+  });
+  return (
+    <FormSheet
+      title={`Close as ${STATUS_LABELS[status]}`}
+      form={form}
+      submitLabel="Close assignment"
+      disabledBecause={useOfflineReason()}
+      onClose={onClose}
+    >
+      <Text color="muted">
+        {isUnreached
+          ? 'The family has not been reached. You can reopen it later.'
+          : 'The advocate can add nothing more to it, and it cannot be reopened.'}
+      </Text>
+      {followUpDate !== null && (
+        <>
+          <Banner
+            tone="warning"
+            title="A follow-up is outstanding"
+            message={`It is due ${formatDate(followUpDate)}. Closing ends it.`}
+          />
+          <CheckRow label="Turn it into a new assignment" value={carryOn} onChange={setCarryOn} />
+        </>
+      )}
+      <TextField
+        label="Note"
+        multiline
+        hint={isUnreached ? `At least ${MIN_CLOSE_NOTE_LENGTH} characters.` : 'Optional.'}
+        {...form.field('closeNote')}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { isOpenVisit, type AssignmentDetail } from '@porchlight/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { Button } from '../common';
+import { AddToRouteSheet } from '../routes/AddToRouteSheet';
+import { CallButton } from './CallButton';
+import { NavigateButton } from './NavigateButton';
+
+const IN_ROW = { small: true, className: 'grow' };
+
+export function ContactButtons({ assignment }: { assignment: AssignmentDetail }) {
+  const [choosingRoute, setChoosingRoute] = useState(false);
+  const drives = !useSession().isCoordinator && assignment.type === 'home_visit';
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <CallButton {...IN_ROW} assignment={assignment} />
+      {drives && <NavigateButton {...IN_ROW} assignment={assignment} />}
+      {drives && isOpenVisit(assignment) && (
+        <Button
+          {...IN_ROW}
+          look="tinted"
+          icon="add"
+          label="Add to route"
+          onPress={() => setChoosingRoute(true)}
+        />
+      )}
+      {choosingRoute && (
+        <AddToRouteSheet assignment={assignment} onClose={() => setChoosingRoute(false)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { isOnlyContact, resultsFor, studentName } from '@porchlight/domain';
+import type { AssignmentDetail, Attempt } from '@porchlight/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, Text, TextField } from '../../../components/common';
+import {
+  ContactFields,
+  DateFields,
+  NotesField,
+  PersonField,
+  ReasonField,
+} from '../../../components/door/OutcomeFields';
+import { VoidSheet } from '../../../components/door/VoidSheet';
+import { LeaveGuard } from '../../../components/modals';
+import type { CorrectionForm } from '../../../hooks/door/useCorrectionForm';
+import { DetailPage, PageScroll } from '../../../layouts';
+
+interface CorrectAttemptScreenProps {
+  assignment: AssignmentDetail;
+  attempt: Attempt;
+  form: CorrectionForm;
+}
+
+export function CorrectAttemptScreen({ assignment, attempt, form }: CorrectAttemptScreenProps) {
+  const [voiding, setVoiding] = useState(false);
+  const { student, type } = assignment;
+  const { contactMade, reason } = form.values;
+  const footer = (
+    <>
+      <Banner message={form.failure} />
+      <View className="flex-row gap-3">
+        <Button look="danger" label="Void" onPress={() => setVoiding(true)} />
+        <Button label="Save correction" className="flex-1" busy={form.busy} onPress={form.submit} />
+      </View>
+    </>
+  );
+  return (
+    <DetailPage title="Correct attempt" footer={footer}>
+      <PageScroll>
+        <View>
+          <Text variant="dialog" heading={2}>
+            {studentName(student)}
+          </Text>
+          <Text variant="secondary" color="muted">
+            The earlier version stays in the history.
+          </Text>
+        </View>
+        <TextField label="Reason for the correction" {...form.field('reason')} />
+        <ContactFields form={form} results={resultsFor(type, attempt.byPhone)} />
+        {contactMade && <PersonField form={form} student={student} />}
+        {contactMade && <ReasonField {...form.field('absenceReason')} />}
+        <NotesField {...form.field('notes')} />
+        <DateFields form={form} />
+      </PageScroll>
+      {voiding ? (
+        <VoidSheet
+          reason={reason}
+          reopensAssignment={
+            assignment.status === 'completed' && isOnlyContact(assignment, attempt)
+          }
+          onVoid={form.voidAttempt}
+          onClose={() => setVoiding(false)}
+        />
+      ) : (
+        <LeaveGuard form={form} />
+      )}
+    </DetailPage>
+  );
+}
