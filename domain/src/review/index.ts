@@ -1,4 +1,6 @@
+export * from './describeChange';
 export * from './lateNotes';
 export * from './proposals';
 export * from './schemas';
+export * from './secondChances';
 export * from './types';

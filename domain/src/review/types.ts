@@ -1,5 +1,6 @@
-import type { Assignment } from '../assignments';
+import type { Assignment, AssignmentDetail } from '../assignments';
 import type { Attempt } from '../attempts';
+import type { Route } from '../routes';
 import type { Student } from '../students';
 
 /** An outcome that arrived after its assignment was closed, moved or deleted. */
@@ -38,4 +39,10 @@ export interface ProposalDecision {
 export interface ReviewCounts {
   lateNotes: number;
   studentsWithProposals: number;
+}
+
+/** What a device has at hand. */
+export interface HeldRecords {
+  assignments: ReadonlyMap<string, AssignmentDetail>;
+  routes: ReadonlyMap<string, Route>;
 }

@@ -1,3 +1,18 @@
-import { useQueue } from '../useClient';
+import { useQuery } from '@tanstack/react-query';
+import { useQueue, useServices, useSession } from '../useClient';
 
-export const useAttentionCount = () => useQueue((queue) => queue.refused.length);
+const RECOUNT_MS = 60_000;
+
+/** An advocate's count is read from the device. A coordinator's costs one small request a minute. */
+export function useAttentionCount(): number {
+  const refused = useQueue((queue) => queue.refused.length);
+  const { data: toReview = 0 } = useQuery({
+    queryKey: ['review', 'counts'],
+    queryFn: useServices().review.counts,
+    select: ({ lateNotes, studentsWithProposals }) => lateNotes + studentsWithProposals,
+    enabled: useSession().isCoordinator,
+    staleTime: RECOUNT_MS,
+    refetchInterval: RECOUNT_MS,
+  });
+  return refused + toReview;
+}

@@ -1,4 +1,4 @@
-import { isClosed, refuse, siblingsAtDoor } from '@porchlight/domain';
+import { attemptIdOf, isClosed, refuse, siblingsAtDoor } from '@porchlight/domain';
 import type { AssignmentDetail, Change, Instant, Route } from '@porchlight/domain';
 import { useState } from 'react';
 import type { Client } from '../../client';
@@ -37,7 +37,7 @@ function subjectFor(
     assignment,
     draft,
     siblings: refused || byPhone ? [] : siblingsAtDoor(assignment, assignments.values(), route),
-    attemptId: refused ? (refused.payload.id ?? refused.id) : client.newId(),
+    attemptId: refused ? attemptIdOf(refused) : client.newId(),
     openedAt: new Date().toISOString(),
     byPhone: byPhone && assignment.type === 'home_visit',
     arrivedAt,
