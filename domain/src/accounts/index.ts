@@ -1,3 +1,4 @@
+export * from './passwordAdvice';
 export * from './schemas';
 export * from './serverAddress';
 export * from './team';

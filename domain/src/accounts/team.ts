@@ -3,7 +3,7 @@ import type { TeamMember } from './types';
 type Standing = Pick<TeamMember, 'id' | 'role' | 'active' | 'invited'>;
 
 export const LAST_COORDINATOR_MESSAGE =
-  'A district needs a coordinator who can sign in. Add another one first.';
+  'A district needs a coordinator. Make someone else one before removing this one.';
 
 const coordinates = ({ role, active }: Standing) => role === 'coordinator' && active;
 

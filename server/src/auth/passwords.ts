@@ -4,8 +4,8 @@ import { newPasswordSchema, refuse, validate } from '@porchlight/domain';
 // OWASP's setting for argon2id, which is the library's default algorithm.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-// zxcvbn gives 2 to what would outlast a million guesses.
-const LOWEST_SCORE = 2;
+// As zxcvbn counts them, eight characters without a pattern pass, and "Summer2026!" does not.
+const FEWEST_GUESSES = 1e8;
 // Its time grows steeply with length and with each reading of "p@55w0rd" that it tries.
 const EFFORT = { maxLength: 64, l33tMaxSubstitutions: 8 };
 
@@ -32,7 +32,7 @@ export async function hashNewPassword(password: string, email: string): Promise<
   validate(newPasswordSchema, { password });
   const ownWords = ['porchlight', email, ...email.split('@')];
   estimator ??= loadEstimator();
-  if ((await estimator).check(password, ownWords).score < LOWEST_SCORE) {
+  if ((await estimator).check(password, ownWords).guesses < FEWEST_GUESSES) {
     throw refuse.invalid({
       password: 'That password is too common or too easy to guess. Try a few unrelated words.',
     });

@@ -1,6 +1,6 @@
 import type { TeamMember } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useServices, useSession } from '../useClient';
 
 const takesWork = ({ role, active }: TeamMember) => role === 'advocate' && active;
@@ -14,5 +14,6 @@ export function useAdvocates() {
     enabled: useSession().isCoordinator,
   });
   const advocates = useMemo(() => data?.filter(takesWork), [data]);
-  return { advocates, everyone: data, error, refetch: () => refetch() };
+  const reload = useCallback(() => refetch({ cancelRefetch: false }), [refetch]);
+  return { advocates, everyone: data, error, refetch: reload };
 }

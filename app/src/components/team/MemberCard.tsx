@@ -1,0 +1,36 @@
+import { ROLE_LABELS, type TeamMember } from '@porchlight/domain';
+import { useWhen } from '../../hooks/account/useWhen';
+import { PersonCard, Pill } from '../common';
+
+interface MemberCardProps {
+  member: TeamMember;
+  isSelf: boolean;
+  onPress: () => void;
+}
+
+export function MemberCard({ member, isSelf, onPress }: MemberCardProps) {
+  const when = useWhen();
+  const { name, email, role, active, invited, openCount, overdueCount, lastSyncAt } = member;
+  const inTheField = role === 'advocate' && active && !invited;
+  const lastSync = lastSyncAt ? `Synced ${when(lastSyncAt)}` : 'Not synced yet';
+  return (
+    <PersonCard
+      name={name}
+      detail={`${ROLE_LABELS[role]}${isSelf ? ' (you)' : ''}\n${inTheField ? lastSync : email}`}
+      onPress={onPress}
+    >
+      {(inTheField || invited || !active || openCount > 0) && (
+        <>
+          {!active && <Pill label="Deactivated" />}
+          {active && invited && <Pill label="Invited" tone="warning" icon="mail-outline" />}
+          {(inTheField || openCount > 0) && (
+            <Pill label={`${openCount.toLocaleString('en-US')} open`} tone="accent" />
+          )}
+          {overdueCount > 0 && (
+            <Pill label={`${overdueCount.toLocaleString('en-US')} overdue`} tone="danger" />
+          )}
+        </>
+      )}
+    </PersonCard>
+  );
+}

@@ -1,0 +1,21 @@
+import { MIN_PASSWORD_LENGTH } from './schemas';
+
+const VARIED_CHARACTERS = 6;
+const ENCOURAGED_LENGTH = 15;
+
+/**
+ * Steps towards a good password, each counting only after those before it. They are advice while
+ * typing: whether a password is a common one is known only to the server.
+ */
+export function passwordAdvice(password: string): { label: string; met: boolean }[] {
+  const longEnough = password.length >= MIN_PASSWORD_LENGTH;
+  const varied = longEnough && /\D/.test(password) && new Set(password).size >= VARIED_CHARACTERS;
+  return [
+    { label: `At least ${MIN_PASSWORD_LENGTH} characters`, met: longEnough },
+    { label: 'Not just numbers or repeats', met: varied },
+    {
+      label: `Best: ${ENCOURAGED_LENGTH} or more, such as a few unrelated words`,
+      met: varied && password.length >= ENCOURAGED_LENGTH,
+    },
+  ];
+}
