@@ -1,8 +1,14 @@
 // What an advocate does to a list of stops, as the changes to save. Each keeps siblings together.
-import type { PlainDate } from '../common';
-import { pendingStops, type Route, type RouteInput, type StopInput } from '../routes';
+
+import {
+  pendingStops,
+  type Route,
+  type RouteInput,
+  type RouteStop,
+  type StopInput,
+} from '../routes';
 import type { NewChange } from '../sync';
-import { withSiblingsTogether, type PlannedStop, type Visits } from './doors';
+import { doorsOf, withSiblingsTogether, type PlannedStop, type Visits } from './doors';
 
 export const visitIdsOf = (stops: StopInput[]) => stops.map(({ assignmentId }) => assignmentId);
 
@@ -43,6 +49,15 @@ export function toReorder(route: Route, visitIds: string[], visits: Visits): New
   return isSameOrder(stops, route.stops) ? [] : [listOf(route, stops.map(bare))];
 }
 
+/** Moves the door that has this visit one place up or down. */
+export function toMoveDoor(route: Route, visitId: string, by: -1 | 1, visits: Visits): NewChange[] {
+  const doors = doorsOf(route, visits).map(visitIdsOf);
+  const from = doors.findIndex((door) => door.includes(visitId));
+  if (from < 0 || !doors[from + by]) return [];
+  doors.splice(from + by, 0, ...doors.splice(from, 1));
+  return toReorder(route, doors.flat(), visits);
+}
+
 /** Puts these straight after the finished stops, so that no leg leads back through one of those. */
 export function toVisitNext(route: Route, visitIds: string[], visits: Visits): NewChange[] {
   const finished = visitIdsOf(route.stops.filter(({ state }) => state !== 'pending'));
@@ -68,17 +83,24 @@ export function toReaddress(
   return [listOf(route, stops.map(bare).map(readdress))];
 }
 
-/** The pending stops become a draft for that date. A route with nothing finished moves whole. */
-export function toMoveRest(route: Route, date: PlainDate, newRouteId: string): NewChange[] {
-  const { id: routeId, name, start, end } = route;
-  const rest = pendingStops(route).map(({ assignmentId, address }) => ({ assignmentId, address }));
-  if (rest.length === route.stops.length) {
-    return [{ entity: 'routeDetails', payload: { routeId, date } }];
+/** The pending stops become the draft `rest`. A route with nothing finished moves whole. */
+export function toMoveRest(route: Route, rest: Required<RouteInput>): NewChange[] {
+  const { id: routeId, start, end } = route;
+  const stops = pendingStops(route).map(({ assignmentId, address }) => ({ assignmentId, address }));
+  if (stops.length === route.stops.length) {
+    return [{ entity: 'routeDetails', payload: { routeId, name: rest.name, date: rest.date } }];
   }
-  const ends: NewChange = { entity: 'routeDetails', payload: { routeId: newRouteId, start, end } };
+  const ends: NewChange = { entity: 'routeDetails', payload: { routeId: rest.id, start, end } };
   return [
-    ...toCreateRoute({ id: newRouteId, name, date }, rest),
+    ...toCreateRoute(rest, stops),
     ...(start || end ? [ends] : []),
-    ...toRemoveStops(route, visitIdsOf(rest)),
+    ...toRemoveStops(route, visitIdsOf(stops)),
   ];
+}
+
+export function toMarkStops(stops: RouteStop[], state: 'skipped' | 'pending'): NewChange[] {
+  return stops.map(({ routeId, assignmentId }) => ({
+    entity: 'stop',
+    payload: { routeId, assignmentId, state },
+  }));
 }

@@ -1,7 +1,15 @@
+import dayjs from 'dayjs';
 import { isOpenVisit, isOverdue, type AssignmentWithStudent } from '../assignments';
-import { compareText, groupBy, householdKey, type PlainDate } from '../common';
+import { addDays, compareText, groupBy, householdKey, type PlainDate } from '../common';
 import { haversineMeters } from '../geo';
 import { sharedPoint } from './doors';
+
+const WEEKEND = [0, 6];
+
+export function nextWeekday(date: PlainDate): PlainDate {
+  const next = addDays(date, 1);
+  return WEEKEND.includes(dayjs(next).day()) ? nextWeekday(next) : next;
+}
 
 /** The visits that a route can take, earliest due first. */
 export function openVisitsByDueDate<Visit extends AssignmentWithStudent>(all: Iterable<Visit>) {

@@ -1,6 +1,6 @@
 // A stop is one child's visit; a door is where the advocate parks. Siblings share a door.
 import type { AssignmentWithStudent } from '../assignments';
-import { groupBy, householdKey } from '../common';
+import { groupBy, householdKey, unique } from '../common';
 import { pointOf, type MaybePoint, type Point } from '../geo';
 import { isUnfinished, pendingStops } from '../routes';
 import type { Route, RouteStop, StopInput, StopState } from '../routes';
@@ -58,4 +58,37 @@ export function plannedVisits(routes: Iterable<Route>, exceptRouteId?: string): 
       .filter((route) => isUnfinished(route) && route.id !== exceptRouteId)
       .flatMap((route) => pendingStops(route).map((stop) => [stop.assignmentId, route] as const)),
   );
+}
+
+export function visitsAt<Visit>(
+  door: Door,
+  visits: Pick<ReadonlyMap<string, Visit>, 'get'>,
+): Visit[] {
+  return door.flatMap((stop) => (stop.withdrawn ? [] : (visits.get(stop.assignmentId) ?? [])));
+}
+
+/**
+ * The door's first visit, with what holds for the whole home: a warning on one child's record
+ * must show at their sibling's too.
+ */
+export function householdVisit(visits: AssignmentWithStudent[]): AssignmentWithStudent | undefined {
+  const [first] = visits;
+  if (!first || visits.length === 1) return first;
+  const students = visits.map(({ student }) => student);
+  const notes = students.flatMap(({ safetyNote }) => safetyNote ?? []);
+  const date = notes
+    .map((note) => note.date)
+    .sort()
+    .at(-1);
+  const contacts = groupBy(
+    students.flatMap((student) => student.contacts),
+    (contact) => JSON.stringify(contact),
+  );
+  const student = {
+    ...first.student,
+    ...sharedPoint(students),
+    safetyNote: date ? { date, text: unique(notes.map(({ text }) => text)).join('\n') } : null,
+    contacts: [...contacts.values()].map(([contact]) => contact),
+  };
+  return { ...first, student };
 }

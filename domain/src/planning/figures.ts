@@ -1,6 +1,7 @@
 // Metres and seconds are stored; miles and minutes are shown, rounded so that the parts add up.
 import { METERS_PER_MILE } from '../geo';
 import type { Route } from '../routes';
+import type { Door } from './doors';
 
 export interface Drive {
   miles: number;
@@ -39,16 +40,15 @@ export function totalDrive({ stops, totalMeters, totalSeconds }: Route): Drive {
   };
 }
 
-/** The drive to each door. Given all of a route's doors, they add up to its `totalDrive`. */
-export function drivesTo(doors: Route['stops'][]): Drive[] {
+/** Given all of a route's doors, their drives add up to its `totalDrive`. */
+export function withDrives(doors: Door[]): { door: Door; drive: Drive }[] {
   const miles = legsInMiles(doors.map((door) => sum(door.map(({ legMeters }) => legMeters))));
   const seconds = doors.map((door) => sum(door.map(({ legSeconds }) => legSeconds)));
   const minutes = apportion(seconds, 60);
-  return doors.map((door, index) => ({
-    miles: miles[index] ?? 0,
-    minutes: minutes[index] ?? 0,
-    approximate: door.some(({ approximate }) => approximate),
-  }));
+  return doors.map((door, index) => {
+    const approximate = door.some((stop) => stop.approximate);
+    return { door, drive: { miles: miles[index] ?? 0, minutes: minutes[index] ?? 0, approximate } };
+  });
 }
 
 export function formatMiles({ miles, approximate }: { miles: number; approximate?: boolean }) {

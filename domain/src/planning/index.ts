@@ -2,5 +2,6 @@ export * from './arranging';
 export * from './dayPlan';
 export * from './doors';
 export * from './figures';
+export * from './importing';
 export * from './mileage';
 export * from './optimizing';

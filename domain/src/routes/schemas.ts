@@ -3,7 +3,7 @@ import { field } from '../common';
 import { pointFields } from '../geo';
 import { addressField } from '../students';
 import { MAX_STOPS, ROUTE_STATE_LABELS, STOP_STATE_LABELS } from './types';
-import type { RouteInput, StopUpdate } from './types';
+import type { RouteInput, StopInput, StopUpdate } from './types';
 
 const place = Joi.object({ ...pointFields, label: field.text(300).empty('') }).allow(null);
 
@@ -22,11 +22,20 @@ export const routeSchema = Joi.object<RouteInput>({
   date: routeDetailFields.date.empty(null).required(),
 });
 
+export const routeDateSchema = Joi.object<Pick<RouteInput, 'date'>>({
+  date: routeSchema.extract('date'),
+});
+
+export const placeSearchSchema = Joi.object<{ address: string }>({
+  address: addressField.required(),
+});
+
+export const stopAddressSchema = Joi.object<Pick<StopInput, 'address'>>({
+  address: addressField.allow('', null),
+});
+
 export const stopsField = field
-  .list(
-    Joi.object({ assignmentId: field.id().required(), address: addressField.allow('', null) }),
-    MAX_STOPS,
-  )
+  .list(stopAddressSchema.append({ assignmentId: field.id().required() }), MAX_STOPS)
   .label('The stop list')
   .required();
 

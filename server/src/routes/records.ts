@@ -1,4 +1,4 @@
-import { approximateHops, refuse, type Route } from '@porchlight/domain';
+import { approximateHops, refuse, visitedStops, type Route } from '@porchlight/domain';
 import { advocateNames } from '../assignments/load';
 import type { Ordering, Tables, Where } from '../store/types';
 import type { AnyWriting } from '../writing/write';

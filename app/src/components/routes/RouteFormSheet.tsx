@@ -6,7 +6,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { DateField, TextField } from '../common';
 import { FormSheet } from '../modals';
-import { suggestedName } from './wording';
+import { nameOn, suggestedName } from './wording';
 
 interface RouteFormSheetProps {
   title: string;
@@ -18,13 +18,12 @@ interface RouteFormSheetProps {
 
 function RouteFormSheet({ initial, onSave, ...sheet }: RouteFormSheetProps) {
   const form = useSchemaForm(routeSchema, initial, onSave);
-  const [suggestion, setSuggestion] = useState(suggestedName(initial.date));
+  const [lastWholeDate, setLastWholeDate] = useState(initial.date);
 
-  // "Monday visits" must not end up on a Tuesday.
   function changeDate(date: string) {
-    if (!isPlainDate(date) || form.values.name !== suggestion) return form.set({ date });
-    setSuggestion(suggestedName(date));
-    form.set({ date, name: suggestedName(date) });
+    if (!isPlainDate(date)) return form.set({ date });
+    setLastWholeDate(date);
+    form.set({ date, name: nameOn(date, { name: form.values.name, date: lastWholeDate }) });
   }
   return (
     <FormSheet form={form} {...sheet}>

@@ -1,7 +1,22 @@
-import { formatDate, type PlainDate, type Route } from '@porchlight/domain';
+import { formatDate, studentName, unique } from '@porchlight/domain';
+import type { AssignmentWithStudent, Door, PlainDate, Route, RouteInput } from '@porchlight/domain';
 
 export const shortDay = (date: PlainDate) => formatDate(date, 'ddd, MMM D');
 
 export const suggestedName = (date: PlainDate) => `${formatDate(date, 'dddd')} visits`;
 
+/** The route's name once it has moved to that date: "Monday visits" must not land on a Tuesday. */
+export const nameOn = (date: PlainDate, route: RouteInput) =>
+  route.name === suggestedName(route.date) ? suggestedName(date) : route.name;
+
 export const alreadyOn = ({ name, date }: Route) => `Already on “${name}”, ${shortDay(date)}`;
+
+/** As on its pin: "3", or "3–5" for siblings. */
+export const doorNumber = (door: Door) =>
+  door.length > 1 ? `${door[0].order}–${door.at(-1)?.order}` : String(door[0].order);
+
+export function doorName(visits: AssignmentWithStudent[]): string {
+  return (
+    unique(visits.map(({ student }) => studentName(student))).join(', ') || 'Details not available'
+  );
+}

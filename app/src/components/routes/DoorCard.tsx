@@ -1,0 +1,187 @@
+import {
+  formatDrive,
+  formatInstant,
+  hasDoorWarnings,
+  householdVisit,
+  isOnTheWay,
+  isOpenVisit,
+  sharedPoint,
+  SKIP_REASON_LABELS,
+  unique,
+} from '@porchlight/domain';
+import type { AssignmentDetail, Door, Drive, StopState } from '@porchlight/domain';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
+import { NavigateButton } from '../door/NavigateButton';
+import { doorName, doorNumber } from './wording';
+
+export interface DoorRow {
+  door: Door;
+  visits: AssignmentDetail[];
+  drive: Drive;
+}
+
+export interface DoorActions {
+  select: (door: Door) => void;
+  openMenu: (door: Door) => void;
+  arrive: (door: Door) => void;
+  mark: (door: Door, state: 'skipped' | 'pending') => Promise<void>;
+  move: (door: Door, by: -1 | 1) => Promise<void>;
+}
+
+/** What the user can do with the route: arrange it, work through it, or only look. */
+export type RouteMode = 'planning' | 'driving' | 'reading';
+
+const BADGE_CLASSES: Record<StopState, string> = {
+  pending: 'bg-accent-solid',
+  done: 'bg-success-solid',
+  skipped: 'bg-fill',
+};
+
+export function DoorBadge({ door }: { door: Door }) {
+  const [{ state }] = door;
+  return (
+    <View
+      className={clsx(
+        'min-h-8 min-w-8 items-center justify-center self-start rounded-full px-1.5',
+        BADGE_CLASSES[state],
+      )}
+    >
+      <Text variant="label" color={state === 'skipped' ? 'muted' : 'on-solid'}>
+        {doorNumber(door)}
+      </Text>
+    </View>
+  );
+}
+
+export const addressAt = ({ door, visits }: DoorRow) =>
+  door[0].address ?? visits[0]?.student.address;
+
+function DoorFacts({ door, visits, drive }: DoorRow) {
+  const { timeZone } = useSession().district;
+  const [stop] = door;
+  const isUnlocated = !sharedPoint(door) && !stop.withdrawn;
+  const reasons = unique(
+    door.flatMap(({ skipReason }) => (skipReason ? SKIP_REASON_LABELS[skipReason] : [])),
+  );
+  const when = stop.arrivedAt
+    ? formatInstant(timeZone, stop.arrivedAt, 'h:mm A')
+    : SKIP_REASON_LABELS.completed;
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
+      {stop.state === 'done' && <Pill tone="success" icon="checkmark" label={`Done · ${when}`} />}
+      {stop.state === 'skipped' && <Pill label={['Skipped', ...reasons].join(' · ')} />}
+      {isOnTheWay(stop) && !isUnlocated && (
+        <Text variant="caption" color="muted">
+          {formatDrive(drive)}
+        </Text>
+      )}
+      {isUnlocated && <Pill tone="warning" icon="location-outline" label="No location" />}
+      {stop.state === 'pending' && visits.some(({ student }) => hasDoorWarnings(student)) && (
+        <Pill tone="warning" icon="warning" label="Caution" />
+      )}
+      {stop.state !== 'pending' && <WaitingPill recordId={stop.assignmentId} />}
+    </View>
+  );
+}
+
+interface DoorCardProps {
+  row: DoorRow;
+  mode: RouteMode;
+  selected: boolean;
+  actions: DoorActions;
+  handle: ReactNode;
+}
+
+export function DoorCard({ row, mode, selected, actions, handle }: DoorCardProps) {
+  const { door, visits } = row;
+  const [stop] = door;
+  const name = `stop ${doorNumber(door)}`;
+  const household = mode === 'driving' && stop.state === 'pending' && householdVisit(visits);
+  const mayUndoSkip = mode !== 'reading' && stop.state === 'skipped' && visits.some(isOpenVisit);
+  return (
+    <View
+      role="group"
+      aria-label={`Stop ${doorNumber(door)}`}
+      className={clsx('rounded-2xl border bg-card', selected ? 'border-accent' : 'border-line')}
+    >
+      <View className="flex-row">
+        <Touchable
+          aria-current={selected}
+          onPress={() => actions.select(door)}
+          className="min-h-11 flex-1 flex-row gap-3 pl-3 pr-1 pt-3"
+        >
+          <DoorBadge door={door} />
+          <View className="flex-1">
+            <Text variant="title" color={stop.state === 'skipped' ? 'muted' : 'ink'}>
+              {doorName(visits)}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {addressAt(row)}
+            </Text>
+          </View>
+        </Touchable>
+        {handle}
+      </View>
+      <View className="flex-row items-center pl-14 pr-1">
+        <DoorFacts {...row} />
+        {mode === 'planning' && selected && (
+          <>
+            <IconButton
+              bare
+              icon="arrow-up"
+              label={`Move ${name} up`}
+              onPress={() => actions.move(door, -1)}
+            />
+            <IconButton
+              bare
+              icon="arrow-down"
+              label={`Move ${name} down`}
+              onPress={() => actions.move(door, 1)}
+            />
+          </>
+        )}
+        {household && (
+          <Button
+            small
+            look="link"
+            label="Skip"
+            spokenLabel={`Skip ${name}`}
+            onPress={() => actions.mark(door, 'skipped')}
+          />
+        )}
+        {mayUndoSkip && (
+          <Button
+            small
+            look="link"
+            label="Undo"
+            spokenLabel={`Undo skipping ${name}`}
+            onPress={() => actions.mark(door, 'pending')}
+          />
+        )}
+        <IconButton
+          bare
+          icon="ellipsis-horizontal"
+          label={`More for ${name}`}
+          disabled={visits.length === 0 && (mode === 'reading' || stop.state === 'done')}
+          onPress={() => actions.openMenu(door)}
+        />
+      </View>
+      {household && (
+        <View className="flex-row flex-wrap gap-1.5 px-2.5 pb-2.5">
+          <NavigateButton small assignment={household} stop={stop} className="grow" />
+          <Button
+            small
+            look="tinted"
+            label="Arrived – mark done"
+            className="grow"
+            onPress={() => actions.arrive(door)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

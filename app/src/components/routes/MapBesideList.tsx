@@ -1,0 +1,45 @@
+import { sharedPoint, type Route } from '@porchlight/domain';
+import clsx from 'clsx';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { IconButton } from '../common';
+import { RouteMap } from '../map/RouteMap';
+
+interface MapBesideListProps {
+  route: Route;
+  selectedId: string | null;
+  onSelect: (assignmentId: string) => void;
+  children: ReactNode;
+}
+
+/** The map stays in view while the list scrolls: above it on a phone, and beside it on a tablet. */
+export function MapBesideList({ children, ...map }: MapBesideListProps) {
+  const isWide = useIsWide();
+  const [enlarged, setEnlarged] = useState(false);
+  const phoneHeight = enlarged
+    ? 'h-[70%]'
+    : map.route.state === 'in_progress'
+      ? 'h-[26%]'
+      : 'h-[34%]';
+  return (
+    <View className={clsx('flex-1', isWide && 'flex-row-reverse')}>
+      {(isWide || sharedPoint(map.route.stops)) && (
+        <View className={isWide ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
+          <RouteMap {...map} className="flex-1" />
+          {!isWide && (
+            <View className="absolute left-6 top-2 rounded-full border border-line bg-card">
+              <IconButton
+                bare
+                icon={enlarged ? 'contract' : 'expand'}
+                label={enlarged ? 'Smaller map' : 'Larger map'}
+                onPress={() => setEnlarged(!enlarged)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      <View className={isWide ? 'w-2/5 min-w-[360px]' : 'flex-1'}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  describeAttempt,
+  formatDrive,
+  formatInstant,
+  householdVisit,
+  sharedPoint,
+  compareAttempts,
+  unique,
+} from '@porchlight/domain';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { Button, Card, Icon, IconButton, Pill, Text, type IconName } from '../common';
+import { CallButton } from '../door/CallButton';
+import { DoorWarnings } from '../door/DoorWarnings';
+import { NavigateButton } from '../door/NavigateButton';
+import { addressAt, DoorBadge, type DoorActions, type DoorRow } from './DoorCard';
+import { doorName } from './wording';
+
+function Fact({ icon, label, values }: { icon: IconName; label: string; values: string[] }) {
+  const text = unique(values).filter(Boolean).join(', ');
+  if (!text) return null;
+  return (
+    <View className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon name={icon} size={16} />
+      </View>
+      <Text variant="secondary" color="muted" className="flex-1">
+        {label} <Text variant="secondary">{text}</Text>
+      </Text>
+    </View>
+  );
+}
+
+export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActions }) {
+  const { timeZone } = useSession().district;
+  const { door, visits, drive } = row;
+  const household = householdVisit(visits);
+  if (!household) return null;
+  const students = visits.map(({ student }) => student);
+  const attempts = visits.flatMap((visit) => visit.attempts).filter(({ voided }) => !voided);
+  const last = attempts.sort(compareAttempts).at(-1);
+  return (
+    <View role="group" aria-label="Next stop">
+      <Card selected>
+        <View className="-my-2 -mr-3 flex-row items-center gap-x-1">
+          <View className="mr-2">
+            <DoorBadge door={door} />
+          </View>
+          <View className="flex-1">
+            <Text variant="overline" color="accent" heading={2}>
+              Next stop
+            </Text>
+            {drive.miles > 0 && (
+              <Text variant="caption" color="muted">
+                {formatDrive(drive)}
+              </Text>
+            )}
+          </View>
+          <Button small look="link" label="Skip" onPress={() => actions.mark(door, 'skipped')} />
+          <IconButton
+            bare
+            icon="ellipsis-horizontal"
+            label="More for the next stop"
+            onPress={() => actions.openMenu(door)}
+          />
+        </View>
+        <View className="gap-1">
+          <Text variant="dialog">{addressAt(row) || 'No address'}</Text>
+          {!sharedPoint(door) && (
+            <Pill tone="warning" icon="location-outline" label="No location" />
+          )}
+          <Text>{doorName(visits)}</Text>
+          <Fact
+            icon="person-outline"
+            label="Guardian:"
+            values={students.map(({ guardianName }) => guardianName)}
+          />
+          <Fact
+            icon="language-outline"
+            label="Home language:"
+            values={students.map(({ homeLanguage }) => homeLanguage)}
+          />
+          <Fact
+            icon="time-outline"
+            label="Last attempt:"
+            values={[
+              last
+                ? `${formatInstant(timeZone, last.at, 'MMM D')} · ${describeAttempt(last)}`
+                : 'None yet',
+            ]}
+          />
+        </View>
+        <DoorWarnings student={household.student} />
+        <View className="gap-2">
+          <View className="flex-row flex-wrap gap-2">
+            <NavigateButton assignment={household} stop={door[0]} className="grow" />
+            <CallButton assignment={household} className="grow" />
+          </View>
+          <Button label="Arrived – mark done" onPress={() => actions.arrive(door)} />
+        </View>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Route } from '@porchlight/domain';
+import type { ReactElement } from 'react';
+import { useToday } from '../../hooks/useToday';
+import { List } from '../common';
+import { RouteCard } from './RouteCard';
+
+interface RouteListProps {
+  routes: Route[];
+  empty: ReactElement;
+  onOpen: (route: Route) => void;
+  onRefresh: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+export function RouteList({ routes, empty, onOpen, ...list }: RouteListProps) {
+  const today = useToday();
+  return (
+    <List
+      data={routes}
+      renderItem={({ item }) => (
+        <RouteCard route={item} today={today} onPress={() => onOpen(item)} />
+      )}
+      ListEmptyComponent={empty}
+      {...list}
+    />
+  );
+}

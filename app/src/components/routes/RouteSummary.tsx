@@ -1,0 +1,27 @@
+import { countOf, formatDrive, totalDrive, type Route } from '@porchlight/domain';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { Text } from '../common';
+import { RoutePills, RouteProgress } from './RouteCard';
+import { shortDay } from './wording';
+
+export function RouteSummary({ route }: { route: Route }) {
+  const { isCoordinator } = useSession();
+  const facts = [
+    isCoordinator && route.advocateName,
+    shortDay(route.date),
+    countOf(route.stops.length, 'stop'),
+  ];
+  return (
+    <View className="gap-2">
+      <View>
+        <Text variant="section" heading={2}>{`Total ${formatDrive(totalDrive(route))}`}</Text>
+        <Text variant="secondary" color="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <RoutePills route={route} />
+      <RouteProgress route={route} />
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { ROUTE_STATE_LABELS, type Route, type RouteFilters, type User } from '@porchlight/domain';
+import { View } from 'react-native';
+import {
+  Button,
+  Chips,
+  EmptyState,
+  NotLoaded,
+  optionsOf,
+  SelectField,
+} from '../../../components/common';
+import { RouteList } from '../../../components/routes/RouteList';
+import { TabPage } from '../../../layouts';
+
+const STATES = [{ value: undefined, label: 'All' }, ...optionsOf(ROUTE_STATE_LABELS)];
+
+interface TeamRoutesScreenProps {
+  routes: Route[] | undefined;
+  error: Error | null;
+  advocates: Pick<User, 'id' | 'name'>[];
+  filters: RouteFilters;
+  onFiltersChange: (filters: RouteFilters) => void;
+  onRefresh: () => Promise<unknown>;
+  onEndReached: () => void;
+  onOpen: (route: Route) => void;
+  onOpenMileage: () => void;
+}
+
+export function TeamRoutesScreen({
+  routes,
+  error,
+  advocates,
+  filters,
+  onFiltersChange,
+  onOpenMileage,
+  ...list
+}: TeamRoutesScreenProps) {
+  const empty =
+    filters.advocateId || filters.state ? (
+      <EmptyState
+        icon="map-outline"
+        title="No routes match"
+        action={
+          <Button small look="tinted" label="Clear filters" onPress={() => onFiltersChange({})} />
+        }
+      />
+    ) : (
+      <EmptyState
+        icon="map-outline"
+        title="No routes yet"
+        hint="Routes show here as your advocates plan them."
+      />
+    );
+  return (
+    <TabPage lead="Your team’s" title="Routes">
+      <View className="gap-3 px-4 pb-3">
+        <View className="max-w-lg flex-row items-end gap-2">
+          <SelectField
+            label="Advocate"
+            placeholder="Everyone"
+            className="flex-1"
+            options={advocates.map(({ id, name }) => ({ value: id, label: name }))}
+            value={filters.advocateId}
+            onChange={(id) => onFiltersChange({ ...filters, advocateId: id ?? undefined })}
+          />
+          <Button
+            small
+            look="tinted"
+            icon="car-outline"
+            label="Mileage"
+            className="pb-0.5"
+            onPress={onOpenMileage}
+          />
+        </View>
+        <Chips
+          scroll
+          label="State"
+          options={STATES}
+          value={filters.state}
+          onChange={(state) => onFiltersChange({ ...filters, state })}
+        />
+      </View>
+      {routes ? (
+        <RouteList routes={routes} empty={empty} {...list} />
+      ) : (
+        <NotLoaded error={error} onRetry={list.onRefresh} />
+      )}
+    </TabPage>
+  );
+}
