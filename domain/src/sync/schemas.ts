@@ -59,7 +59,7 @@ export function validateChange(change: BatchRequest['changes'][number]): Change 
 export const feedRequestSchema = Joi.object<FeedRequest>({
   since: Joi.string().max(300).allow('').empty(null),
   records: Joi.boolean(),
-  year: field.academicYear(),
+  year: field.academicYear().pattern(/^[12]/),
 });
 
 export const batchSchema = feedRequestSchema.append<BatchRequest>({

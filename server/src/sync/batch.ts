@@ -82,11 +82,15 @@ async function hear<Result>(
   return result;
 }
 
-export function applyNow(context: Context, caller: Caller, asked: NewChange[]): Promise<void> {
+export async function applyNow(context: Context, caller: Caller, asked: NewChange[]) {
   const changes = asked.map((change) => ({ ...change, id: randomUUID() }));
-  return hear(context, caller, changes, async (hearing) => {
-    for (const change of changes) judge(hearing, change);
+  const refusal = await hear(context, caller, changes, async (hearing) => {
+    const refusal = orRefusal(() => changes.forEach((change) => judge(hearing, change)));
+    // Throwing here rolls back, and a late note must outlast the refusal that made it.
+    if (refusal && hearing.changedLateNotes.size === 0) throw refusal;
+    return refusal;
   });
+  if (refusal) throw refusal;
 }
 
 function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
@@ -110,8 +114,8 @@ export async function applyQueued(
   context: Context,
   caller: Caller,
   { changes, sentAt }: BatchRequest,
-): Promise<ChangeResult[]> {
-  if (changes.length === 0) return [];
+): Promise<{ results: ChangeResult[]; assignmentIds: string[] }> {
+  if (changes.length === 0) return { results: [], assignmentIds: [] };
   const checked = changes.map((raw) => ({
     id: raw.id,
     change: orRefusal(() => validateChange(raw)),
@@ -120,7 +124,7 @@ export async function applyQueued(
   const earlierIds = valid.flatMap(({ payload }) => ('after' in payload && payload.after) || []);
   const owner = { districtId: caller.district.id, userId: caller.user.id };
 
-  return hear(context, caller, valid, async (hearing) => {
+  const results = await hear(context, caller, valid, async (hearing) => {
     const { db, now } = hearing.writing;
     const ids = [...changes.map(({ id }) => id), ...earlierIds];
     const receipts = byId(await db.receipts.find({ userId: owner.userId, id: { in: ids } }));
@@ -143,4 +147,8 @@ export async function applyQueued(
     await db.receipts.save(issued);
     return results;
   });
+  return {
+    results,
+    assignmentIds: valid.flatMap((change) => recordsNamedBy(change).assignmentIds),
+  };
 }

@@ -34,6 +34,9 @@ export async function loadBatchRecords({ visible, db, user }: Writing, changes: 
 
   const outcomes = changes.filter((change) => change.entity === 'attempt');
   const attemptIds = outcomes.map(({ id, payload }) => payload.id ?? id);
+  const correctedIds = changes.flatMap(({ payload }) =>
+    'attemptId' in payload ? payload.attemptId : [],
+  );
   const studentIds = new Set([...assignments.values()].map(({ studentId }) => studentId));
   const mentioned = [...removals, ...outcomes.map(({ payload }) => payload)].flatMap(
     ({ studentId }) => (studentId && !studentIds.has(studentId) ? studentId : []),
@@ -46,7 +49,7 @@ export async function loadBatchRecords({ visible, db, user }: Writing, changes: 
     removals: byId(removals),
     studentIds,
     attempts: byId(await db.attempts.find({ id: { in: attemptIds } })),
-    lateNotes: byId(await db.lateNotes.find({ id: { in: attemptIds } })),
+    lateNotes: byId(await db.lateNotes.find({ id: { in: [...attemptIds, ...correctedIds] } })),
   };
 }
 

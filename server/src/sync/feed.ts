@@ -1,37 +1,72 @@
 // Stamps commit in order, so every record stamped up to the counter that the request started with
 // is visible. A cursor never passes that counter; anything newer that is sent comes again.
-import { compareText, type FeedPage, type FeedRequest } from '@porchlight/domain';
+import {
+  academicYearRange,
+  compareText,
+  type FeedPage,
+  type FeedRequest,
+} from '@porchlight/domain';
 import { withDetails } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { toDistrict, type DistrictRow } from '../districts/rows';
 import { toRoutes } from '../routes/records';
 import type { Db } from '../store/types';
 import { decodeFeedCursor, encodeFeedCursor, LAST_ID, type Cursor } from './cursor';
+import type { RemovalRow } from './rows';
 
 // A year's caseload in one round trip, and small enough for a weak signal.
-const PAGE_SIZE = 1200;
-const MAX_ROUTES_IN_PAGE = 100;
+export const PAGE_SIZE = 1200;
+export const MAX_ROUTES_IN_PAGE = 200;
 
 type Position = Pick<Cursor, 'stamp' | 'id'>;
+type News = Pick<FeedPage, 'assignments' | 'routes' | 'removed' | 'erased'> & { end?: Position };
+
+const NO_NEWS: News = { assignments: [], routes: [], removed: { assignments: [], routes: [] } };
 
 const comparePositions = (a: Position, b: Position) => a.stamp - b.stamp || compareText(a.id, b.id);
 
-async function isKnown(db: Db, district: DistrictRow, { token, counter }: Cursor) {
-  return token === district.token || Boolean(await db.cursorTokens.first({ id: token, counter }));
+async function isKnown(db: Db, district: DistrictRow, { token }: Cursor) {
+  return token === district.token || Boolean(await db.cursorTokens.first({ id: token }));
 }
 
-async function recordsAfter(db: Db, caller: Caller, from: Position | null) {
+function rowsAfter(db: Db, caller: Caller, from: Position | null, request: FeedRequest) {
+  const { records = true, year } = request;
   const ordering = {
     orderBy: ['stamp', 'id'] as ('stamp' | 'id')[],
     after: from ? [from.stamp, from.id] : undefined,
+    limit: PAGE_SIZE,
   };
+  const days = year && academicYearRange(year);
+  const dated = days ? { date: { gte: days.from, lte: days.to } } : {};
   // A coordinator sees the whole district, which a record leaves only by being deleted.
   const departed = caller.scope.advocateId ? {} : { departure: 'deleted' as const };
-  const [assignments, routes, removals] = await Promise.all([
-    db.assignments.find({}, { ...ordering, limit: PAGE_SIZE }),
-    db.routes.find({}, { ...ordering, limit: MAX_ROUTES_IN_PAGE }),
-    from ? db.removals.find(departed, { ...ordering, limit: PAGE_SIZE }) : [],
+  return Promise.all([
+    records ? db.assignments.find(year ? { academicYear: year } : {}, ordering) : [],
+    records ? db.routes.find(dated, { ...ordering, limit: MAX_ROUTES_IN_PAGE }) : [],
+    from ? db.removals.find(departed, ordering) : [],
   ]);
+}
+
+function departures(removals: RemovalRow[]): Pick<News, 'removed' | 'erased'> {
+  const idsWhere = (test: (row: RemovalRow) => boolean) =>
+    removals.filter(test).map(({ id }) => id);
+  const erased = idsWhere(({ kind, studentId }) => kind === 'assignments' && !studentId);
+  return {
+    removed: {
+      assignments: idsWhere(({ kind }) => kind === 'assignments'),
+      routes: idsWhere(({ kind }) => kind === 'routes'),
+    },
+    ...(erased.length > 0 && { erased }),
+  };
+}
+
+async function newsAfter(
+  db: Db,
+  caller: Caller,
+  from: Position | null,
+  request: FeedRequest,
+): Promise<News> {
+  const [assignments, routes, removals] = await rowsAfter(db, caller, from, request);
   // The page ends where the first of the three lists was cut short.
   const [end] = [
     assignments[PAGE_SIZE - 1],
@@ -41,21 +76,20 @@ async function recordsAfter(db: Db, caller: Caller, from: Position | null) {
     .filter((row) => row !== undefined)
     .sort(comparePositions);
   const inPage = (row: Position) => !end || comparePositions(row, end) <= 0;
-  const removed = (kind: string) =>
-    removals.filter((row) => row.kind === kind && inPage(row)).map(({ id }) => id);
   return {
     end,
     assignments: await withDetails(db, assignments.filter(inPage)),
     routes: await toRoutes(db, routes.filter(inPage)),
-    removed: { assignments: removed('assignments'), routes: removed('routes') },
+    ...departures(removals.filter(inPage)),
   };
 }
 
 export async function readFeed(
   context: Context,
   caller: Caller,
-  { since, records = true }: FeedRequest,
+  request: FeedRequest,
 ): Promise<FeedPage> {
+  const { since } = request;
   const { user, district } = caller;
   const { counter, token } = district;
   const db = context.store.scoped(caller.scope);
@@ -63,16 +97,13 @@ export async function readFeed(
   const from = offered && (await isKnown(db, district, offered)) ? offered : null;
 
   const isCurrent = from?.id === LAST_ID && from.stamp >= counter;
-  const { end, ...changed } =
-    records && !isCurrent
-      ? await recordsAfter(db, caller, from)
-      : { end: undefined, assignments: [], routes: [], removed: { assignments: [], routes: [] } };
+  const { end, ...news } = isCurrent ? NO_NEWS : await newsAfter(db, caller, from, request);
   const { stamp, id } = end && end.stamp <= counter ? end : { stamp: counter, id: LAST_ID };
   return {
     cursor: encodeFeedCursor({ counter, token, stamp, id }),
     more: end !== undefined,
     reset: Boolean(since) && !from,
-    ...changed,
+    ...news,
     user,
     ...((!from || district.stamp > from.counter) && { district: toDistrict(district) }),
   };

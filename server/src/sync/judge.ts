@@ -1,7 +1,14 @@
 // The server's part in deciding a change: what only it can know about ids, past holders and late
 // notes. The rules themselves are the domain's.
-import { applyChange, newAttempt, Refusal, refuse } from '@porchlight/domain';
-import type { Change, ChangeContext, PlacedAttempt } from '@porchlight/domain';
+import {
+  applyChange,
+  newAttempt,
+  recordsNamedBy,
+  Refusal,
+  refuse,
+  revisedAttempt,
+} from '@porchlight/domain';
+import type { Attempt, Change, ChangeContext, PlacedAttempt } from '@porchlight/domain';
 import type { LateNoteRow } from '../review/rows';
 import type { Writing } from '../writing/write';
 import type { BatchRecords } from './batchRecords';
@@ -14,62 +21,97 @@ export interface Hearing {
   changedLateNotes: Map<string, LateNoteRow>;
 }
 
-function setAside(
-  { writing, records, work, changedLateNotes }: Hearing,
-  input: PlacedAttempt,
-  cause: string,
-) {
+const lateNoteWith = ({ records, changedLateNotes }: Hearing, id: string) =>
+  changedLateNotes.get(id) ?? records.lateNotes.get(id);
+
+const hasEverSaid = ({ notes, revisions }: Attempt, text: string) =>
+  notes === text || revisions.some(({ before }) => before.notes === text);
+
+/** A repeat that changes nothing leaves no second entry in the audit log. */
+function applyAndAudit({ work, writing }: Hearing, change: Change): void {
+  const { routeId, assignmentIds } = recordsNamedBy(change);
+  const named = () => [
+    routeId && work.routes.get(routeId),
+    ...assignmentIds.map((id) => work.assignments.get(id)),
+  ];
+  const before = named();
+  applyChange(work, change);
+  if (named().some((record, index) => record !== before[index])) {
+    writing.audit(auditOfChange(work, change));
+  }
+}
+
+/** Keeps a refused outcome for a coordinator, and returns the refusal that its author should get. */
+function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Refusal {
+  const { writing, records, work, changedLateNotes } = hearing;
   const { id, assignmentId } = input;
   const held = records.assignments.get(assignmentId) ?? records.removals.get(assignmentId);
   const studentId = input.studentId ?? held?.studentId;
-  // Nothing more is kept about a student who has been erased.
-  if (!studentId || !records.studentIds.has(studentId)) return;
+  if (!studentId || !records.studentIds.has(studentId)) {
+    return refuse.conflict('student_erased', 'The district no longer keeps this student’s record.');
+  }
   changedLateNotes.set(id, {
     districtId: writing.district.id,
     id,
     assignmentId,
     studentId,
     attempt: newAttempt(input, work),
-    cause,
+    cause: refusal.code,
     state: 'waiting',
     receivedAt: writing.now,
   });
   writing.audit({ action: 'lateNote.receive', recordId: assignmentId, studentId });
+  return refusal;
 }
 
 function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
   const { writing, records, work, changedLateNotes } = hearing;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
   const recorded = records.attempts.get(input.id);
-  const lateNote = changedLateNotes.get(input.id) ?? records.lateNotes.get(input.id);
+  const lateNote = lateNoteWith(hearing, input.id);
   const author = (recorded ?? lateNote?.attempt)?.createdBy ?? work.user.id;
   const isElsewhere = recorded && !lateNote && recorded.assignmentId !== input.assignmentId;
   if (author !== work.user.id || isElsewhere) throw refuse.idTaken();
+  if (recorded && lateNote && !hasEverSaid(recorded, input.notes)) {
+    throw refuse.conflict('already_filed', 'This note was filed as you first wrote it.');
+  }
   if (recorded) return;
 
   try {
-    applyChange(work, change);
+    applyAndAudit(hearing, change);
   } catch (error) {
-    if (error instanceof Refusal && error.status === 409 && !lateNote)
-      setAside(hearing, input, error.code);
-    throw error;
+    const isLate = error instanceof Refusal && error.status === 409 && !lateNote;
+    throw isLate ? setAside(hearing, input, error) : error;
   }
   records.attempts.set(input.id, { ...newAttempt(input, work), districtId: writing.district.id });
   if (lateNote) changedLateNotes.set(input.id, { ...lateNote, state: 'filed' });
-  writing.audit(auditOfChange(work, change));
+}
+
+/** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
+function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
+  const { writing, work, changedLateNotes } = hearing;
+  const input = { ...change.payload, id: change.payload.id ?? change.id };
+  const note = lateNoteWith(hearing, input.attemptId);
+  if (!note || note.state === 'filed' || note.attempt.createdBy !== work.user.id) {
+    return applyAndAudit(hearing, change);
+  }
+  if (note.attempt.revisions.some(({ id }) => id === input.id)) return;
+  if (note.attempt.voided) throw refuse.conflict('voided', 'This attempt was voided.');
+  changedLateNotes.set(note.id, { ...note, attempt: revisedAttempt(note.attempt, input, work) });
+  const { assignmentId: recordId, studentId } = note;
+  writing.audit({ ...auditOfChange(work, change), recordId, studentId });
 }
 
 /** Applies the change to the hearing's working set, or throws a Refusal. */
 export function judge(hearing: Hearing, change: Change): void {
   if (change.entity === 'attempt') return judgeOutcome(hearing, change);
-  const { writing, records, work } = hearing;
+  if (change.entity === 'revision' && hearing.work.queued) return judgeCorrection(hearing, change);
+  const { records, work } = hearing;
   if (change.entity === 'route') {
     const id = change.payload.id ?? change.id;
     if (records.foreignRouteIds.has(id) || records.removals.has(id)) throw refuse.idTaken();
   }
   // Their other device has deleted it already.
   const isGone = change.entity === 'routeDeletion' && records.removals.has(change.payload.routeId);
-  if (isGone && work.queued) return;
-  applyChange(work, change);
-  writing.audit(auditOfChange(work, change));
+  if (!(isGone && work.queued)) applyAndAudit(hearing, change);
 }

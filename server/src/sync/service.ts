@@ -1,10 +1,5 @@
-import {
-  refuse,
-  type BatchReply,
-  type BatchRequest,
-  type FeedPage,
-  type FeedRequest,
-} from '@porchlight/domain';
+import type { BatchReply, BatchRequest, FeedPage, FeedRequest } from '@porchlight/domain';
+import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { applyQueued } from './batch';
 import { readFeed } from './feed';
@@ -32,14 +27,17 @@ export async function push(
   caller: Caller,
   batch: BatchRequest,
 ): Promise<BatchReply> {
-  const results = await applyQueued(context, caller, batch);
+  const { results, assignmentIds } = await applyQueued(context, caller, batch);
   await noteSync(context, caller);
   if (batch.since === undefined) return { results };
+  const db = context.store.scoped(caller.scope);
   // Read again, so that the page reaches the changes just made.
-  const district =
-    results.length > 0
-      ? await context.store.scoped(caller.scope).districts.first({})
-      : caller.district;
-  if (!district) throw refuse.notFound('district');
-  return { results, ...(await readFeed(context, { ...caller, district }, batch)) };
+  const district = (await db.districts.first({})) ?? caller.district;
+  const page = await readFeed(context, { ...caller, district }, batch);
+  if (batch.records !== false) return { results, ...page };
+  return {
+    results,
+    ...page,
+    assignments: await findAssignments(db, { id: { in: assignmentIds } }),
+  };
 }
