@@ -2,7 +2,7 @@
 import type { Acting } from '../accounts';
 import { isClosed, type AssignmentDetail } from '../assignments';
 import { byId, compareText, Refusal } from '../common';
-import { applyChange, recordsNamedBy, type Change, type NewChange } from '../sync';
+import { applyChange, recordsNamedBy, type Change, type ChangeContext } from '../sync';
 import type { HeldRecords } from './types';
 
 export const attemptIdOf = ({ id, payload }: Change<'attempt'>) => payload.id ?? id;
@@ -26,32 +26,24 @@ export function reentryFor(
   );
 }
 
-/** The same change made on the records as they are now, if the rules would take it. */
-export function reapplied(
-  change: Change,
-  held: HeldRecords,
-  acting: Acting,
-): NewChange | undefined {
+/** Whether the rules would take the same change, made on the records as they are now. */
+export function mayReapply(change: Change, held: HeldRecords, acting: Acting): boolean {
   const { routeId, assignmentIds } = recordsNamedBy(change);
   const route = held.routes.get(routeId ?? '');
-  const hasBasis = 'version' in change.payload || 'after' in change.payload;
-  const again = {
-    entity: change.entity,
-    payload: { ...change.payload, ...(hasBasis && { version: route?.version, after: undefined }) },
-  } as NewChange;
-  const trial = {
+  const trial: ChangeContext = {
     ...acting,
     assignments: byId(assignmentIds.flatMap((id) => held.assignments.get(id) ?? [])),
     routes: byId(route ? [route] : []),
-    queued: true,
-    departureOf: () => 'moved' as const,
+    queued: false,
+    departureOf: () => null,
     locate: () => null,
-    versionAfter: () => null,
+    isCurrent: () => true,
   };
   try {
-    applyChange(trial, { ...again, id: change.id });
-    return again;
+    applyChange(trial, change);
+    return true;
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (error instanceof Refusal) return false;
+    throw error;
   }
 }

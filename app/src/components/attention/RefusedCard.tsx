@@ -1,4 +1,4 @@
-import { describeChange, LATE_NOTE_CAUSES, reapplied, reentryFor } from '@porchlight/domain';
+import { describeChange, LATE_NOTE_CAUSES, mayReapply, reentryFor } from '@porchlight/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import type { RefusedChange } from '../../client';
@@ -34,7 +34,7 @@ export function RefusedCard({
 
   const isOutcome = change.entity === 'attempt';
   const reentry = isOutcome ? reentryFor(change, held) : undefined;
-  const again = !isOutcome && reapplied(change, held, { ...held, user, now: refusedAt });
+  const canReapply = !isOutcome && mayReapply(change, held, { ...held, user, now: refusedAt });
   const isLateNote = isOutcome && error.code in LATE_NOTE_CAUSES;
   const fate =
     reentry === 'filed'
@@ -57,7 +57,9 @@ export function RefusedCard({
         {typeof reentry === 'object' && (
           <Button {...IN_ROW} label="Re-enter" onPress={() => onReenter(reentry.id, change.id)} />
         )}
-        {again && <Button {...IN_ROW} label="Apply again" onPress={() => setAsking('reapply')} />}
+        {canReapply && (
+          <Button {...IN_ROW} label="Apply again" onPress={() => setAsking('reapply')} />
+        )}
         <Button
           {...IN_ROW}
           look="secondary"
@@ -80,12 +82,12 @@ export function RefusedCard({
           onClose={() => setAsking(undefined)}
         />
       )}
-      {asking === 'reapply' && again && (
+      {asking === 'reapply' && (
         <Dialog
           title="Apply this change again?"
           message="It takes the place of any later change to the same thing."
           confirmLabel="Apply"
-          onConfirm={() => client.save([again], { replaces: change.id })}
+          onConfirm={() => client.save([change], { replaces: change.id })}
           onClose={() => setAsking(undefined)}
         />
       )}

@@ -3,14 +3,18 @@ import type { OutcomeForm } from '../../hooks/door/useOutcomeForm';
 import { Banner, Button } from '../common';
 import { DiscardDialog } from '../modals';
 
-export function DraftBanner({ form: { draftState, startOver } }: { form: OutcomeForm }) {
+export function DraftBanner({
+  form: { isRestored, isDraftLost, startOver },
+}: {
+  form: OutcomeForm;
+}) {
   const [asking, setAsking] = useState(false);
-  if (draftState === null) return null;
-  if (draftState === 'unstored') {
+  if (isDraftLost) {
     return (
       <Banner tone="warning" message="This device cannot keep a draft. Save before you leave." />
     );
   }
+  if (!isRestored) return null;
   return (
     <>
       <Banner

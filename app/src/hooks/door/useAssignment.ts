@@ -1,7 +1,7 @@
 import { refuse, Refusal, UUID_PATTERN, type AssignmentDetail } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useClient, useSession, useWork } from '../useClient';
+import { useClient, useQueue, useSession, useWork } from '../useClient';
 
 const NOT_FOUND = refuse.notFound('assignment');
 
@@ -13,24 +13,29 @@ export interface LoadedAssignment {
   refetch: () => unknown;
 }
 
+/** An advocate's arrives through the work store, so there is nothing to return. */
+async function open(client: Client, id: string, fromServer: boolean) {
+  if (!UUID_PATTERN.test(id)) throw NOT_FOUND;
+  if (!fromServer) return client.loadAssignments([id]).then(() => null);
+  const assignment = await client.services.assignments.get(id);
+  client.keepOpened(assignment);
+  return assignment;
+}
+
 /** An advocate's comes from their working set, and a coordinator's from the server when it can. */
 export function useAssignment(id: string): LoadedAssignment {
   const client = useClient();
   const { isCoordinator } = useSession();
   const ready = useWork((work) => work.ready);
   const held = useWork((work) => work.assignments.get(id));
+  const firstSyncFailure = useQueue((queue) => (ready ? null : queue.failure));
 
   const query = useQuery({
     queryKey: ['assignments', 'opened', id],
     enabled: isCoordinator || (ready && !held),
     staleTime: 0,
     gcTime: 0,
-    async queryFn() {
-      if (!UUID_PATTERN.test(id)) throw NOT_FOUND;
-      if (isCoordinator) client.keepOpened(await client.services.assignments.get(id));
-      else await client.loadAssignments([id]);
-      return id;
-    },
+    queryFn: () => open(client, id, isCoordinator),
   });
 
   const isHeld = held !== undefined;
@@ -38,10 +43,13 @@ export function useAssignment(id: string): LoadedAssignment {
     if (isHeld) client.markOpened(id);
   }, [client, id, isHeld]);
 
-  const isDeleted = isCoordinator && query.error instanceof Refusal && query.error.status === 404;
+  const { data: fetched, error } = query;
+  const latest = fetched && fetched.version > (held?.version ?? 0) ? fetched : held;
+  const isDeleted = isCoordinator && error instanceof Refusal && error.status === 404;
+  const isMissing = !latest && query.isSuccess && !query.isFetching;
   return {
-    assignment: isDeleted ? undefined : held,
-    error: query.error ?? (query.isSuccess && !query.isFetching && !held ? NOT_FOUND : null),
+    assignment: isDeleted ? undefined : latest,
+    error: isMissing ? NOT_FOUND : (error ?? firstSyncFailure),
     refetch: query.refetch,
   };
 }

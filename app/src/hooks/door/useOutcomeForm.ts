@@ -6,9 +6,11 @@ import {
   resumedEntry,
 } from '@porchlight/domain';
 import type { OutcomeEntry, Unfinished } from '@porchlight/domain';
-import { useEffect, useRef, useState } from 'react';
+import { dequal } from 'dequal';
+import { useEffect, useState } from 'react';
 import { useClient, useSession } from '../useClient';
 import { useSchemaForm } from '../useSchemaForm';
+import { useDraftWriter } from './useDraftWriter';
 import type { OutcomeSubject } from './useOutcomeSubject';
 
 function startingEntry(subject: OutcomeSubject, timeZone: string): Unfinished<OutcomeEntry> {
@@ -23,15 +25,11 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => void) {
   const client = useClient();
   const { assignment, draft, attemptId, route, arrivedAt, refused } = subject;
   const blank = startingEntry(subject, useSession().district.timeZone);
-  const [draftState, setDraftState] = useState<'restored' | 'unstored' | null>(
-    draft.entry ? 'restored' : null,
-  );
-  const isSaved = useRef(false);
+  const [isRestored, setRestored] = useState(draft.entry !== undefined);
+  const writer = useDraftWriter(draft);
 
   const initial = draft.entry ? resumedEntry(blank, draft.entry, arrivedAt) : blank;
   const form = useSchemaForm(outcomeEntrySchema, initial, async (entry) => {
-    // A phone still takes taps while the page slides away.
-    if (isSaved.current) return;
     const changes = changesForEntry(assignment, entry, {
       attemptId,
       now: new Date().toISOString(),
@@ -39,28 +37,20 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => void) {
       arrivedAt: refused?.payload.arrivedAt ?? arrivedAt,
       doorId: refused?.payload.doorId,
     });
-    await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
-    isSaved.current = true;
-    onSaved();
+    await writer.finish(async () => {
+      await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
+      onSaved();
+    });
   });
 
-  const typed = JSON.stringify(form.values);
-  const isBlank = typed === JSON.stringify(blank);
-  const stored = useRef(typed);
-  useEffect(() => {
-    if (typed === stored.current || isSaved.current) return;
-    stored.current = typed;
-    const { drafts } = client;
-    (isBlank ? drafts.clear(draft.key) : drafts.write(draft.key, JSON.parse(typed))).catch(() =>
-      setDraftState('unstored'),
-    );
-  }, [client, draft.key, typed, isBlank]);
+  const typed = dequal(form.values, blank) ? undefined : form.values;
+  useEffect(() => writer.keep(typed));
 
   function startOver() {
     form.set(blank);
-    setDraftState(null);
+    setRestored(false);
   }
-  return { ...form, draftState, startOver };
+  return { ...form, isRestored, isDraftLost: writer.hasFailed, startOver };
 }
 
 export type OutcomeForm = ReturnType<typeof useOutcomeForm>;
