@@ -23,15 +23,20 @@ function doorKey(stop: PlannedStop, visits: Visits): string {
   return `${stop.state ?? 'pending'} ${home}`;
 }
 
+/** Splits a list wherever an item does not belong with the one before it. */
+export function inRuns<Item>(items: Item[], belongs: (item: Item, previous: Item) => boolean) {
+  const runs: [Item, ...Item[]][] = [];
+  items.forEach((item, index) => {
+    const previous = items[index - 1];
+    if (previous && belongs(item, previous)) runs.at(-1)?.push(item);
+    else runs.push([item]);
+  });
+  return runs;
+}
+
 /** The route's list as it stands, with each run of siblings as one door. */
 export function doorsOf({ stops }: Route, visits: Visits): Door[] {
-  const keys = stops.map((stop) => doorKey(stop, visits));
-  const doors: Door[] = [];
-  stops.forEach((stop, index) => {
-    if (keys[index] === keys[index - 1]) doors.at(-1)?.push(stop);
-    else doors.push([stop]);
-  });
-  return doors;
+  return inRuns(stops, (stop, previous) => doorKey(stop, visits) === doorKey(previous, visits));
 }
 
 /** The doors still to visit, each once, however its stops are scattered. */

@@ -4,9 +4,10 @@ import dayjs from 'dayjs';
 import Joi from 'joi';
 import { compareText, dateIn, groupBy, unique, wallTimeIn } from '../common';
 import type { Instant, PlainDate } from '../common';
-import type { Distance } from '../geo';
+import { pointOf, type Distance } from '../geo';
 import { csvFile } from '../reports';
 import { visitedStops, type Route, type RouteStop } from '../routes';
+import { inRuns } from './doors';
 import { legsInMiles, sumMiles } from './figures';
 
 /** YYYY-MM. */
@@ -59,23 +60,21 @@ const UNMEASURED: Distance = { meters: 0, approximate: true };
 // One sibling's pin may have been set from the porch and another's from the address.
 const FEW_STEPS_METERS = 50;
 
-function isSameDoor({ driven, arrivedAt }: RouteStop, previous: RouteStop): boolean {
+function isSameDoor(stop: RouteStop, previous: RouteStop): boolean {
+  const { driven, arrivedAt } = stop;
   if (arrivedAt !== previous.arrivedAt) return driven?.meters === 0;
-  return !driven || driven.meters <= FEW_STEPS_METERS;
+  const wasUnlocated = !pointOf(previous) && !previous.driven;
+  return !driven || wasUnlocated || driven.meters <= FEW_STEPS_METERS;
 }
 
 function arrivalsOf(route: Route): Arrival[] {
-  const arrivals: Arrival[] = [];
-  visitedStops(route).forEach((stop, index, visited) => {
-    const [last, previous] = [arrivals.at(-1), visited[index - 1]];
-    if (previous && isSameDoor(stop, previous)) return;
-    arrivals.push({
-      from: last?.to ?? 'Start point',
-      to: `Door ${arrivals.length + 1}`,
-      at: stop.arrivedAt,
-      drive: last || route.start ? (stop.driven ?? UNMEASURED) : null,
-    });
-  });
+  const arrivals = inRuns(visitedStops(route), isSameDoor).map((door, index): Arrival => ({
+    from: index > 0 ? `Door ${index}` : 'Start point',
+    to: `Door ${index + 1}`,
+    at: door[0].arrivedAt,
+    drive:
+      index > 0 || route.start ? (door.find(({ driven }) => driven)?.driven ?? UNMEASURED) : null,
+  }));
   const last = arrivals.at(-1);
   if (!last || !route.drivenToEnd) return arrivals;
   return [...arrivals, { from: last.to, to: RETURN_POINT, at: last.at, drive: route.drivenToEnd }];

@@ -25,7 +25,6 @@ export function useDayPlan(size: number) {
 
   const { data: ordered } = useQuery({
     queryKey: ['dayPlan', homes.flat().map(({ id }) => id)],
-    networkMode: 'always',
     staleTime: 'static',
     gcTime: 0,
     async queryFn() {

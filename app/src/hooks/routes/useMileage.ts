@@ -50,7 +50,6 @@ export function useTrips(month: Month, advocateId?: string) {
   const loading = useQuery({
     queryKey: ['mileage', 'year', year],
     queryFn: advocateId ? skipToken : () => client.loadYear(year).then(() => true),
-    networkMode: 'always',
   });
   if (advocateId) return { rows: data?.trips, error, refetch, ...serverLog };
   return {

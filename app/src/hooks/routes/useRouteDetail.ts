@@ -25,7 +25,6 @@ function useOwnRoute(id: string): Loading {
     queryKey: ['routes', id, 'earlier', unloaded],
     queryFn: () => client.loadAssignments(unloaded).then(() => true),
     enabled: unloaded.length > 0,
-    networkMode: 'always',
   });
   return {
     detail: route && { route, visits },
