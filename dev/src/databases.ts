@@ -25,5 +25,5 @@ export async function ownDatabase(name: string) {
     await runSql(serverUrl(), `create database ${quoted} encoding 'UTF8' template template0`);
   const url = new URL(serverUrl());
   url.pathname = name;
-  return { url: url.href, drop: () => runSql(serverUrl(), `drop database ${quoted} with (force)`) };
+  return { url: url.href, existed: found.length > 0, drop: () => runSql(serverUrl(), `drop database ${quoted} with (force)`) };
 }
