@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { refuse } from '@porchlight/domain';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { createContext, type OutsideParts } from './context';
 import { jobs } from './features';
 import { serveApi } from './http/api';
@@ -24,7 +24,7 @@ export interface ServerParts extends Omit<OutsideParts, 'reportFault'> {
 export async function createServer({ webRoot, logTo, ...parts }: ServerParts) {
   const server = Fastify({
     logger: loggerFor(logTo),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: parts.settings.trustProxy,
     bodyLimit: DEFAULT_BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,

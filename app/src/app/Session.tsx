@@ -3,6 +3,7 @@ import type { Client } from '../client';
 import { NotLoaded, toast } from '../components/common';
 import { useClient, useSessionState } from '../hooks/useClient';
 import type { Notifier } from '../platform/notifier';
+import { clearSharedFiles } from '../platform/shareFile';
 import { Navigator } from './Navigator';
 
 export interface SessionProps {
@@ -15,6 +16,7 @@ export function Session({ notifierFor }: SessionProps) {
   const session = useSessionState();
   const role = session.phase === 'signedIn' ? session.user.role : undefined;
 
+  useEffect(() => void clearSharedFiles(), [client]);
   useEffect(() => {
     const notifier = role && notifierFor?.(client);
     notifier?.register().catch(toast.failure);

@@ -7,17 +7,21 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/common';
 import { useAppliedAppearance } from '../hooks/useAppearance';
+import '../platform/browserStyles.css';
+import type { watchForReleases } from '../platform/releases';
 import { FONTS } from '../theme/fonts';
 import { ClientProvider } from './ClientProvider';
+import { ReleaseBanner } from './ReleaseBanner';
 import { ServerGate } from './ServerGate';
 import { Session, type SessionProps } from './Session';
 
 export interface AppParts extends SessionProps {
   /** Without one, a browser uses the page's own server and a phone asks. */
   serverUrl?: string;
+  watchForReleases?: typeof watchForReleases;
 }
 
-export function createApp({ serverUrl, notifierFor }: AppParts) {
+export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts) {
   void SplashScreen.preventAutoHideAsync();
 
   return function App() {
@@ -32,6 +36,7 @@ export function createApp({ serverUrl, notifierFor }: AppParts) {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <SafeAreaProvider>
           <View className="flex-1 bg-page">
+            {watchForReleases && <ReleaseBanner watch={watchForReleases} />}
             <ServerGate builtIn={serverUrl}>
               {(url) => (
                 <ClientProvider serverUrl={url}>

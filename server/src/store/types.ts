@@ -7,6 +7,7 @@ import type { BrowsingQueries } from '../browsing/store';
 import type { DistrictRows } from '../districts/rows';
 import type { GeoRows } from '../geo/rows';
 import type { GeoQueries } from '../geo/store';
+import type { ReportRows } from '../reports/rows';
 import type { ReportQueries } from '../reports/store';
 import type { ReviewRows } from '../review/rows';
 import type { RosterRows } from '../roster/rows';
@@ -22,6 +23,7 @@ export type Rows = AssignmentRows &
   AuthRows &
   DistrictRows &
   GeoRows &
+  ReportRows &
   ReviewRows &
   RosterRows &
   RouteRows &

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Tick } from './Toggles';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -11,20 +12,26 @@ interface CardProps {
   /** A card that can be pressed must hold no other control. */
   onPress?: () => void;
   selected?: boolean;
+  /** Makes it a checkbox, for choosing several. */
+  checked?: boolean;
   /** Leaves out the padding, for rows that reach the edges. */
   flush?: boolean;
   className?: string;
 }
 
-export function Card({ children, onPress, selected, flush, className }: CardProps) {
+export function Card({ children, onPress, selected, checked, flush, className }: CardProps) {
   const classes = clsx(
     'rounded-2xl border bg-card',
-    selected ? 'border-accent' : 'border-line',
+    selected || checked ? 'border-accent' : 'border-line',
     flush ? 'overflow-hidden' : 'gap-3 p-4',
     className,
   );
   return onPress ? (
-    <Touchable onPress={onPress} className={classes}>
+    <Touchable
+      onPress={onPress}
+      className={classes}
+      {...(checked !== undefined && { role: 'checkbox', 'aria-checked': checked })}
+    >
       {children}
     </Touchable>
   ) : (
@@ -32,7 +39,12 @@ export function Card({ children, onPress, selected, flush, className }: CardProp
   );
 }
 
-interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selected'> {
+/** At the far end of a card, shows what a press will do. */
+export function CardMark({ checked }: Pick<CardProps, 'checked'>) {
+  return checked === undefined ? <Icon name="chevron-forward" /> : <Tick checked={checked} />;
+}
+
+interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selected' | 'checked'> {
   date: PlainDate;
   /** Under the date; its year unless given. */
   caption?: string;
@@ -41,18 +53,18 @@ interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selec
 
 export function DatedCard({ date, caption, late, children, ...card }: DatedCardProps) {
   return (
-    <Card {...card} flush className="flex-row items-center py-4">
-      <View className="min-w-[85px] gap-1 pl-4 pr-2">
+    <Card {...card} flush className="flex-row items-center py-3">
+      <View className="min-w-[76px] gap-1 pl-3.5 pr-1">
         <Text variant="label">{formatDate(date, 'MMM D')}</Text>
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
           {caption ?? date.slice(0, 4)}
         </Text>
       </View>
       <View className="w-[3px] self-stretch rounded-full bg-accent" />
-      <View className="flex-1 gap-1 px-4">{children}</View>
+      <View className="flex-1 gap-0.5 pl-3 pr-1">{children}</View>
       {card.onPress && (
         <View className="pr-3">
-          <Icon name="chevron-forward" />
+          <CardMark checked={card.checked} />
         </View>
       )}
     </Card>

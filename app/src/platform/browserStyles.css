@@ -1,0 +1,35 @@
+/* What a browser needs beyond the components' own styles. Phones ignore this file. */
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+  background: var(--page);
+}
+
+#root {
+  display: flex;
+}
+
+/* Scroll bars, date pickers and menus follow the theme. */
+html.dark {
+  color-scheme: dark;
+}
+
+option {
+  color: var(--ink);
+  background: var(--card);
+}
+
+/* Inside the edge, so that a scrolling list cannot clip it. */
+:focus-visible:not([tabindex='-1']) {
+  outline: 2px solid var(--ink);
+  outline-offset: -1px;
+}
+
+:is(input, textarea, select):focus-visible:not([tabindex='-1']) {
+  outline-color: var(--accent);
+}
