@@ -3,7 +3,7 @@
 import { divideByPlace, divideByStreet, homeOf, householdsOf, sumOf } from './households';
 import type { Cutter, Household, Splittable } from './households';
 
-export interface Caseload {
+interface Workload {
   advocateId: string;
   /** How many open assignments they have. */
   open: number;
@@ -12,7 +12,7 @@ export interface Caseload {
 type Divide<Home> = (homes: Home[], cut: Cutter<Home>) => [Home[], Home[]];
 
 /** How many of `count` new assignments each takes, if the lightest caseload always gets the next. */
-function levelShares(team: Caseload[], count: number): number[] {
+function levelShares(team: Workload[], count: number): number[] {
   const loads = team.map(({ open }) => ({ open, share: 0 }));
   for (let given = 0; given < count; given++) {
     loads.reduce((a, b) => (b.open + b.share < a.open + a.share ? b : a)).share += 1;
@@ -38,11 +38,11 @@ function cutAt<Home extends Household>(line: Home[], quota: number): [Home[], Ho
 
 function share<Home extends Household>(
   homes: Home[],
-  team: Caseload[],
+  team: Workload[],
   divide: Divide<Home>,
-): [Home, Caseload][] {
+): [Home, Workload][] {
   if (homes.length === 0 || team.length <= 1) {
-    return team.flatMap((only) => homes.map((home): [Home, Caseload] => [home, only]));
+    return team.flatMap((only) => homes.map((home): [Home, Workload] => [home, only]));
   }
   const half = Math.floor(team.length / 2);
   const shares = levelShares(team, sumOf(homes.map(({ size }) => size)));
@@ -57,7 +57,7 @@ function share<Home extends Household>(
  */
 export function proposeSplit<Referral extends Splittable>(
   referrals: Referral[],
-  team: Caseload[],
+  team: Workload[],
   held: { home: string; advocateId: string }[] = [],
 ): (Referral & { advocateId: string })[] {
   const loads = new Map(team.map((caseload) => [caseload.advocateId, { ...caseload }]));

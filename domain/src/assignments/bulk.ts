@@ -48,7 +48,7 @@ export const bulkCreateSchema = Joi.object<{ assignments: AssignmentInput[] }>({
 
 export const bulkChangesSchema = Joi.object<BulkChanges>({
   advocateId: assignmentFields.advocateId.empty(null),
-  dueDate: assignmentFields.dueDate,
+  dueDate: assignmentFields.dueDate.empty(''),
   close: Joi.boolean().valid(true),
   closeNote: closeNoteField,
   dropFollowUps: Joi.boolean(),

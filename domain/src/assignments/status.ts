@@ -71,5 +71,7 @@ export function moveStatus(
       closeNote: `Say why in at least ${MIN_CLOSE_NOTE_LENGTH} characters.`,
     });
   }
-  return withStatus(assignment, status, acting, note || null);
+  const moved = withStatus(assignment, status, acting, note || null);
+  // A late note can bring a contact while the record is closed.
+  return isOpen(moved) && moved.firstContactAt ? withStatus(moved, 'completed', acting) : moved;
 }

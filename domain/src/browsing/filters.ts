@@ -25,14 +25,16 @@ export const assignmentFilterFields = {
   status: statusField.empty(''),
   school: field.text(120).empty(''),
   grade: Joi.number().integer().min(0).max(12).empty(''),
-  dueFrom: field.date().empty(''),
-  dueTo: field.date().empty(''),
+  dueFrom: field.date().empty('').label('Due from'),
+  dueTo: field.date().empty('').label('Due to'),
   q: field.text(200).empty(''),
   overdue: Joi.boolean().empty(''),
   followUpDue: Joi.boolean().empty(''),
   advocateId: field.id().empty(''),
   studentId: field.id().empty(''),
 };
+
+export const assignmentFiltersSchema = Joi.object<AssignmentFilters>(assignmentFilterFields);
 
 // Folding thousands of names again on each keystroke would be most of a search's cost.
 const searchTexts = new WeakMap<Student, string>();

@@ -1,3 +1,4 @@
 export * from './filters';
 export * from './list';
 export * from './order';
+export * from './summary';

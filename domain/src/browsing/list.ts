@@ -1,7 +1,6 @@
-import Joi from 'joi';
 import type { AssignmentDetail, AssignmentStatus } from '../assignments';
 import { pageFields, type Page, type PageRequest, type PlainDate } from '../common';
-import { assignmentFilterFields, assignmentMatcher, searchTextOf } from './filters';
+import { assignmentFiltersSchema, assignmentMatcher, searchTextOf } from './filters';
 import type { AssignmentFilters } from './filters';
 import { assignmentOrderFields, type AssignmentOrder } from './order';
 
@@ -25,10 +24,8 @@ export const MAX_SELECTION = 10_000;
 export type AssignmentView = AssignmentFilters & AssignmentOrder;
 export type AssignmentQuery = AssignmentView & PageRequest;
 
-export const assignmentViewSchema = Joi.object<AssignmentView>({
-  ...assignmentFilterFields,
-  ...assignmentOrderFields,
-});
+export const assignmentViewSchema =
+  assignmentFiltersSchema.append<AssignmentView>(assignmentOrderFields);
 
 export const assignmentQuerySchema = assignmentViewSchema.append<AssignmentQuery>({
   ...pageFields,
@@ -47,4 +44,9 @@ export function filterAssignments(
   const counts = { ...NO_COUNTS };
   for (const assignment of counted) counts[assignment.status] += 1;
   return { counts, items: counted.filter((assignment) => !status || assignment.status === status) };
+}
+
+/** How many records a list holds in all, given its counts. */
+export function listLength(counts: StatusCounts, status?: AssignmentStatus): number {
+  return status ? counts[status] : Object.values(counts).reduce((sum, count) => sum + count);
 }

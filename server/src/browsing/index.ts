@@ -1,7 +1,7 @@
 import { assignmentQuerySchema, assignmentViewSchema } from '@porchlight/domain';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
-import { listAssignmentIds, listAssignments } from './service';
+import { getWorkSummary, listAssignmentIds, listAssignments } from './service';
 
 export const browsing: Feature = {
   endpoints: [
@@ -22,6 +22,13 @@ export const browsing: Feature = {
       handle: async ({ context, caller, query }) => ({
         ids: await listAssignmentIds(context, caller, query),
       }),
+    }),
+    endpoint({
+      method: 'GET',
+      url: '/assignments/summary',
+      summary: 'How much work is open in each year, overdue, and due a follow-up',
+      access: 'staff',
+      handle: ({ context, caller }) => getWorkSummary(context, caller),
     }),
   ],
 };

@@ -12,6 +12,7 @@ import type {
   AssignmentSort,
   AssignmentView,
   ListPosition,
+  WorkSummary,
 } from '@porchlight/domain';
 import type Joi from 'joi';
 import { findAssignments } from '../assignments/load';
@@ -63,4 +64,24 @@ export async function listAssignmentIds(
   const today = dateIn(district.timeZone, context.now());
   const window = { sort, descending, limit: MAX_SELECTION };
   return context.store.scoped(scope).queries.browsing.ids(filters, today, window);
+}
+
+/** The domain's `summarizeWork`, counted by the store. */
+export async function getWorkSummary(
+  context: Context,
+  { scope, district }: Caller,
+): Promise<WorkSummary> {
+  const { assignments } = context.store.scoped(scope);
+  const today = dateIn(district.timeZone, context.now());
+  const openByYear: WorkSummary['openByYear'] = {};
+  for (const academicYear of district.years) {
+    const open = await assignments.count({ academicYear, status: 'assigned' });
+    if (open > 0) openByYear[academicYear] = open;
+  }
+  return {
+    isEmpty: !(await assignments.first({})),
+    openByYear,
+    overdue: await assignments.count({ status: 'assigned', dueDate: { lt: today } }),
+    followUpsDue: await assignments.count({ followUpDate: { lte: today } }),
+  };
 }

@@ -1,31 +1,51 @@
-import { AssignmentCard } from '../../components/assignments/AssignmentCard';
-import { List } from '../../components/common';
-import { useServices, useSession, useWork } from '../../hooks/useClient';
-import { usePagedQuery } from '../../hooks/useServerData';
-import { TabPage } from '../../layouts';
+import { UUID_PATTERN } from '@porchlight/domain';
+import { useCallback } from 'react';
+import { useAssignmentList } from '../../hooks/assignments/useAssignmentList';
+import { useListView } from '../../hooks/assignments/useListView';
+import { useSelection } from '../../hooks/assignments/useSelection';
+import { useTodaysRoute } from '../../hooks/assignments/useTodaysRoute';
+import { useOfflineReason, useSession } from '../../hooks/useClient';
+import { useIsWide } from '../../hooks/useIsWide';
+import { AssignmentCardsScreen } from '../../screens/private/assignments/AssignmentCardsScreen';
+import { AssignmentTableScreen } from '../../screens/private/assignments/AssignmentTableScreen';
 import type { PageProps, Pages } from '../pages';
+import { AssignmentPane } from './outcomes';
 
-function Assignments({ navigation }: PageProps<'Assignments'>) {
-  const { isCoordinator } = useSession();
-  const { assignments } = useServices();
-  const held = useWork((work) => work.assignments);
-  const { items } = usePagedQuery(
-    ['assignments'],
-    (cursor) => assignments.list({ cursor }),
-    isCoordinator,
+function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>) {
+  const { user, isCoordinator } = useSession();
+  const isWide = useIsWide();
+  const listView = useListView(params, navigation.setParams);
+  const list = useAssignmentList(listView.view);
+  const selection = useSelection(listView.view, list.items);
+  const route = useTodaysRoute();
+  const onOpen = useCallback(
+    ({ id }: { id: string }) =>
+      isWide ? navigation.setParams({ selected: id }) : navigation.navigate('Assignment', { id }),
+    [isWide, navigation],
   );
+  const assigning = {
+    onNew: () => navigation.navigate('NewAssignment'),
+    onFromFile: () => navigation.navigate('BulkAssign'),
+    disabledBecause: useOfflineReason(),
+  };
+  const routeLink = {
+    route,
+    onPress: () =>
+      route ? navigation.navigate('Route', { id: route.id }) : navigation.navigate('Routes'),
+  };
+  const screen = {
+    greeting: `Hello, ${user.name.split(' ')[0]}`,
+    ...{ list, listView, selection, onOpen },
+    ...(isCoordinator ? { assigning } : { routeLink }),
+  };
+  if (!isWide) return <AssignmentCardsScreen {...screen} />;
   return (
-    <TabPage lead="Your" title="Assignments">
-      <List
-        data={items ?? [...held.values()]}
-        renderItem={({ item }) => (
-          <AssignmentCard
-            assignment={item}
-            onPress={() => navigation.navigate('Assignment', { id: item.id })}
-          />
-        )}
-      />
-    </TabPage>
+    <AssignmentTableScreen
+      {...screen}
+      openId={params?.selected?.match(UUID_PATTERN)?.[0]}
+      Detail={AssignmentPane}
+      onCloseDetail={() => navigation.setParams({ selected: undefined })}
+    />
   );
 }
 

@@ -1,0 +1,56 @@
+import { formatDate, gradeLabel, type AssignmentFilters } from '@porchlight/domain';
+import { View } from 'react-native';
+import type { ListView, SheetFilter } from '../../hooks/assignments/useListView';
+import { useAdvocates } from '../../hooks/team/useAdvocates';
+import { Button, Icon, Text, Touchable } from '../common';
+
+const LABELS: Record<Exclude<SheetFilter, 'advocateId'>, (filters: AssignmentFilters) => string> = {
+  school: ({ school = '' }) => school,
+  grade: ({ grade = 0 }) => gradeLabel(grade),
+  studentId: () => 'One student',
+  dueFrom: ({ dueFrom = '' }) => `Due from ${formatDate(dueFrom)}`,
+  dueTo: ({ dueTo = '' }) => `Due to ${formatDate(dueTo)}`,
+  overdue: () => 'Overdue only',
+  followUpDue: () => 'Follow-up due',
+};
+
+function FilterChip({ label, onRemove }: { label: string; onRemove: () => void }) {
+  return (
+    <Touchable
+      aria-label={`Remove filter: ${label}`}
+      onPress={onRemove}
+      className="min-h-11 max-w-full justify-center"
+    >
+      <View className="flex-row items-center gap-1 rounded-full bg-accent-tint py-1.5 pl-3 pr-2">
+        <Text variant="label" color="accent" className="shrink">
+          {label}
+        </Text>
+        <Icon name="close" size={16} color="accent" />
+      </View>
+    </Touchable>
+  );
+}
+
+function AdvocateChip({ id, onRemove }: { id?: string; onRemove: () => void }) {
+  const advocate = useAdvocates().everyone?.find((user) => user.id === id);
+  return <FilterChip label={advocate?.name ?? 'One advocate'} onRemove={onRemove} />;
+}
+
+/** Says what the Filters sheet is hiding, and takes each filter off with a tap. */
+export function ActiveFilters({ listView }: { listView: ListView }) {
+  const { view, sheetFilters, change, clear } = listView;
+  if (sheetFilters.length === 0) return null;
+  return (
+    <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
+      {sheetFilters.map((name) => {
+        const remove = () => change({ [name]: undefined });
+        return name === 'advocateId' ? (
+          <AdvocateChip key={name} id={view.advocateId} onRemove={remove} />
+        ) : (
+          <FilterChip key={name} label={LABELS[name](view)} onRemove={remove} />
+        );
+      })}
+      <Button small look="link" label="Clear all" onPress={clear} />
+    </View>
+  );
+}

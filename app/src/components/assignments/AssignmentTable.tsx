@@ -1,0 +1,121 @@
+import { SORT_LABELS, type AssignmentDetail, type AssignmentSort } from '@porchlight/domain';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, RefreshControl, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
+import type { ListView } from '../../hooks/assignments/useListView';
+import type { RowFocus } from '../../hooks/assignments/useRowFocus';
+import type { Selection } from '../../hooks/assignments/useSelection';
+import { useSession } from '../../hooks/useClient';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { useToday } from '../../hooks/useToday';
+import { Icon, Text, Touchable } from '../common';
+import { cellStyle, columnsFor, STUDENT_WIDTH } from './tableColumns';
+import { TableRow, TickCell } from './TableRow';
+
+interface AssignmentTableProps {
+  list: AssignmentList;
+  listView: ListView;
+  selection: Selection;
+  rowFocus: RowFocus;
+  width: number;
+  openId?: string;
+  empty: ReactElement;
+  onOpen: (assignment: AssignmentDetail) => void;
+}
+
+const TICK_WIDTH = 36;
+const EDGES_WIDTH = 14;
+
+function SortHeader({
+  sort,
+  listView,
+  style,
+}: {
+  sort: AssignmentSort;
+  listView: ListView;
+  style: ViewStyle;
+}) {
+  const { view, change } = listView;
+  const isSorted = view.sort === sort;
+  const direction = view.descending ? 'descending' : 'ascending';
+  return (
+    <View role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={style}>
+      <Touchable
+        aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
+        onPress={() => change({ sort, descending: (isSorted && !view.descending) || undefined })}
+        className="min-h-11 flex-row items-center gap-1"
+      >
+        <Text variant="badge" color={isSorted ? 'accent' : 'muted'} className="shrink">
+          {SORT_LABELS[sort]}
+        </Text>
+        {isSorted && (
+          <Icon name={view.descending ? 'arrow-down' : 'arrow-up'} size={14} color="accent" />
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+export function AssignmentTable({
+  list,
+  listView,
+  selection,
+  rowFocus,
+  width,
+  openId,
+  empty,
+  onOpen,
+}: AssignmentTableProps) {
+  const { district, isCoordinator } = useSession();
+  const today = useToday();
+  const refresh = useSingleFlight(list.refresh);
+  const room =
+    (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useWindowDimensions().fontScale;
+  const columns = useMemo(() => columnsFor(room, isCoordinator), [room, isCoordinator]);
+  const rows = useRef<FlatList>(null);
+  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [listView.view]);
+
+  if (!list.items?.length) return empty;
+  return (
+    <View role="table" aria-label="Assignments" className="flex-1">
+      <View role="row" className="flex-row items-center border-b border-line pl-3">
+        {isCoordinator && (
+          <TickCell
+            role="columnheader"
+            label="Select all listed"
+            checked={selection.hasAllListed}
+            onPress={selection.toggleListed}
+          />
+        )}
+        <SortHeader sort="student" listView={listView} style={cellStyle(STUDENT_WIDTH, 4)} />
+        {columns.map(({ sort, width }) => (
+          <SortHeader key={sort} sort={sort} listView={listView} style={cellStyle(width)} />
+        ))}
+      </View>
+      {/* Not a FlashList: it reuses rows out of order, and Tab would follow that order. */}
+      <FlatList
+        ref={rows}
+        data={list.items}
+        windowSize={3}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+        onEndReached={list.loadMore}
+        renderItem={({ item }) => (
+          <TableRow
+            assignment={item}
+            today={today}
+            timeZone={district.timeZone}
+            columns={columns}
+            isOpen={item.id === openId}
+            withType={!listView.view.type}
+            checked={isCoordinator ? selection.ids.has(item.id) : undefined}
+            register={rowFocus.register}
+            onOpen={onOpen}
+            onToggle={selection.toggle}
+          />
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { gradeLabel, studentName, TYPE_LABELS, type AssignmentDetail } from '@porchlight/domain';
+import clsx from 'clsx';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import type { RowFocus } from '../../hooks/assignments/useRowFocus';
+import { StatusPill, Text, Tick, Touchable } from '../common';
+import { AssignmentMarks } from './AssignmentMarks';
+import { cellStyle, STUDENT_WIDTH, type CellProps, type Column } from './tableColumns';
+
+interface TickCellProps {
+  role: 'cell' | 'columnheader';
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function TickCell({ role, label, checked, onPress }: TickCellProps) {
+  return (
+    <View role={role} className="-ml-2">
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={checked}
+        onPress={onPress}
+        className="h-[44px] w-[44px] items-center justify-center"
+      >
+        <Tick checked={checked} />
+      </Touchable>
+    </View>
+  );
+}
+
+interface TableRowProps extends CellProps {
+  columns: Column[];
+  /** Its detail is open beside the table. */
+  isOpen: boolean;
+  withType: boolean;
+  /** Undefined when rows cannot be selected. */
+  checked?: boolean;
+  register: RowFocus['register'];
+  onOpen: (assignment: AssignmentDetail) => void;
+  onToggle: (assignment: AssignmentDetail) => void;
+}
+
+export const TableRow = memo(function TableRow({
+  columns,
+  isOpen,
+  withType,
+  checked,
+  register,
+  onOpen,
+  onToggle,
+  ...cell
+}: TableRowProps) {
+  const { assignment, today } = cell;
+  const { id, student, type, grade, school, status } = assignment;
+  const name = studentName(student);
+  const has = (wanted: Column['sort']) => columns.some(({ sort }) => sort === wanted);
+  const facts = has('school') ? [`ID ${student.studentNumber}`] : [gradeLabel(grade), school];
+  const open = () => onOpen(assignment);
+  return (
+    // The whole row takes a click; the keyboard and screen readers use the name's button.
+    <Pressable
+      role="row"
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      className={clsx(
+        'min-h-14 flex-row items-center border-b border-line pl-3 web:outline-none',
+        isOpen ? 'bg-accent-tint' : 'hover:bg-fill active:bg-fill',
+      )}
+    >
+      {checked !== undefined && (
+        <TickCell
+          role="cell"
+          label={`Select ${name}`}
+          checked={checked}
+          onPress={() => onToggle(assignment)}
+        />
+      )}
+      <View
+        role="cell"
+        style={cellStyle(STUDENT_WIDTH, 4)}
+        className="flex-row flex-wrap items-center gap-x-1.5 py-1 pr-2"
+      >
+        <Touchable
+          {...register(id)}
+          aria-expanded={isOpen}
+          onPress={open}
+          className="min-h-11 min-w-11 max-w-full justify-center"
+        >
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color={isOpen ? 'ink' : 'muted'} numberOfLines={1}>
+            {[withType && TYPE_LABELS[type], ...facts].filter(Boolean).join(' · ')}
+          </Text>
+        </Touchable>
+        {!has('status') && <StatusPill status={status} />}
+        <AssignmentMarks assignment={assignment} today={today} />
+      </View>
+      {columns.map(({ sort, width, Cell }) => (
+        <View key={sort} role="cell" style={cellStyle(width)} className="py-1 pr-2">
+          <Cell {...cell} />
+        </View>
+      ))}
+    </Pressable>
+  );
+});

@@ -1,0 +1,30 @@
+import { useEffect, useMemo, useRef, type KeyboardEvent } from 'react';
+import { Platform, type View } from 'react-native';
+
+const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
+
+/** In a browser, the arrow keys move from row to row, and a closed detail hands focus back. */
+export function useRowFocus(items: { id: string }[] = []) {
+  const listed = useRef(items);
+  useEffect(() => void (listed.current = items));
+
+  return useMemo(() => {
+    const buttons = new Map<string, View>();
+    const focus = (id = '') => buttons.get(id)?.focus();
+
+    /** The props of the button that stands for a row. */
+    const register = (id: string) =>
+      Platform.OS === 'web' && {
+        ref: (button: View | null) => void (button ? buttons.set(id, button) : buttons.delete(id)),
+        onKeyDown(event: KeyboardEvent) {
+          const step = STEPS[event.key];
+          if (!step) return;
+          event.preventDefault();
+          focus(listed.current[listed.current.findIndex((item) => item.id === id) + step]?.id);
+        },
+      };
+    return { register, focus };
+  }, []);
+}
+
+export type RowFocus = ReturnType<typeof useRowFocus>;

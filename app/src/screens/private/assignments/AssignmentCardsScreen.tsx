@@ -1,0 +1,91 @@
+import type { AssignmentDetail } from '@porchlight/domain';
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { ActiveFilters } from '../../../components/assignments/ActiveFilters';
+import { AssignmentCard } from '../../../components/assignments/AssignmentCard';
+import { ListControls } from '../../../components/assignments/ListControls';
+import { ListEmpty } from '../../../components/assignments/ListEmpty';
+import { ListMenu } from '../../../components/assignments/ListMenu';
+import { ListNotices } from '../../../components/assignments/ListNotices';
+import { SelectionBar } from '../../../components/assignments/SelectionBar';
+import { StatusChips } from '../../../components/assignments/StatusChips';
+import { TodayStrip } from '../../../components/assignments/TodayStrip';
+import { AddButton, List } from '../../../components/common';
+import { PageFrame, TabHeader } from '../../../layouts';
+import type { ListScreenProps } from './listScreenProps';
+
+/** It scrolls away with the list, to leave a phone's screen to the cards. */
+function Header({ greeting, list, listView, selection, routeLink, assigning }: ListScreenProps) {
+  const { view, change } = listView;
+  return (
+    <View className="gap-2 pb-3">
+      <View className="-mx-4 -mb-2">
+        <TabHeader
+          lead={greeting}
+          title="Assignments"
+          actions={
+            assigning && (
+              <ListMenu
+                view={view}
+                onAssignFromFile={assigning.onFromFile}
+                onSelect={selection.start}
+              />
+            )
+          }
+        />
+      </View>
+      <TodayStrip summary={list.summary} listView={listView} routeLink={routeLink} />
+      <ListControls listView={listView} />
+      <StatusChips
+        counts={list.counts}
+        value={view.status}
+        onChange={(status) => change({ status })}
+      />
+      <ActiveFilters listView={listView} />
+      <ListNotices list={list} listView={listView} />
+    </View>
+  );
+}
+
+export function AssignmentCardsScreen(props: ListScreenProps) {
+  const { list, listView, selection, assigning, onOpen } = props;
+  const ticked = selection.isActive ? selection.ids : undefined;
+  const onPress = selection.isActive ? selection.toggle : onOpen;
+  const withType = !listView.view.type;
+  const renderItem = useCallback(
+    ({ item }: { item: AssignmentDetail }) => (
+      <AssignmentCard
+        assignment={item}
+        withType={withType}
+        checked={ticked?.has(item.id)}
+        onPress={onPress}
+      />
+    ),
+    [withType, ticked, onPress],
+  );
+  return (
+    <PageFrame aboveTabBar>
+      <List
+        data={list.items}
+        renderItem={renderItem}
+        ListHeaderComponent={<Header {...props} />}
+        ListEmptyComponent={
+          <ListEmpty list={list} listView={listView} onAssignFromFile={assigning?.onFromFile} />
+        }
+        onRefresh={list.refresh}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+      />
+      {selection.isActive && (
+        <SelectionBar selection={selection} list={list} status={listView.view.status} />
+      )}
+      {assigning && !selection.isActive && (
+        <AddButton
+          label="New assignment"
+          onPress={assigning.onNew}
+          disabledBecause={assigning.disabledBecause}
+        />
+      )}
+    </PageFrame>
+  );
+}
