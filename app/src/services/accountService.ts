@@ -10,7 +10,7 @@ export async function assertServerAnswers(address: string): Promise<void> {
   const reply = await axios
     .get(`${address}/api/health`, { timeout: PROBE_TIMEOUT_MS })
     .catch(() => undefined);
-  if (reply?.data?.status === 'ok') return;
+  if (reply?.data?.service === 'porchlight') return;
   throw refuse.invalid({
     address: 'No Porchlight server answered there. Check the address and your connection.',
   });

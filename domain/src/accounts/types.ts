@@ -74,12 +74,12 @@ export type Invitation = Pick<User, 'email' | 'name' | 'role'> & { id?: string }
 
 export type UserEdit = Partial<Pick<User, 'active' | 'role' | 'name'>>;
 
-export interface Caseload {
+export interface OpenWork {
   openCount: number;
   overdueCount: number;
 }
 
-export interface TeamMember extends User, Caseload {
+export interface TeamMember extends User, OpenWork {
   /** They have not yet chosen a password. */
   invited: boolean;
   lastSyncAt: Instant | null;

@@ -6,7 +6,17 @@ import { EmailField, PasswordField } from '../../components/account/CredentialFi
 import { Banner, Button, Logo, Text } from '../../components/common';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
+const NOTICES = {
+  signedOut: null,
+  expired: 'Your session has ended. Sign in again, and any unsent work will be sent.',
+  locked:
+    'This device has been offline for a month. Sign in again, and any unsent work will be sent.',
+  deactivated: 'Your account was deactivated. Ask a coordinator if that is a mistake.',
+};
+
 interface SignInScreenProps {
+  /** Why the last session ended. */
+  reason?: keyof typeof NOTICES;
   /** On a phone that was asked for its server. */
   server: { address: string; change: () => void } | null;
   onSignIn: (credentials: Credentials) => Promise<void>;
@@ -15,7 +25,7 @@ interface SignInScreenProps {
   onInvited: (email: string) => void;
 }
 
-export function SignInScreen({ server, onSignIn, onForgot, onInvited }: SignInScreenProps) {
+export function SignInScreen({ reason, server, onSignIn, onForgot, onInvited }: SignInScreenProps) {
   const form = useSchemaForm(signInSchema, { email: '', password: '' }, onSignIn);
   const password = useRef<TextInput>(null);
   const { email } = form.values;
@@ -25,7 +35,10 @@ export function SignInScreen({ server, onSignIn, onForgot, onInvited }: SignInSc
       title="Welcome to Porchlight"
       lead="Sign in with your work email."
     >
-      <Banner message={form.failure} />
+      <Banner
+        tone={form.failure ? 'danger' : 'accent'}
+        message={form.failure ?? (reason && NOTICES[reason])}
+      />
       <EmailField
         returnKeyType="next"
         submitBehavior="submit"
