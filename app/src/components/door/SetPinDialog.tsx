@@ -1,3 +1,4 @@
+import { doorAddress, siblingsAtDoor } from '@porchlight/domain';
 import type { AssignmentWithStudent, Point, RouteStop } from '@porchlight/domain';
 import { useClient } from '../../hooks/useClient';
 import { currentPosition } from '../../platform/location';
@@ -28,19 +29,30 @@ interface SetPinDialogProps {
 
 export function SetPinDialog({ assignment, stop, onClose }: SetPinDialogProps) {
   const client = useClient();
-  const door = stop?.address
-    ? { address: stop.address, routeId: stop.routeId }
-    : { address: assignment.student.address };
+  const address = stop?.address ?? assignment.student.address;
 
   async function setPin() {
-    const payload = { assignmentId: assignment.id, ...door, ...(await doorstepPosition()) };
-    await client.save([{ entity: 'pin', payload }]);
+    const position = await doorstepPosition();
+    const { assignments, routes } = client.stores.work.getState();
+    const route = stop && routes.get(stop.routeId);
+    const visits = [assignment, ...siblingsAtDoor(assignment, assignments.values(), route)];
+    await client.save(
+      visits.map((visit) => ({
+        entity: 'pin',
+        payload: {
+          ...position,
+          assignmentId: visit.id,
+          routeId: route?.id,
+          address: doorAddress(visit, route),
+        },
+      })),
+    );
     toast.success('Pin set');
   }
   return (
     <Dialog
       title="Are you at the door?"
-      message={`The pin for ${door.address || 'this home'} will be set to where you are standing.`}
+      message={`The pin for ${address || 'this home'} will be set to where you are standing.`}
       confirmLabel="Set pin here"
       onConfirm={setPin}
       onClose={onClose}
