@@ -7,6 +7,7 @@ import type {
   AssignmentView,
   BulkEdit,
   BulkResult,
+  ReferralLookup,
   WorkSummary,
 } from '@porchlight/domain';
 import type { Api } from '../api/types';
@@ -22,6 +23,8 @@ export const assignmentService = (api: Api) => ({
   update: (id: string, edit: AssignmentEdit) =>
     api.patch<AssignmentDetail>(`/assignments/${id}`, edit),
   remove: (id: string) => api.delete(`/assignments/${id}`),
+  lookUpReferrals: (studentNumbers: string[]) =>
+    api.post<ReferralLookup>('/referrals/lookup', { studentNumbers }),
   createMany: (assignments: AssignmentInput[]) =>
     api.post<BulkReply>('/assignments/bulk', { assignments }),
   editMany: (edit: BulkEdit) => api.patch<BulkReply>('/assignments/bulk', edit),

@@ -1,2 +1,3 @@
 export { homeOf } from './households';
+export * from './referrals';
 export * from './split';

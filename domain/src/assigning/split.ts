@@ -1,19 +1,17 @@
 // Sharing referrals among advocates. The team is halved again and again, and the households are
 // cut to match, so that each advocate ends with one compact area and caseloads come out level.
+import type { TeamMember } from '../accounts';
+import { byId } from '../common';
 import { divideByPlace, divideByStreet, homeOf, householdsOf, sumOf } from './households';
 import type { Cutter, Household, Splittable } from './households';
 
-interface Workload {
-  advocateId: string;
-  /** How many open assignments they have. */
-  open: number;
-}
+type Member = Pick<TeamMember, 'id' | 'openCount'>;
 
 type Divide<Home> = (homes: Home[], cut: Cutter<Home>) => [Home[], Home[]];
 
 /** How many of `count` new assignments each takes, if the lightest caseload always gets the next. */
-function levelShares(team: Workload[], count: number): number[] {
-  const loads = team.map(({ open }) => ({ open, share: 0 }));
+function levelShares(team: Member[], count: number): number[] {
+  const loads = team.map(({ openCount }) => ({ open: openCount, share: 0 }));
   for (let given = 0; given < count; given++) {
     loads.reduce((a, b) => (b.open + b.share < a.open + a.share ? b : a)).share += 1;
   }
@@ -38,11 +36,11 @@ function cutAt<Home extends Household>(line: Home[], quota: number): [Home[], Ho
 
 function share<Home extends Household>(
   homes: Home[],
-  team: Workload[],
+  team: Member[],
   divide: Divide<Home>,
-): [Home, Workload][] {
+): [Home, Member][] {
   if (homes.length === 0 || team.length <= 1) {
-    return team.flatMap((only) => homes.map((home): [Home, Workload] => [home, only]));
+    return team.flatMap((only) => homes.map((home): [Home, Member] => [home, only]));
   }
   const half = Math.floor(team.length / 2);
   const shares = levelShares(team, sumOf(homes.map(({ size }) => size)));
@@ -57,10 +55,10 @@ function share<Home extends Household>(
  */
 export function proposeSplit<Referral extends Splittable>(
   referrals: Referral[],
-  team: Workload[],
+  team: Member[],
   held: { home: string; advocateId: string }[] = [],
 ): (Referral & { advocateId: string })[] {
-  const loads = new Map(team.map((caseload) => [caseload.advocateId, { ...caseload }]));
+  const loads = byId(team.map(({ id, openCount }) => ({ id, openCount })));
   const advocateAt = new Map<string, string>();
   for (const { home, advocateId } of held) {
     if (loads.has(advocateId)) advocateAt.set(home, advocateId);
@@ -73,12 +71,12 @@ export function proposeSplit<Referral extends Splittable>(
 
   for (const referral of referrals) {
     const caseload = loads.get(advocateOf(referral));
-    if (caseload) caseload.open += 1;
+    if (caseload) caseload.openCount += 1;
   }
   function handOut<Home extends Household>(homes: Home[], divide: Divide<Home>) {
     for (const [{ key, size }, caseload] of share(homes, [...loads.values()], divide)) {
-      advocateAt.set(key, caseload.advocateId);
-      caseload.open += size;
+      advocateAt.set(key, caseload.id);
+      caseload.openCount += size;
     }
   }
   const { doors, others } = householdsOf(referrals.filter((referral) => !advocateOf(referral)));

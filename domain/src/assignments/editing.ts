@@ -1,5 +1,13 @@
 import type { Acting, User } from '../accounts';
-import { academicYearOf, changedFields, refuse, withoutUndefined, type Instant } from '../common';
+import {
+  academicYearOf,
+  academicYearRange,
+  addDays,
+  changedFields,
+  refuse,
+  withoutUndefined,
+} from '../common';
+import type { Instant, PlainDate } from '../common';
 import type { Student } from '../students';
 import { assertNotClosed, isClosed, isOpen, moveStatus } from './status';
 import type { Assignment, AssignmentDetail, AssignmentEdit, AssignmentInput } from './types';
@@ -8,6 +16,12 @@ import type { Assignment, AssignmentDetail, AssignmentEdit, AssignmentInput } fr
 export interface Parties {
   student: Student;
   advocate: Pick<User, 'id' | 'name'>;
+}
+
+/** A week from today, but no later than June 30, so that new work shows in this year's list. */
+export function suggestedDueDate(today: PlainDate): PlainDate {
+  const [inAWeek, yearEnd] = [addDays(today, 7), academicYearRange(academicYearOf(today)).to];
+  return inAWeek < yearEnd ? inAWeek : yearEnd;
 }
 
 export function newAssignment(

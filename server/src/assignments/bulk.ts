@@ -16,6 +16,7 @@ import type {
   BulkEdit,
   BulkResult,
   BulkTarget,
+  Student,
 } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
 import { write, type Writing } from '../writing/write';
@@ -26,22 +27,25 @@ import { auditOfEdit, getActiveAdvocate, startCreating } from './service';
 // A write holds the district's lock, and advocates' saves wait behind it.
 const RECORDS_PER_WRITE = 100;
 
-function resultOf(id: string, attempt: () => Omit<BulkResult, 'id'>): BulkResult {
+type Verdict = Pick<BulkResult, 'status' | 'unchanged'>;
+
+function resultOf(id: string, student: Student | undefined, attempt: () => Verdict): BulkResult {
+  const record = { id, studentName: student && studentName(student) };
   try {
-    return { id, ...attempt() };
+    return { ...record, ...attempt() };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { id, status: error.status, error: error.body };
+    return { ...record, status: error.status, error: error.body };
   }
 }
 
 async function createChunk(writing: Writing, inputs: Required<AssignmentInput>[]) {
   const creating = await startCreating(writing, inputs);
   const results = inputs.map((input) =>
-    resultOf(input.id, () => ({
-      status: 201,
-      studentName: studentName(creating.add(input).student),
-    })),
+    resultOf(input.id, creating.students.get(input.studentId), () => {
+      creating.add(input);
+      return { status: 201 };
+    }),
   );
   await creating.save();
   return results;
@@ -69,7 +73,7 @@ async function editChunk(writing: Writing, targets: BulkTarget[], changes: BulkC
 
   const results = targets.map(({ id, version }): BulkResult => {
     const before = found.get(id);
-    const result = resultOf(id, () => {
+    return resultOf(id, before?.student, () => {
       if (!before) throw refuse.notFound('assignment');
       const asked = bulkEditOf(before, changes);
       if (!asked) return { status: 200, unchanged: true };
@@ -79,7 +83,6 @@ async function editChunk(writing: Writing, targets: BulkTarget[], changes: BulkC
       updates.push({ before, after });
       return { status: 200 };
     });
-    return { ...result, studentName: before && studentName(before.student) };
   });
   return { results, routeIds: await saveAssignments(writing, updates) };
 }

@@ -3,19 +3,18 @@ import {
   assignmentEditSchema,
   assignmentSchema,
   attemptSchema,
-  bulkCreateSchema,
-  bulkEditSchema,
   revisionSchema,
 } from '@porchlight/domain';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
 import { applyNow } from '../sync/batch';
-import { createMany, editMany } from './bulk';
+import { bulkEndpoints } from './bulkEndpoints';
 import { getAssignment, getAttempt } from './load';
 import { createAssignment, deleteAssignment, updateAssignment } from './service';
 
 export const assignments: Feature = {
   endpoints: [
+    ...bulkEndpoints,
     endpoint({
       method: 'GET',
       url: '/assignments/:id',
@@ -41,26 +40,6 @@ export const assignments: Feature = {
       body: assignmentEditSchema,
       handle: ({ context, caller, params, body }) =>
         updateAssignment(context, caller, params.id, body),
-    }),
-    endpoint({
-      method: 'POST',
-      url: '/assignments/bulk',
-      summary: 'Assign many visits or calls, with a result for each',
-      access: 'coordinator',
-      body: bulkCreateSchema,
-      handle: async ({ context, caller, body }) => ({
-        results: await createMany(context, caller, body.assignments),
-      }),
-    }),
-    endpoint({
-      method: 'PATCH',
-      url: '/assignments/bulk',
-      summary: 'Reassign, reschedule or close many assignments, with a result for each',
-      access: 'coordinator',
-      body: bulkEditSchema,
-      handle: async ({ context, caller, body }) => ({
-        results: await editMany(context, caller, body),
-      }),
     }),
     endpoint({
       method: 'DELETE',

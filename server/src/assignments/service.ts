@@ -82,7 +82,7 @@ export async function startCreating(writing: Writing, inputs: Required<Assignmen
     writing.audit(auditOfAssignment('create', assignment));
     return assignment;
   }
-  return { add, save: () => saveAssignments(writing, updates) };
+  return { students, add, save: () => saveAssignments(writing, updates) };
 }
 
 export function createAssignment(

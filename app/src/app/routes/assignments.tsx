@@ -9,6 +9,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { AssignmentCardsScreen } from '../../screens/private/assignments/AssignmentCardsScreen';
 import { AssignmentTableScreen } from '../../screens/private/assignments/AssignmentTableScreen';
 import type { PageProps, Pages } from '../pages';
+import { BulkAssign, EditAssignment, NewAssignment } from './assignmentForms';
 import { AssignmentPane } from './outcomes';
 
 function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>) {
@@ -51,4 +52,22 @@ function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>
 
 export const assignmentsPages: Pages = {
   Assignments: { component: Assignments, title: 'Assignments', path: '', access: 'staff' },
+  NewAssignment: {
+    component: NewAssignment,
+    title: 'New assignment',
+    path: 'assignments/new',
+    access: 'coordinator',
+  },
+  EditAssignment: {
+    component: EditAssignment,
+    title: 'Edit assignment',
+    path: 'assignments/:id/edit',
+    access: 'coordinator',
+  },
+  BulkAssign: {
+    component: BulkAssign,
+    title: 'Assign in bulk',
+    path: 'assignments/bulk',
+    access: 'coordinator',
+  },
 };

@@ -1,6 +1,5 @@
 import { countOf, type BulkResult } from '@porchlight/domain';
-import { View } from 'react-native';
-import { Banner, Icon, RowText } from '../common';
+import { Banner } from '../common';
 import { LongGroup } from './LongGroup';
 
 interface BulkResultsProps {
@@ -9,23 +8,19 @@ interface BulkResultsProps {
   done: string;
 }
 
+const rowOf = ({ studentName = 'Assignment', error }: BulkResult) => ({
+  label: studentName,
+  detail: error?.message,
+});
+
 /** A result for each record, with those that need another look first. */
 export function BulkResults({ results, done }: BulkResultsProps) {
   const refused = results.filter(({ error }) => error);
   const unchanged = results.filter((result) => result.unchanged);
   const changed = results.filter((result) => !result.error && !result.unchanged);
-  const row = ({ id, studentName, error }: BulkResult) => (
-    <View key={id} className="flex-row items-center gap-3 py-2.5">
-      <Icon
-        name={error ? 'alert-circle' : 'checkmark-circle'}
-        color={error ? 'danger' : 'success'}
-      />
-      <RowText label={studentName ?? 'An assignment that is gone'} detail={error?.message} />
-    </View>
-  );
   const summary = [
     `${countOf(changed.length, 'assignment')} ${done}.`,
-    unchanged.length > 0 && `${countOf(unchanged.length, 'needed', 'needed')} no change.`,
+    unchanged.length > 0 && `${unchanged.length.toLocaleString('en-US')} needed no change.`,
     refused.length > 0 && `${countOf(refused.length, 'was', 'were')} not ${done}.`,
   ];
   return (
@@ -34,9 +29,9 @@ export function BulkResults({ results, done }: BulkResultsProps) {
         tone={refused.length > 0 ? 'warning' : 'success'}
         message={summary.filter(Boolean).join(' ')}
       />
-      <LongGroup title={`Not ${done}`} items={refused} row={row} />
-      <LongGroup title={done} items={changed} row={row} />
-      <LongGroup title="No change needed" items={unchanged} row={row} />
+      <LongGroup title={`Not ${done}`} tone="danger" rows={refused.map(rowOf)} />
+      <LongGroup title={done} tone="success" rows={changed.map(rowOf)} />
+      <LongGroup title="No change needed" rows={unchanged.map(rowOf)} />
     </>
   );
 }

@@ -1,23 +1,34 @@
 import { useState, type ReactNode } from 'react';
-import { Button, Group } from '../common';
+import { View } from 'react-native';
+import { Button, Group, Icon, RowText } from '../common';
 
-interface LongGroupProps<Item> {
+const ICONS = { success: 'checkmark-circle', warning: 'warning', danger: 'alert-circle' } as const;
+
+interface LongGroupProps {
   title?: string;
-  items: Item[];
-  row: (item: Item, index: number) => ReactNode;
+  /** Above the rows, inside the card. */
+  header?: ReactNode;
+  rows: { label: string; detail?: string }[];
+  tone?: keyof typeof ICONS;
+  shownAtFirst?: number;
 }
 
-const AT_FIRST = 5;
-const AT_A_TIME = 100;
+const SHOWN_AT_A_TIME = 100;
 
 /** A Group that may have thousands of rows, or none: it shows a few, and more when asked. */
-export function LongGroup<Item>({ title, items, row }: LongGroupProps<Item>) {
-  const [limit, setLimit] = useState(AT_FIRST);
-  if (items.length === 0) return null;
-  const next = Math.min(items.length - limit, AT_A_TIME);
+export function LongGroup({ title, header, rows, tone, shownAtFirst = 5 }: LongGroupProps) {
+  const [limit, setLimit] = useState(shownAtFirst);
+  if (rows.length === 0) return null;
+  const next = Math.min(rows.length - limit, SHOWN_AT_A_TIME);
   return (
-    <Group title={title && `${title} (${items.length.toLocaleString('en-US')})`}>
-      {items.slice(0, limit).map(row)}
+    <Group title={title && `${title} (${rows.length.toLocaleString('en-US')})`}>
+      {header}
+      {rows.slice(0, limit).map((row, index) => (
+        <View key={index} className="flex-row items-center gap-3 py-2.5">
+          {tone && <Icon name={ICONS[tone]} color={tone} />}
+          <RowText {...row} />
+        </View>
+      ))}
       {next > 0 && (
         <Button
           small
