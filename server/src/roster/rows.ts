@@ -1,1 +1,6 @@
-export type RosterRows = unknown;
+import type { RosterSettings } from '@porchlight/domain';
+
+export interface RosterRows {
+  /** One for each district, with the district's own id. */
+  rosterSettings: RosterSettings & { districtId: string; id: string };
+}

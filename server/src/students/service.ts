@@ -24,6 +24,7 @@ import { write } from '../writing/write';
 import { getStudent } from './load';
 import { toStudent } from './rows';
 import { saveStudents } from './save';
+import { unlistUnusedSchools } from './schools';
 
 // Folding can spell one character with several, so the text outgrows the names' own limits.
 const readCursor = cursorReader<[string, string]>(field.text(1000).allow(''), field.id());
@@ -96,7 +97,9 @@ export async function updateStudent(
     await assertNumberIsFree(writing.visible, after);
     const fields = changedFields(before, changes);
     writing.audit({ action: 'student.update', recordId: id, studentId: id, fields });
-    return { after, routeIds: await saveStudents(writing, [after]) };
+    const routeIds = await saveStudents(writing, [after]);
+    if (after.school !== before.school) await unlistUnusedSchools(writing, [before.school]);
+    return { after, routeIds };
   });
   await context.geo.addRoadLegs(caller.district.id, routeIds);
   return after;

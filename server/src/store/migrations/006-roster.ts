@@ -6,8 +6,8 @@ create index on students ("districtId", school);
 create table "rosterSettings" (
   "districtId" uuid not null references districts,
   id uuid not null,
-  mapping jsonb not null,
-  schools jsonb not null,
+  corrections jsonb not null,
+  "schoolNames" jsonb not null,
   primary key ("districtId", id)
 );
 `;

@@ -1,0 +1,115 @@
+// What one row of a roster says. A student can have several, which entries.ts puts together.
+import {
+  cleanCell,
+  digitsIn,
+  quoted,
+  RowFault,
+  studentNumberIn,
+  textIn,
+  valueIn,
+} from '../files/cells';
+import type { Column, Row, Table } from '../files/types';
+import { addressIn } from '../files/writtenAddresses';
+import { STUDENT_LIMITS, type Contact } from '../students';
+import type { ColumnMapping, RosterField } from './fields';
+import { readGrade } from './grades';
+import type { RosterEntry } from './types';
+
+export type Columns = Partial<Record<RosterField, Column>>;
+
+export interface Person extends Contact {
+  forEmergencies: boolean;
+}
+
+export interface RosterRow extends Omit<
+  RosterEntry,
+  'guardianName' | 'guardianPhone' | 'contacts'
+> {
+  people: Person[];
+}
+
+const NO_NAME = /^(n\/a|\\N|[-–—?.]+)$/i;
+const NAME_SUFFIX = /, ?(jr|sr|ii|iii|iv)\b/i;
+const SAYS_NO = /^(|n|no|f|false|0|off)$/i;
+
+export function columnsFor({ columns }: Table, mapping: ColumnMapping): Columns {
+  const byName = new Map(columns.map((column) => [column.name, column]));
+  return Object.fromEntries(
+    Object.entries(mapping).map(([field, name]) => [field, byName.get(name)]),
+  );
+}
+
+export const isStudentRow = ({ cells }: Row, { role }: Columns) =>
+  !role || /^(student)?$/i.test(cleanCell(cells[role.index]));
+
+function within(limit: keyof typeof STUDENT_LIMITS, text: string): string {
+  if (text.length <= STUDENT_LIMITS[limit]) return text;
+  throw new RowFault(`${quoted(text)} is longer than ${STUDENT_LIMITS[limit]} characters.`);
+}
+
+export function schoolIn(row: Row, { school }: Columns): string {
+  const written = digitsIn(row, school, 'school code');
+  // OneRoster lists every school that a student attends, their own first.
+  return within('school', school?.key === 'orgsourcedids' ? written.replace(/ ?,.*/, '') : written);
+}
+
+function splitName(fullName: string): [first: string, last: string] {
+  const name = fullName.replace(NAME_SUFFIX, ' $1');
+  const [last = '', ...afterComma] = name.split(/ ?, ?/);
+  if (afterComma.length > 0) return [afterComma.join(' ').trim(), last];
+  const [first = '', ...rest] = name.split(' ');
+  return [first, rest.join(' ')];
+}
+
+function namesIn(row: Row, columns: Columns) {
+  const nameIn = (column?: Column) => textIn(row, column).replace(NO_NAME, '');
+  const [first, last] = columns.fullName ? splitName(nameIn(columns.fullName)) : ['', ''];
+  return {
+    firstName: within('name', nameIn(columns.firstName) || first),
+    lastName: within('name', nameIn(columns.lastName) || last),
+  };
+}
+
+function person(name: string, phone: string, relationship = ''): Person {
+  return {
+    name: within('name', name),
+    phone: within('phone', phone),
+    relationship: within('relationship', relationship),
+    doNotContact: false,
+    forEmergencies: false,
+  };
+}
+
+function peopleIn(row: Row, columns: Columns): Person[] {
+  const value = (field: RosterField) => valueIn(row, columns[field]);
+  const phone = (field: RosterField) => digitsIn(row, columns[field], 'phone number');
+  const named =
+    value('guardianName') || `${value('guardianFirstName')} ${value('guardianLastName')}`.trim();
+  // A row's own phones belong to the first person that it names.
+  const name = named || value('mother') || value('father');
+  const marks = {
+    doNotContact: !SAYS_NO.test(value('doNotContact')),
+    forEmergencies: /emergency/i.test(value('contactType')),
+  };
+  return [
+    { ...person(name, phone('guardianPhone'), value('relationship')), ...marks },
+    { ...person(name, phone('otherPhone'), value('relationship')), ...marks },
+    person(value('secondGuardianName'), phone('secondGuardianPhone')),
+    person(value('mother'), '', 'Mother'),
+    person(value('father'), '', 'Father'),
+  ].filter((one) => one.name || one.phone);
+}
+
+export function readRosterRow(row: Row, columns: Columns): RosterRow {
+  const grade = valueIn(row, columns.grade);
+  return {
+    line: row.line,
+    studentNumber: studentNumberIn(row, columns.studentNumber),
+    ...namesIn(row, columns),
+    grade: grade ? readGrade(grade) : null,
+    school: schoolIn(row, columns),
+    address: within('address', addressIn(row, columns)),
+    homeLanguage: within('homeLanguage', valueIn(row, columns.homeLanguage)),
+    people: peopleIn(row, columns),
+  };
+}
