@@ -11,26 +11,34 @@ const STRAY_QUOTE = 'A quote mark (") on this line is not closed. Remove it, or 
 
 const notText = () => unreadableFile(`This file is not saved as UTF-8 text. ${SAVE_AS_CSV}`);
 
+function* slicesOf(bytes: Uint8Array): Generator<Uint8Array> {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    yield bytes.subarray(start, start + SLICE_BYTES);
+  }
+}
+
 /** Runs of whole lines, each line ending in a line feed whatever it ended in before. */
-function* linesOf(bytes: Uint8Array): Generator<string> {
+function* linesOf(slices: Iterable<Uint8Array>): Generator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
-  for (let end = SLICE_BYTES; end - SLICE_BYTES < bytes.length; end += SLICE_BYTES) {
-    const stream = end < bytes.length;
+  function decode(slice?: Uint8Array): string {
     try {
-      text += decoder.decode(bytes.subarray(end - SLICE_BYTES, end), { stream });
+      return decoder.decode(slice, { stream: slice !== undefined });
     } catch {
       throw notText();
     }
+  }
+  let text = '';
+  for (const slice of slices) {
+    // A carriage return at the very end may be half of a line ending, so it waits.
+    text = (text + decode(slice)).replace(/\r\n|\r(?!$)/g, '\n');
     if (text.includes('\0')) throw notText();
     if (text.length > MEGABYTE)
       throw unreadableFile(`A line of this file is too long. ${SAVE_AS_CSV}`);
-    // A carriage return at the very end may be half of a line ending, so it waits.
-    text = (stream ? text : `${text}\n`).replace(/\r\n|\r(?!$)/g, '\n');
     const cut = text.lastIndexOf('\n') + 1;
     if (cut > 0) yield text.slice(0, cut);
     text = text.slice(cut);
   }
+  yield (text + decode()).replace(/\r?$/, '\n');
 }
 
 /** Papa takes a quote for plain text unless it opens its cell, and would split what it holds. */
@@ -86,10 +94,11 @@ function parseLines(text: string, delimiter: string, firstLine: number) {
   return { rows, line, unfinished: text.slice(start) };
 }
 
-export function* textRows(bytes: Uint8Array, kind: TableKind): Generator<Row[]> {
+/** For a file that is too large to hold. No slice may be larger than 128 kB. */
+export function* slicedTextRows(slices: Iterable<Uint8Array>, kind: TableKind): Generator<Row[]> {
   let delimiter: string | undefined;
   let rest = { line: 1, unfinished: '' };
-  for (const lines of linesOf(bytes)) {
+  for (const lines of linesOf(slices)) {
     // Files that were joined end to end keep a byte-order mark at each seam.
     const text = rest.unfinished + lines.replaceAll('\ufeff', '');
     delimiter ??= separatorOf(text, kind);
@@ -99,3 +108,6 @@ export function* textRows(bytes: Uint8Array, kind: TableKind): Generator<Row[]> 
   }
   if (delimiter) yield lineByLine(rest.unfinished, delimiter, rest.line);
 }
+
+export const textRows = (bytes: Uint8Array, kind: TableKind) =>
+  slicedTextRows(slicesOf(bytes), kind);
