@@ -9,28 +9,15 @@ import {
   SKIP_REASON_LABELS,
   unique,
 } from '@porchlight/domain';
-import type { AssignmentDetail, Door, Drive, StopState } from '@porchlight/domain';
+import type { Door, StopState } from '@porchlight/domain';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
 import { Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
 import { NavigateButton } from '../door/NavigateButton';
 import { doorName, doorNumber } from './wording';
-
-export interface DoorRow {
-  door: Door;
-  visits: AssignmentDetail[];
-  drive: Drive;
-}
-
-export interface DoorActions {
-  select: (door: Door) => void;
-  openMenu: (door: Door) => void;
-  arrive: (door: Door) => void;
-  mark: (door: Door, state: 'skipped' | 'pending') => Promise<void>;
-  move: (door: Door, by: -1 | 1) => Promise<void>;
-}
 
 /** What the user can do with the route: arrange it, work through it, or only look. */
 export type RouteMode = 'planning' | 'driving' | 'reading';

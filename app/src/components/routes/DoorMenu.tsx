@@ -1,13 +1,12 @@
 import { studentName, toRemoveStops, toVisitNext, visitIdsOf } from '@porchlight/domain';
+import type { DoorActions, DoorRow, DoorSheet } from '../../hooks/routes/useDoors';
 import { useRouteEditor } from '../../hooks/routes/useRouteEditor';
 import { toast } from '../common';
 import { SetPinDialog } from '../door/SetPinDialog';
 import { ActionSheet, type Action } from '../modals';
-import type { DoorActions, DoorRow, RouteMode } from './DoorCard';
+import type { RouteMode } from './DoorCard';
 import { StopAddressSheet } from './StopAddressSheet';
 import { doorNumber } from './wording';
-
-export type DoorSheet = 'menu' | 'address' | 'pin';
 
 interface DoorMenuProps {
   row: DoorRow;

@@ -11,7 +11,7 @@ import { useRouteEditor } from '../../hooks/routes/useRouteEditor';
 import { useClient } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
-import { DateField, Text, toast } from '../common';
+import { Button, DateField, Text, toast } from '../common';
 import { FormSheet } from '../modals';
 import { nameOn, shortDay } from './wording';
 
@@ -37,5 +37,21 @@ export function MoveRestSheet({ route, onClose }: { route: Route; onClose: () =>
       </Text>
       <DateField label="Date" {...form.field('date')} />
     </FormSheet>
+  );
+}
+
+export function MoveRestButton({ route }: { route: Route }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        look="secondary"
+        icon="calendar-outline"
+        label="Move the rest to another day"
+        onPress={() => setOpen(true)}
+      />
+      {open && <MoveRestSheet route={route} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -8,13 +8,14 @@ import {
   unique,
 } from '@porchlight/domain';
 import { View } from 'react-native';
+import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
-import { Button, Card, Icon, IconButton, Pill, Text, type IconName } from '../common';
+import { Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
 import { NavigateButton } from '../door/NavigateButton';
-import { addressAt, DoorBadge, type DoorActions, type DoorRow } from './DoorCard';
-import { doorName } from './wording';
+import { addressAt, DoorBadge } from './DoorCard';
+import { doorName, doorNumber } from './wording';
 
 function Fact({ icon, label, values }: { icon: IconName; label: string; values: string[] }) {
   const text = unique(values).filter(Boolean).join(', ');
@@ -39,6 +40,11 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
   const students = visits.map(({ student }) => student);
   const attempts = visits.flatMap((visit) => visit.attempts).filter(({ voided }) => !voided);
   const last = attempts.sort(compareAttempts).at(-1);
+
+  async function skip() {
+    await actions.mark(door, 'skipped');
+    toast.success(`Stop ${doorNumber(door)} skipped`, 'You can undo that in the list.');
+  }
   return (
     <View role="group" aria-label="Next stop">
       <Card selected>
@@ -56,7 +62,7 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
               </Text>
             )}
           </View>
-          <Button small look="link" label="Skip" onPress={() => actions.mark(door, 'skipped')} />
+          <Button small look="link" label="Skip" onPress={skip} />
           <IconButton
             bare
             icon="ellipsis-horizontal"

@@ -27,33 +27,27 @@ interface RouteToolsProps {
 
 export function RouteTools({ route, optimizer, onAdd, onImport }: RouteToolsProps) {
   const { optimize, undo, result } = optimizer;
+  const hasRoom = route.stops.length < MAX_STOPS;
   return (
     <View className="gap-2">
-      {route.stops.length < MAX_STOPS ? (
-        <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
+        {hasRoom && (
+          <Button small look="secondary" label="Add stops" className="grow" onPress={onAdd} />
+        )}
+        {hasRoom && (
+          <Button small look="secondary" label="Import" className="grow" onPress={onImport} />
+        )}
+        {pendingStops(route).length > 1 && (
           <Button
             small
-            look="secondary"
-            icon="add"
-            label="Add stops"
-            className="flex-1"
-            onPress={onAdd}
+            look="tinted"
+            label={route.state === 'draft' ? 'Optimize order' : 'Optimize order from here'}
+            className="grow"
+            onPress={optimize}
           />
-          <Button
-            small
-            look="secondary"
-            icon="document-text-outline"
-            label="Import"
-            className="flex-1"
-            onPress={onImport}
-          />
-        </View>
-      ) : (
-        <Banner tone="muted" message={`This route is full, at ${MAX_STOPS} stops.`} />
-      )}
-      {pendingStops(route).length > 1 && (
-        <Button small look="tinted" icon="sparkles" label="Optimize order" onPress={optimize} />
-      )}
+        )}
+      </View>
+      {!hasRoom && <Banner tone="muted" message={`This route is full, at ${MAX_STOPS} stops.`} />}
       {result && (
         <Banner
           tone="success"

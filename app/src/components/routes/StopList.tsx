@@ -1,11 +1,11 @@
-import type { Door } from '@porchlight/domain';
 import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { shallow } from 'zustand/shallow';
+import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { Icon, toast } from '../common';
-import { DoorCard, type DoorActions, type DoorRow, type RouteMode } from './DoorCard';
+import { DoorCard, type RouteMode } from './DoorCard';
 
 const GAP = 8;
 const HEADER = 'header';
@@ -59,21 +59,12 @@ const Row = memo(
 interface StopListProps extends Pick<RowProps, 'mode' | 'actions'> {
   rows: DoorRow[];
   selected: DoorRow | undefined;
-  onReorder: (doors: Door[]) => Promise<void>;
   header: ReactNode;
   footer: ReactNode;
   ref: Ref<StopListHandle>;
 }
 
-export function StopList({
-  rows,
-  selected,
-  onReorder,
-  header,
-  footer,
-  ref,
-  ...rowProps
-}: StopListProps) {
+export function StopList({ rows, selected, header, footer, ref, ...rowProps }: StopListProps) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const animated = !useReducedMotion();
   const heights = useRef(new Map<string, number>());
@@ -84,7 +75,7 @@ export function StopList({
 
   // The grid keeps the order that it was dropped in, so after a failed save it starts afresh.
   const drop = (dropped: DoorRow[]) =>
-    onReorder(dropped.map(({ door }) => door)).catch((error) => {
+    rowProps.actions.reorder(dropped.map(({ door }) => door)).catch((error) => {
       toast.failure(error);
       setFailedDrops(failedDrops + 1);
     });

@@ -1,20 +1,11 @@
-import {
-  doorsOf,
-  isUnfinished,
-  toMarkStops,
-  toMoveDoor,
-  toReorder,
-  visitIdsOf,
-  visitsAt,
-  withDrives,
-} from '@porchlight/domain';
-import type { Door, Route } from '@porchlight/domain';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { isUnfinished, type Door, type Route } from '@porchlight/domain';
+import { useEffect, useRef, useState } from 'react';
 import { Banner, InlineEmpty } from '../../../components/common';
 import { AddStopsSheet } from '../../../components/routes/AddStopsSheet';
-import type { DoorActions, DoorRow, RouteMode } from '../../../components/routes/DoorCard';
-import { DoorMenu, type DoorSheet } from '../../../components/routes/DoorMenu';
+import type { RouteMode } from '../../../components/routes/DoorCard';
+import { DoorMenu } from '../../../components/routes/DoorMenu';
 import { MapBesideList } from '../../../components/routes/MapBesideList';
+import { MoveRestButton } from '../../../components/routes/MoveRestSheet';
 import { NextStopCard } from '../../../components/routes/NextStopCard';
 import { RouteEnds } from '../../../components/routes/RouteEnds';
 import { RouteMenu } from '../../../components/routes/RouteMenu';
@@ -22,9 +13,9 @@ import { RouteStateButton } from '../../../components/routes/RouteStateButton';
 import { RouteSummary } from '../../../components/routes/RouteSummary';
 import { RouteTools } from '../../../components/routes/RouteTools';
 import { StopList, type StopListHandle } from '../../../components/routes/StopList';
+import { useDoors } from '../../../hooks/routes/useDoors';
 import { useOptimizer } from '../../../hooks/routes/useOptimizer';
 import type { RouteDetail } from '../../../hooks/routes/useRouteDetail';
-import { useRouteEditor } from '../../../hooks/routes/useRouteEditor';
 import { DetailPage } from '../../../layouts';
 
 interface RouteScreenProps extends RouteDetail {
@@ -40,13 +31,6 @@ function modeOf(route: Route, readOnly: boolean): RouteMode {
   return route.state === 'draft' ? 'planning' : 'driving';
 }
 
-function rowsOf({ route, visits }: RouteDetail): DoorRow[] {
-  return withDrives(doorsOf(route, visits)).map((row) => ({
-    ...row,
-    visits: visitsAt(row.door, visits),
-  }));
-}
-
 export function RouteScreen({
   route,
   visits,
@@ -56,37 +40,22 @@ export function RouteScreen({
   onOpenAssignment,
   onDeleted,
 }: RouteScreenProps) {
-  const edit = useRouteEditor(route.id);
   const optimizer = useOptimizer({ route, visits });
+  const { rows, rowWith, selectedId, select, sheet, setSheet, actions } = useDoors(
+    { route, visits },
+    onArrive,
+  );
+  const [adding, setAdding] = useState(false);
   const list = useRef<StopListHandle>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [sheet, setSheet] = useState<DoorSheet | 'add'>();
 
   const mode = modeOf(route, readOnly);
-  const rows = useMemo(() => rowsOf({ route, visits }), [route, visits]);
-  const rowWith = (id: string | null) =>
-    rows.find(({ door }) => door.some(({ assignmentId }) => assignmentId === id));
   const selected = rowWith(selectedId);
   const next = rows.find(({ door }) => mode === 'driving' && door[0].state === 'pending');
   const nextId = next?.door[0].assignmentId;
   useEffect(() => list.current?.scrollTo(), [nextId]);
 
-  const actions = useMemo(
-    (): DoorActions => ({
-      select: ([stop]) => setSelectedId(stop.assignmentId),
-      openMenu([stop]) {
-        setSelectedId(stop.assignmentId);
-        setSheet('menu');
-      },
-      arrive: onArrive,
-      mark: (door, state) => edit(() => toMarkStops(door, state)),
-      move: ([stop], by) => edit((latest, all) => toMoveDoor(latest, stop.assignmentId, by, all)),
-    }),
-    [edit, onArrive],
-  );
-
   function findStop(id: string) {
-    setSelectedId(id);
+    select(id);
     list.current?.scrollTo(rowWith(id));
   }
 
@@ -103,9 +72,7 @@ export function RouteScreen({
           mode={mode}
           selected={selected}
           actions={actions}
-          onReorder={(doors) =>
-            edit((latest) => toReorder(latest, visitIdsOf(doors.flat()), visits))
-          }
+
           header={
             <>
               {next && <NextStopCard key={nextId} row={next} actions={actions} />}
@@ -117,7 +84,7 @@ export function RouteScreen({
                 <RouteTools
                   route={route}
                   optimizer={optimizer}
-                  onAdd={() => setSheet('add')}
+                  onAdd={() => setAdding(true)}
                   onImport={onImport}
                 />
               )}
@@ -135,15 +102,14 @@ export function RouteScreen({
           footer={
             <>
               <RouteEnds route={route} editable={mode !== 'reading'} />
+              {next && <MoveRestButton route={route} />}
               {next && <RouteStateButton route={route} />}
             </>
           }
         />
       </MapBesideList>
-      {sheet === 'add' && (
-        <AddStopsSheet route={route} visits={visits} onClose={() => setSheet(undefined)} />
-      )}
-      {sheet && sheet !== 'add' && selected && (
+      {adding && <AddStopsSheet route={route} visits={visits} onClose={() => setAdding(false)} />}
+      {sheet && selected && (
         <DoorMenu
           row={selected}
           rows={rows}
