@@ -2,7 +2,7 @@ import { Refusal, refuse } from '@porchlight/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 // PostgreSQL's classes for a lost connection and a shutdown, and the socket's own codes.
-const DATABASE_AWAY = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/;
+const DATABASE_AWAY = /^(08|57P|53300|55000|ECONN|EPIPE|ETIMEDOUT)/;
 // The driver raises these without a code.
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered|timeout exceeded)/;
 const BROKEN_KEY = ['23503', '23505'];
