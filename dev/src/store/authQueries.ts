@@ -14,7 +14,7 @@ export const authQueries = (db: Tables): AuthQueries => ({
     return { user, district, sessionId, supersededHash };
   },
 
-  holdAllowance: async (id, now) => (await db.allowances.first({ id })) ?? { id, fullAt: now },
+  holdAllowance: async (ifNew) => (await db.allowances.first({ id: ifNew.id })) ?? ifNew,
 
   async addCodeTries(id, tries) {
     const code = await db.codes.first({ id, triesLeft: { gte: -tries } });

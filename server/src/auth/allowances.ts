@@ -4,6 +4,8 @@ import { EVERY_DISTRICT } from '../store/types';
 import { after, msBetween, type Rate } from './limits';
 import { hashToken } from './tokens';
 
+const LONG_AGO = new Date(0).toISOString();
+
 export interface Allowance extends Rate {
   id: string;
 }
@@ -21,7 +23,7 @@ export function spend(context: CoreContext, allowances: Allowance[], cost: 0 | 1
     const now = context.now();
     const spent = [];
     for (const { id, burst, refillMs } of allowances) {
-      const { fullAt } = await db.queries.auth.holdAllowance(id, now);
+      const { fullAt } = await db.queries.auth.holdAllowance({ id, fullAt: LONG_AGO });
       const owedMs = Math.max(0, msBetween(now, fullAt)) + refillMs;
       if (owedMs > burst * refillMs) return owedMs - burst * refillMs;
       spent.push({ id, fullAt: after(now, owedMs) });

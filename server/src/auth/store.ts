@@ -16,8 +16,8 @@ export interface Bearer {
 
 export interface AuthQueries {
   findBearer(accessHash: string, now: Instant): Promise<Bearer | undefined>;
-  /** Reads an allowance, a full one if it is new, and holds it until the transaction ends. */
-  holdAllowance(id: string, now: Instant): Promise<AllowanceRow>;
+  /** Reads the allowance with that id, adding it if it is new, and holds it until the commit. */
+  holdAllowance(ifNew: AllowanceRow): Promise<AllowanceRow>;
   /** Atomic. Gives nothing if the user has no code, or it would be left with fewer than none. */
   addCodeTries(userId: string, tries: number): Promise<CodeRow | undefined>;
 }
@@ -39,11 +39,11 @@ export const authQueries = (db: Sql, scope: Scope): AuthQueries => ({
     return bearer;
   },
 
-  holdAllowance: (id, now) =>
+  holdAllowance: (ifNew) =>
     db
       .insertInto('allowances')
-      .values({ id, fullAt: now })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ id }))
+      .values(ifNew)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ id: ifNew.id }))
       .returningAll()
       .executeTakeFirstOrThrow(),
 

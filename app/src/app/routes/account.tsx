@@ -13,6 +13,7 @@ import {
   useQueue,
   useServices,
   useSession,
+  useSessionState,
 } from '../../hooks/useClient';
 import { CodeStepScreen } from '../../screens/auth/CodeStepScreen';
 import { EmailStepScreen } from '../../screens/auth/EmailStepScreen';
@@ -26,12 +27,14 @@ import type { PageProps, Pages } from '../pages';
 
 function SignIn({ navigation }: PageProps<'SignIn'>) {
   const client = useClient();
+  const session = useSessionState();
   const toReset = (params?: { invited: 'yes' }) => (email: string) => {
     useTypedEmail.setState(email);
     navigation.navigate('ResetPassword', params);
   };
   return (
     <SignInScreen
+      reason={session.phase === 'signedOut' ? session.reason : undefined}
       server={use(ChosenServerContext)}
       onSignIn={(credentials) => client.signIn(credentials)}
       onForgot={toReset()}
