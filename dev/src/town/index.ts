@@ -3,7 +3,10 @@ import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { Point } from '@porchlight/domain';
+import { roundPoint, type Point } from '@porchlight/domain';
+import { addressOf } from '@porchlight/server/geo/extract/addresses';
+import { identifyExtract } from '@porchlight/server/geo/extract/elements';
+import { readExtract } from '@porchlight/server/geo/extract/readExtract';
 import { townLayout } from './layout';
 import { TOWN_NAME, townXml } from './osm';
 import { townHouses } from './streets';
@@ -27,4 +30,16 @@ export async function writeTown(folder: string, size = 1): Promise<string> {
   await mkdir(folder, { recursive: true });
   await pipeline(townXml(townLayout(size)), createWriteStream(file));
   return file;
+}
+
+/** The houses of a real extract, for seeding on it in place of the town. */
+export async function extractAddresses(file: string): Promise<TownAddress[]> {
+  const shapes = await readExtract(await identifyExtract(file));
+  return Array.from(shapes, addressOf)
+    .filter((house) => house !== null)
+    .filter(({ number }) => /^[\d-]+$/.test(number))
+    .map(({ number, street, city, state, zip, ...point }) => ({
+      address: [`${number} ${street}`, city, `${state} ${zip}`.trim()].filter(Boolean).join(', '),
+      ...roundPoint(point),
+    }));
 }

@@ -38,3 +38,13 @@ export interface DistrictMap {
   id: string;
   bounds: Bounds;
 }
+
+/** A house on a map or in an address file, as it is written there. */
+export interface AddressPoint extends Point {
+  number: string;
+  street: string;
+  unit: string;
+  city: string;
+  state: string;
+  zip: string;
+}

@@ -1,6 +1,6 @@
 // What a route puts on a map.
 import { decode } from '@mapbox/polyline';
-import { groupBy, pointOf, STOP_STATE_LABELS } from '@porchlight/domain';
+import { groupBy, isOnTheWay, pointOf, STOP_STATE_LABELS } from '@porchlight/domain';
 import type { Point, Route, RouteStop, StopState } from '@porchlight/domain';
 import type { MapLine } from '../../platform/map/types';
 
@@ -54,7 +54,7 @@ export function stopPins(route: Route): StopPinModel[] {
 }
 
 export function routeLines(route: Route): MapLine[] {
-  const stops = locatedStops(route).filter(({ state }) => state !== 'skipped');
+  const stops = locatedStops(route).filter(isOnTheWay);
   return stops.flatMap((stop, index): MapLine[] => {
     const line = {
       id: stop.id,
