@@ -1,11 +1,13 @@
 import { countOf, unique } from '../common';
-import { cleanCell, readRow } from '../files/cells';
+import { cleanCell, quoted, readRow } from '../files/cells';
 import { columnsUnder, disagreement, spellings } from '../files/columns';
 import type { Column, Table } from '../files/types';
 import { ROSTER_FIELDS, type ColumnMapping, type RosterField } from './fields';
 import { columnsFor, isStudentRow, schoolIn } from './rows';
 
 export const MAX_ROSTER_SCHOOLS = 1000;
+
+const ROWS_SAMPLED = 50;
 
 export const ROSTER_FIELD_NAMES = Object.keys(ROSTER_FIELDS) as RosterField[];
 
@@ -83,4 +85,17 @@ export function mappingFault(table: Table, mapping: ColumnMapping): string | und
   if (schoolsInRoster(table, mapping).length > MAX_ROSTER_SCHOOLS) {
     return `"${mapping.school}" names more than ${countOf(MAX_ROSTER_SCHOOLS, 'school')}. Choose another column for School.`;
   }
+}
+
+/** The first value near the top of a column, by which a person can tell what it holds. */
+export function sampleOfColumn(
+  { columns, rows }: Table,
+  name: string | undefined,
+): string | undefined {
+  const at = columns.find((column) => column.name === name)?.index ?? -1;
+  const sample = rows
+    .slice(0, ROWS_SAMPLED)
+    .map(({ cells }) => cleanCell(cells[at]))
+    .find(Boolean);
+  return sample && quoted(sample);
 }

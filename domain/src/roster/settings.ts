@@ -1,7 +1,7 @@
 import type { Table } from '../files/types';
 import type { ColumnMapping } from './fields';
 import { guessMapping, MAX_ROSTER_SCHOOLS, ROSTER_FIELD_NAMES } from './mapping';
-import type { RosterSettings } from './types';
+import type { RosterChunk, RosterEntry, RosterSettings } from './types';
 
 export const MAX_REMEMBERED_CORRECTIONS = 10;
 
@@ -50,5 +50,14 @@ export function rememberChoices(
       .map(([code, name]) => ({ code, name: name.trim() }))
       .filter(({ code, name }) => code && name)
       .slice(-MAX_ROSTER_SCHOOLS),
+  };
+}
+
+/** Entries as they go to the server: only what was mapped, with schools under their names. */
+export function rosterChunkOf(entries: RosterEntry[], { schoolNames }: RosterChoices): RosterChunk {
+  const nameOf = (code: string) => schoolNames.get(code)?.trim() || code;
+  return {
+    students: entries.map((entry) => ({ ...entry, school: entry.school && nameOf(entry.school) })),
+    defaultSchool: nameOf(''),
   };
 }

@@ -1,11 +1,9 @@
 import { changedFields, Refusal, studentSchema } from '@porchlight/domain';
 import type { Student, StudentInput } from '@porchlight/domain';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useClient } from '../useClient';
 import { useSchemaForm } from '../useSchemaForm';
-import { useRefreshServerData } from '../useServerData';
-import { studentKey } from './useStudent';
+import { useShowSavedStudent } from './useStudent';
 
 const valuesOf = (student: Partial<StudentInput>) => ({
   studentNumber: student.studentNumber ?? '',
@@ -30,14 +28,12 @@ function useStudentForm(
   save: (student: StudentInput) => Promise<Student>,
   onSaved: (student: Student) => void,
 ) {
-  const cache = useQueryClient();
-  const refresh = useRefreshServerData();
+  const showSaved = useShowSavedStudent();
   const [taken, setTaken] = useState<{ number: string; holder: Student }>();
   const form = useSchemaForm(studentSchema, valuesOf(initial), async (valid) => {
     try {
       const student = await save(valid);
-      cache.setQueryData(studentKey(student.id), student);
-      refresh();
+      showSaved(student);
       onSaved(student);
     } catch (error) {
       const holder = currentIn(error, 'duplicate_student');

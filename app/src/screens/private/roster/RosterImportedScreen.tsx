@@ -1,0 +1,35 @@
+import { countOf, type RosterSummary } from '@porchlight/domain';
+import { View } from 'react-native';
+import { Banner, Button } from '../../../components/common';
+import { RosterFindings } from '../../../components/roster/RosterFindings';
+import { DetailPage, PageScroll } from '../../../layouts';
+
+interface RosterImportedScreenProps {
+  summary: RosterSummary;
+  onAssign: () => void;
+  onDone: () => void;
+}
+
+export function RosterImportedScreen({ summary, onAssign, onDone }: RosterImportedScreenProps) {
+  const { counts } = summary;
+  return (
+    <DetailPage
+      title="Import roster"
+      footer={
+        <View className="flex-row flex-wrap gap-3">
+          <Button look="tinted" label="Assign referrals" className="grow" onPress={onAssign} />
+          <Button label="Done" className="grow" onPress={onDone} />
+        </View>
+      }
+    >
+      <PageScroll>
+        <Banner
+          tone="success"
+          title="Roster imported"
+          message={`${countOf(counts.new, 'student')} added and ${counts.changed.toLocaleString('en-US')} updated.`}
+        />
+        <RosterFindings summary={summary} />
+      </PageScroll>
+    </DetailPage>
+  );
+}

@@ -1,0 +1,70 @@
+import { studentName, type AssignmentDetail, type Student } from '@porchlight/domain';
+import { View } from 'react-native';
+import { Avatar, Button, IconButton, Text } from '../../../components/common';
+import { DoorWarnings } from '../../../components/door/DoorWarnings';
+import { StudentRecordActions } from '../../../components/reports/StudentRecordActions';
+import { FamilyGroup } from '../../../components/students/FamilyGroup';
+import { HomeGroup } from '../../../components/students/HomeGroup';
+import { studentSummary } from '../../../components/students/StudentCard';
+import { WorkByYear } from '../../../components/students/WorkByYear';
+import type { StudentWork } from '../../../hooks/students/useStudentWork';
+import { useOfflineReason } from '../../../hooks/useClient';
+import { DetailPage, PageScroll } from '../../../layouts';
+
+interface StudentScreenProps {
+  student: Student;
+  work: StudentWork;
+  onEdit: () => void;
+  onAssign: () => void;
+  onOpenAssignment: (assignment: AssignmentDetail) => void;
+  onErased: () => void;
+}
+
+export function StudentScreen({
+  student,
+  work,
+  onEdit,
+  onAssign,
+  onOpenAssignment,
+  onErased,
+}: StudentScreenProps) {
+  return (
+    <DetailPage
+      title="Student"
+      action={<IconButton icon="create-outline" label="Edit student" onPress={onEdit} />}
+      footer={
+        <Button
+          icon="add"
+          label="New assignment"
+          disabledBecause={useOfflineReason()}
+          onPress={onAssign}
+        />
+      }
+    >
+      <PageScroll full>
+        <View className="flex-row items-center gap-3">
+          <Avatar name={studentName(student)} />
+          <View className="flex-1">
+            <Text variant="name" heading={2}>
+              {studentName(student)}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {studentSummary(student)}
+            </Text>
+          </View>
+        </View>
+        <View className="flex-row flex-wrap gap-x-6 gap-y-5">
+          <View className="flex-1 basis-80 gap-4">
+            <DoorWarnings student={student} />
+            <FamilyGroup student={student} />
+            <HomeGroup student={student} />
+          </View>
+          <View className="flex-1 basis-80 gap-5">
+            <WorkByYear work={work} onOpen={onOpenAssignment} />
+            <StudentRecordActions student={student} onErased={onErased} />
+          </View>
+        </View>
+      </PageScroll>
+    </DetailPage>
+  );
+}
