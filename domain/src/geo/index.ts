@@ -1,3 +1,4 @@
+export * from './addressFile';
 export * from './distance';
 export * from './mercator';
 export * from './schemas';

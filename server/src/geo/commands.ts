@@ -47,4 +47,9 @@ function importCommand(
 
 export const commands = [
   importCommand('import-map', 'FILE.osm.pbf', async () => (await import('./importMap')).importMap),
+  importCommand(
+    'import-addresses',
+    'FILE.csv',
+    async () => (await import('./importAddresses')).importAddresses,
+  ),
 ];

@@ -2,8 +2,10 @@ import type { Point } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { hasRoomForZoomButtons } from '../../platform/map/camera';
 import { StreetMap } from '../../platform/map/StreetMap';
 import type { MapHandle, StreetMapProps } from '../../platform/map/types';
+import { useSize } from '../../platform/map/useSize';
 import { Icon, IconButton, Text } from '../common';
 
 interface MapCardProps extends Omit<StreetMapProps, 'ref'> {
@@ -16,13 +18,17 @@ interface MapCardProps extends Omit<StreetMapProps, 'ref'> {
 
 export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardProps) {
   const map = useRef<MapHandle>(null);
+  const { size, onLayout } = useSize();
   const { lat, lng } = focus ?? {};
   useEffect(() => {
     if (lat !== undefined && lng !== undefined) map.current?.reveal({ lat, lng });
   }, [lat, lng]);
 
   return (
-    <View className={clsx('overflow-hidden rounded-2xl border border-line bg-fill', className)}>
+    <View
+      className={clsx('overflow-hidden rounded-2xl border border-line bg-fill', className)}
+      onLayout={onLayout}
+    >
       {mapProps.frame.length === 0 ? (
         <View className="flex-1 items-center justify-center gap-2 p-6">
           <Icon name="map-outline" size={32} />
@@ -33,20 +39,29 @@ export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardPro
       ) : (
         <>
           <StreetMap ref={map} {...mapProps} />
-          <View className="absolute right-2 top-2 rounded-xl border border-line bg-card">
-            <IconButton bare icon="add" label="Zoom in" onPress={() => map.current?.zoomBy(1)} />
-            <IconButton
-              bare
-              icon="remove"
-              label="Zoom out"
-              onPress={() => map.current?.zoomBy(-1)}
-            />
+          <View className="absolute right-2 top-2 rounded-full border border-line bg-card">
             <IconButton
               bare
               icon="scan-outline"
               label="Reset the view"
               onPress={() => map.current?.reset()}
             />
+            {hasRoomForZoomButtons(size) && (
+              <>
+                <IconButton
+                  bare
+                  icon="add"
+                  label="Zoom in"
+                  onPress={() => map.current?.zoomBy(1)}
+                />
+                <IconButton
+                  bare
+                  icon="remove"
+                  label="Zoom out"
+                  onPress={() => map.current?.zoomBy(-1)}
+                />
+              </>
+            )}
           </View>
         </>
       )}

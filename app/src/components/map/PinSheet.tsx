@@ -1,6 +1,11 @@
-import { addressField, cornersOf, readCoordinates, refuse, roundPoint } from '@porchlight/domain';
+import {
+  cornersOf,
+  placeSearchSchema,
+  readCoordinates,
+  refuse,
+  roundPoint,
+} from '@porchlight/domain';
 import type { Point } from '@porchlight/domain';
-import Joi from 'joi';
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTileSource } from '../../hooks/map/useTileSource';
@@ -17,8 +22,6 @@ const HOW_TO = Platform.select({
   web: 'Tap the map to place the pin, or move the map with the arrow keys and press Enter.',
   default: 'Tap the map to place the pin.',
 });
-
-const searchSchema = Joi.object<{ address: string }>({ address: addressField.required() });
 
 interface PinSheetProps {
   title: string;
@@ -40,7 +43,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
     return tiles ? cornersOf(tiles.bounds) : [];
   }, [lookingAt, tiles]);
 
-  const search = useSchemaForm(searchSchema, { address: '' }, async ({ address }) => {
+  const search = useSchemaForm(placeSearchSchema, { address: '' }, async ({ address }) => {
     const found = readCoordinates(address) ?? (await geo.geocode(address)).location;
     if (!found) {
       throw refuse.invalid({

@@ -2,7 +2,7 @@ import type { FlatPoint } from '@porchlight/domain';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
 import { usePalette } from '../../theme';
-import { FRAME_PADDING, isInside, projection, type Camera, type Size } from './camera';
+import { isInside, isInTheOpen, projection, type Camera, type Size } from './camera';
 import { spread } from './spread';
 import { MARKER_SIZE, type MapLine, type MapMarker } from './types';
 
@@ -46,12 +46,11 @@ function PlacedMarker({ label, face, selected, onPress, spot }: MapMarker & { sp
 export function MapDrawing({ camera, size, markers, lines }: MapDrawingProps) {
   const palette = usePalette();
   const { toScreen } = projection(camera, size);
-  const clearOfButtons = { ...size, width: size.width - FRAME_PADDING.right + MARKER_SIZE * 0.6 };
   const placed = spread(
     markers
       .map((marker) => ({ ...marker, place: toScreen(marker.point) }))
       .filter(({ place }) => isInside(place, size)),
-    (spot) => isInside(spot, clearOfButtons, HALF),
+    (spot) => isInTheOpen(spot, size),
   );
   return (
     <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>

@@ -30,8 +30,6 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
     dragRotate: false,
     touchPitch: false,
     boxZoom: false,
-    // Elsewhere the wheel belongs to the page that the map lies in.
-    scrollZoom: isPicking,
     locale: { 'Map.Title': label },
     async transformRequest(url) {
       if (!tiles) return { url };

@@ -1,7 +1,7 @@
 import type { Point } from '@porchlight/domain';
 import { useImperativeHandle, useMemo, useState } from 'react';
-import { clampZoom, fitCamera, isInside, projection, type Camera, type Size } from './camera';
-import { MARKER_SIZE, type StreetMapProps } from './types';
+import { clampZoom, fitCamera, isInTheOpen, projection, type Camera, type Size } from './camera';
+import type { StreetMapProps } from './types';
 
 /** The view fits `frame` until somebody moves it. */
 export function useCamera({ ref, frame }: StreetMapProps, size: Size) {
@@ -15,7 +15,7 @@ export function useCamera({ ref, frame }: StreetMapProps, size: Size) {
     reset: () => setMoved(undefined),
     reveal(point) {
       const place = projection(camera, size).toScreen(point);
-      if (!isInside(place, size, MARKER_SIZE / 2)) moveTo({ ...camera, center: point });
+      if (!isInTheOpen(place, size)) moveTo({ ...camera, center: point });
     },
   }));
   return { camera, moveTo };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { roundPoint, type AddressPoint, type Point } from '@porchlight/domain';
 import type { AddressPointRow, GeoImportRow, GeoNames, Sightings } from '../rows';
-import { unitKey, zipKey } from './addressParts';
+import { streetAlone, unitKey, zipKey } from './addressParts';
 import { cellOf } from './localities';
 import { pointKey } from './readings';
 import { houseNumberKey, nameKey, stateCode, wordsOf } from './words';
@@ -47,7 +47,7 @@ export class AddressBook {
   /** A row for each number, since a building may have several: "12;14". */
   rowsFor(address: AddressPoint): AddressPointRow[] {
     const { districtId, id: importId } = this.source;
-    const street = this.noteStreet(address.street);
+    const street = this.noteStreet(streetAlone(address.street));
     const details = {
       unit: unitKey(address.unit),
       city: nameKey(address.city),

@@ -29,6 +29,13 @@ export const zipKey = (text: string) =>
 export const unitKey = (text: string) =>
   text.replace(UNIT, '$1$2').replace(/\W/g, '').toLowerCase();
 
+/** Maps and county files sometimes put a unit or a city after the street's name. */
+export const streetAlone = (name: string) =>
+  name
+    .replace(UNIT, '')
+    .replace(/[,;].*/, '')
+    .trim();
+
 export function addressParts(written: string): AddressParts {
   const text = written.replace(COUNTRY, '').replace(SHORT_ZIP, '$1 0$2');
   const beforeZip = text.replace(ZIP, '');
