@@ -1,4 +1,13 @@
-import type { AttemptFilters, ReferralFilters } from '@porchlight/domain';
+import type {
+  AttemptFilters,
+  AuditFilters,
+  AuditPage,
+  Overview,
+  RecordFilters,
+  RecordPage,
+  ReferralFilters,
+  ReportFilters,
+} from '@porchlight/domain';
 import type { Api } from '../api/types';
 
 // A large district's year is tens of megabytes.
@@ -13,6 +22,11 @@ export function reportService(api: Api) {
       }),
     );
   return {
+    overview: (filters: ReportFilters) => api.get<Overview>('/reports/overview', filters),
+    records: (filters: RecordFilters, cursor?: string) =>
+      api.get<RecordPage>('/reports/records', { ...filters, cursor }),
+    auditLog: (filters: AuditFilters, cursor?: string) =>
+      api.get<AuditPage>('/audit', { ...filters, cursor }),
     assignmentsCsv: (filters: ReferralFilters) => download('/exports/assignments.csv', filters),
     attemptsCsv: (filters: AttemptFilters) => download('/exports/attempts.csv', filters),
     historyPdf: (studentId: string) => download(`/students/${studentId}/history.pdf`),

@@ -38,9 +38,13 @@ export const AUDIT_PHRASES = {
     'export.assignments': 'exported the assignments of {students}',
     'export.attempts': 'exported the attempts for {students}',
     'export.history': 'printed the contact history of {student}',
+    'export.mileage': 'exported a mileage log',
   },
   signIns: {
     'session.sign_in': 'signed in',
+    'session.sign_out': 'signed out',
+    'session.end': 'signed one of their devices out',
+    'session.token_reuse': 'was signed out of a device because its sign-in may have been copied',
   },
   team: {
     'user.create': 'created an account for {person}',
@@ -49,6 +53,8 @@ export const AUDIT_PHRASES = {
     'user.deactivate': 'deactivated {person}',
     'user.reactivate': 'reactivated {person}',
     'user.change_password': 'changed their password',
+    'user.reset_password': 'reset their password',
+    'user.accept_invitation': 'accepted their invitation',
   },
   routes: {
     'route.create': 'created a route',

@@ -1,9 +1,9 @@
 import type { Assignment } from '../assignments';
 import type { Attempt } from '../attempts';
-import { field, type Page } from '../common';
+import { field, type Page, type PlainDate } from '../common';
 import type { Student } from '../students';
-import { attemptFiltersSchema, referralFiltersSchema } from './filters';
-import type { AttemptFilters, ReferralFilters } from './filters';
+import { attemptFiltersSchema, countedBy, referralFiltersSchema } from './filters';
+import type { AttemptFilters, ReferralFilters, ReportFilters } from './filters';
 
 /** What a figure counts. Students are counted from assignments, and doors from attempts. */
 export const RECORD_UNITS = ['student', 'assignment', 'door', 'attempt'] as const;
@@ -19,6 +19,15 @@ export const recordFiltersSchema = attemptFiltersSchema.append<RecordFilters>({
   unit: field.oneOf(RECORD_UNITS).default('attempt'),
   reached: referralFiltersSchema.extract('reached'),
 });
+
+export function recordsBehind(
+  report: ReportFilters,
+  figure: RecordFilters,
+  today: PlainDate,
+): RecordFilters {
+  const { referrals, attempts } = countedBy(report, today);
+  return { ...(countsAttempts(figure.unit) ? attempts : referrals), ...figure };
+}
 
 type AboutTheCase = 'studentId' | 'type' | 'academicYear' | 'status' | 'grade' | 'school';
 

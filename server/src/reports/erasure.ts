@@ -39,7 +39,8 @@ export async function eraseStudent(context: Context, caller: Caller, id: string)
     }
 
     const changedRouteIds = await deleteAssignments(writing, assignments);
-    await db.removals.update(theirs, { studentId: null });
+    // With a new stamp, past holders' devices hear of it too, and drop their drafts.
+    await db.removals.update(theirs, { studentId: null, stamp: writing.stamp });
     await db.lateNotes.remove(theirs);
     await db.replacedDetails.remove(theirs);
     await db.students.remove({ id });

@@ -1,12 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { openSync, type Font } from 'fontkit';
+import { create as readFont, type Font } from 'fontkit';
 import PDFDocument from 'pdfkit';
 
 const { resolve } = createRequire(import.meta.url);
 const REGULAR = resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
 const BOLD = resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
-const inter = openSync(REGULAR) as Font;
+const inter = readFont(readFileSync(REGULAR)) as Font;
 
 const COLORS = { ink: '#1C1E26', muted: '#565C70', accent: '#1F5BE0', line: '#C9CCD4' };
 const MARGIN = 54;

@@ -1,0 +1,106 @@
+import {
+  countOf,
+  DAY_PARTS,
+  FEWEST_ATTEMPTS_FOR_A_RATE,
+  formatShare,
+  groupBy,
+  WEEKDAYS,
+} from '@porchlight/domain';
+import type { AnswerTime, AssignmentType } from '@porchlight/domain';
+import clsx from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { InlineEmpty, optionsOf, Segments, Text, Touchable } from '../common';
+import { formatCount } from '../reports/wording';
+import { ColumnHeading } from './FigureCell';
+import { Panel } from './Panel';
+import type { OverviewPartProps } from './types';
+
+const METHODS = optionsOf<AssignmentType>({ home_visit: 'Visits', phone_call: 'Calls' });
+
+// A time this close to the best is as good, for choosing when to go.
+const NEARLY_BEST = 0.85;
+
+const rateOf = ({ attempts, contacts }: AnswerTime) => (contacts ? contacts / attempts : 0);
+
+interface CellProps {
+  time: AnswerTime;
+  bestRate: number;
+  onPress?: () => void;
+}
+
+function Cell({ time, bestRate, onPress }: CellProps) {
+  const { weekday, dayPart, attempts, contacts } = time;
+  const isBest = bestRate > 0 && rateOf(time) === bestRate;
+  const ground = rateOf(time) > NEARLY_BEST * bestRate ? 'bg-accent-tint' : 'bg-fill';
+  const rate = contacts === null ? null : formatShare(contacts, attempts);
+  const tried = countOf(attempts, 'attempt');
+  const said = rate ? `${rate} of ${tried}` : `${tried}, too few for a rate`;
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box
+      accessible
+      {...(onPress ? { onPress } : { role: 'img' })}
+      aria-label={`${WEEKDAYS[weekday]}, ${DAY_PARTS[dayPart]?.label}: ${said}`}
+      className={clsx(
+        'min-h-12 flex-1 items-center justify-center rounded-lg',
+        isBest ? 'bg-accent-solid' : rate && ground,
+      )}
+    >
+      <Text variant="label" color={isBest ? 'on-solid' : rate ? 'ink' : 'muted'}>
+        {rate ?? '–'}
+      </Text>
+      {attempts > 0 && (
+        <Text variant="caption" color={isBest ? 'on-solid' : 'muted'} className="text-center">
+          {rate ? `of ${formatCount(attempts)}` : `only ${attempts}`}
+        </Text>
+      )}
+    </Box>
+  );
+}
+
+export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
+  const { isCoordinator } = useSession();
+  const [method, setMethod] = useState<AssignmentType>('home_visit');
+  const times = overview.answerTimes[method];
+  const bestRate = Math.max(...times.map(rateOf));
+  const daysTried = [...groupBy(times, ({ weekday }) => weekday)].filter(([, parts]) =>
+    parts.some(({ attempts }) => attempts > 0),
+  );
+  // An advocate sees the whole team's rates, but not the records behind them.
+  const opener = ({ weekday, dayPart, attempts }: AnswerTime) =>
+    isCoordinator && attempts > 0
+      ? () => onOpen({ unit: 'attempt', method, weekday, dayPart })
+      : undefined;
+  const whose = isCoordinator ? 'Contact rate' : 'The whole team’s contact rate';
+  return (
+    <Panel
+      title="When families answer"
+      caption={`${whose}, where there are ${FEWEST_ATTEMPTS_FOR_A_RATE} attempts or more`}
+    >
+      <Segments label="Visits or calls" options={METHODS} value={method} onChange={setMethod} />
+      {daysTried.length === 0 ? (
+        <InlineEmpty message="None were made in this period." />
+      ) : (
+        <View className="gap-1">
+          <View className="flex-row items-end gap-1 pl-10">
+            {DAY_PARTS.map(({ label }) => (
+              <ColumnHeading key={label} label={label} />
+            ))}
+          </View>
+          {daysTried.map(([weekday, parts]) => (
+            <View key={weekday} className="flex-row items-center gap-1">
+              <Text variant="label" className="w-9" maxFontSizeMultiplier={1.1}>
+                {WEEKDAYS[weekday]?.slice(0, 3)}
+              </Text>
+              {parts.map((time) => (
+                <Cell key={time.dayPart} time={time} bestRate={bestRate} onPress={opener(time)} />
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
+    </Panel>
+  );
+}

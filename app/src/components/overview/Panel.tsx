@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Text } from '../common';
+
+interface PanelProps {
+  title: string;
+  caption?: string;
+  children: ReactNode;
+}
+
+export function Panel({ title, caption, children }: PanelProps) {
+  return (
+    <Card className="grow">
+      <View>
+        <Text variant="section" heading={2}>
+          {title}
+        </Text>
+        {caption ? (
+          <Text variant="secondary" color="muted">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function Dot({ color }: { color: string }) {
+  return <View className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />;
+}

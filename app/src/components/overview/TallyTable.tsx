@@ -1,0 +1,101 @@
+import { formatShare, type NamedTally, type RecordFilters } from '@porchlight/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, Text, Touchable } from '../common';
+import { formatCount } from '../reports/wording';
+import { FigureCell } from './FigureCell';
+import { Panel } from './Panel';
+
+interface Column {
+  label: string;
+  size: (row: NamedTally) => number;
+  format?: (row: NamedTally) => string;
+  records: RecordFilters;
+}
+
+const COLUMNS: Column[] = [
+  { label: 'Referred', size: (row) => row.referred, records: { unit: 'student' } },
+  { label: 'Reached', size: (row) => row.reached, records: { unit: 'student', reached: true } },
+  { label: 'Overdue', size: (row) => row.overdue, records: { unit: 'assignment', overdue: true } },
+  { label: 'Attempts', size: (row) => row.attempts, records: { unit: 'attempt' } },
+  {
+    label: 'Contact rate',
+    size: (row) => (row.attempts > 0 ? row.contacts / row.attempts : -1),
+    format: (row) => formatShare(row.contacts, row.attempts),
+    records: { unit: 'attempt', contactMade: true },
+  },
+];
+
+const FIRST_ROWS = 8;
+const MORE_ROWS = 50;
+
+// Where the figures have no room beside the name, they wrap under it.
+const NAME = 'shrink grow basis-48';
+const FIGURES = 'shrink grow-[2] basis-96 flex-row';
+
+interface TallyTableProps {
+  title: string;
+  rows: NamedTally[];
+  onOpen: (records: RecordFilters, row: NamedTally) => void;
+}
+
+export function TallyTable({ title, rows, onOpen }: TallyTableProps) {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const [order, setOrder] = useState<Column>();
+  const sorted = order ? [...rows].sort((a, b) => order.size(b) - order.size(a)) : rows;
+  return (
+    <Panel
+      title={title}
+      caption={order ? `${order.label}, highest first` : 'Tap a heading to sort'}
+    >
+      <View>
+        <View className="flex-row flex-wrap">
+          <View className={NAME} />
+          <View className={FIGURES}>
+            {COLUMNS.map((column) => (
+              <Touchable
+                key={column.label}
+                aria-label={`Sort by ${column === order ? 'name, not ' : ''}${column.label}`}
+                onPress={() => setOrder(column === order ? undefined : column)}
+                className="min-h-11 flex-1 justify-center"
+              >
+                <Text
+                  variant="caption"
+                  color={column === order ? 'accent' : 'muted'}
+                  className="text-center"
+                >
+                  {column.label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </View>
+        {sorted.slice(0, limit).map((row) => (
+          <View key={row.id} className="flex-row flex-wrap border-t border-line">
+            <Text variant="label" className={`${NAME} pt-3`}>
+              {row.name}
+            </Text>
+            <View className={FIGURES}>
+              {COLUMNS.map(({ label, size, format, records }) => (
+                <FigureCell
+                  key={label}
+                  figure={format?.(row) ?? formatCount(size(row))}
+                  meaning={`${row.name}, ${label}`}
+                  onPress={() => onOpen(records, row)}
+                />
+              ))}
+            </View>
+          </View>
+        ))}
+      </View>
+      {rows.length > limit && (
+        <Button
+          small
+          look="tinted"
+          label={`Show ${Math.min(MORE_ROWS, rows.length - limit)} more`}
+          onPress={() => setLimit(limit + MORE_ROWS)}
+        />
+      )}
+    </Panel>
+  );
+}

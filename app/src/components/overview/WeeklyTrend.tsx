@@ -1,0 +1,105 @@
+import { addDays, formatDate, type Overview, type WeekTally } from '@porchlight/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
+import { usePalette } from '../../theme';
+import { Button, Text } from '../common';
+import { formatCount, formatRange } from '../reports/wording';
+import { TREND_AXIS_WIDTH, TrendChart } from './charts';
+import { ColumnHeading, FigureCell } from './FigureCell';
+import { Dot, Panel } from './Panel';
+import type { OverviewPartProps } from './types';
+
+const contactsIn = ({ contacts }: WeekTally) => contacts;
+const total = (counts: number[]) => formatCount(counts.reduce((sum, count) => sum + count, 0));
+
+/** Evenly spaced, from the first week's point to the last's. */
+function axisLabels({ from, weeks }: Overview): string[] {
+  if (weeks.length <= 5) return weeks.map((week) => formatDate(week.from, 'MMM D'));
+  return [0, 0.25, 0.5, 0.75, 1].map((share) => {
+    const along = share * (weeks.length - 1);
+    const date = addDays(weeks[Math.floor(along)]?.from ?? from, Math.floor((along % 1) * 7));
+    return formatDate(date, weeks.length > 54 ? 'MMM ’YY' : 'MMM D');
+  });
+}
+
+function Key({ color, label }: { color: string; label: string }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Dot color={color} />
+      <Text variant="secondary">{label}</Text>
+    </View>
+  );
+}
+
+function WeekTable({ weeks, onOpen }: Pick<Overview, 'weeks'> & Pick<OverviewPartProps, 'onOpen'>) {
+  const cellFor = ({ from, to, contacts }: WeekTally) => (
+    <FigureCell
+      figure={formatCount(contacts)}
+      meaning={`Contacts, ${formatRange({ from, to })}`}
+      onPress={() => onOpen({ unit: 'attempt', contactMade: true, from, to })}
+    />
+  );
+  return (
+    <View>
+      <View className="flex-row pb-2">
+        <View className="flex-[2]" />
+        <ColumnHeading label="Contacts" />
+        <ColumnHeading label="Year before" />
+      </View>
+      {[...weeks].reverse().map((week) => (
+        <View key={week.from} className="flex-row items-center border-t border-line">
+          <Text variant="secondary" className="flex-[2]">
+            {formatRange(week)}
+          </Text>
+          {cellFor(week)}
+          {cellFor(week.lastYear)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
+  const { accent, outline } = usePalette();
+  const today = useToday();
+  const [showsTable, setShowsTable] = useState(false);
+  const weeksSoFar = overview.weeks.filter(({ from }) => from <= today);
+  const current = weeksSoFar.map(contactsIn);
+  const earlier = overview.weeks.map(({ lastYear }) => contactsIn(lastYear));
+  return (
+    <Panel title="Weekly trend" caption="Contacts each week, against the year before">
+      {overview.weeks.length > 1 && (
+        <View>
+          <TrendChart current={current} earlier={earlier} />
+          <View
+            aria-hidden
+            className="flex-row justify-between"
+            style={{ marginLeft: TREND_AXIS_WIDTH }}
+          >
+            {axisLabels(overview).map((label) => (
+              <Text key={label} variant="caption" color="muted" className="shrink">
+                {label}
+              </Text>
+            ))}
+          </View>
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-1">
+        <Key color={accent} label={`This period: ${total(current)}`} />
+        <Key
+          color={outline}
+          label={`Same weeks a year before: ${total(earlier.slice(0, current.length))}`}
+        />
+        <Button
+          small
+          look="link"
+          label={showsTable ? 'Hide the weeks' : 'Show each week'}
+          className="ml-auto"
+          onPress={() => setShowsTable(!showsTable)}
+        />
+      </View>
+      {showsTable && <WeekTable weeks={weeksSoFar} onOpen={onOpen} />}
+    </Panel>
+  );
+}

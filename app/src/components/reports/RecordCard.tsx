@@ -1,0 +1,84 @@
+import {
+  countOf,
+  dateIn,
+  describeAttempt,
+  formatInstant,
+  gradeLabel,
+  happenedAt,
+  methodOf,
+  studentName,
+  TYPE_LABELS,
+  unique,
+} from '@porchlight/domain';
+import type { AssignmentLine, AttemptLine, CountedRecord, RecordUnit } from '@porchlight/domain';
+import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
+import { DatedCard, PersonCard, Pill, StatusPill, Text } from '../common';
+
+interface LineProps<Line> {
+  line: Line;
+  /** Several, for a door. */
+  names: string;
+  timeZone: string;
+  onPress: () => void;
+}
+
+const Muted = ({ children }: { children: string }) => (
+  <Text variant="secondary" color="muted">
+    {children}
+  </Text>
+);
+
+function AttemptRecord({ line, names, timeZone, onPress }: LineProps<AttemptLine>) {
+  const at = happenedAt(line);
+  const time = formatInstant(timeZone, at, 'h:mm A');
+  return (
+    <DatedCard date={dateIn(timeZone, at)} onPress={onPress}>
+      <Text variant="title">{names}</Text>
+      <Muted>{`${TYPE_LABELS[methodOf(line, line.type)]} at ${time} · ${line.createdByName}`}</Muted>
+      <View className="flex-row flex-wrap gap-2">
+        <Pill label={describeAttempt(line)} tone={line.contactMade ? 'success' : 'muted'} />
+        {line.clockSuspect && <Pill label="Clock was off" tone="warning" icon="time-outline" />}
+      </View>
+    </DatedCard>
+  );
+}
+
+function AssignmentRecord({ line, names, timeZone, onPress }: LineProps<AssignmentLine>) {
+  const day = (at: string) => formatInstant(timeZone, at, 'MMM D');
+  const contact = line.firstContactAt ? `reached ${day(line.firstContactAt)}` : 'not reached';
+  return (
+    <DatedCard date={line.dueDate} caption="Due" onPress={onPress}>
+      <Text variant="title">{names}</Text>
+      <Muted>{`${TYPE_LABELS[line.type]} · ${line.advocateName}`}</Muted>
+      <Muted>{`Referred ${day(line.createdAt)}, ${contact}`}</Muted>
+      <StatusPill status={line.status} />
+    </DatedCard>
+  );
+}
+
+interface RecordCardProps {
+  record: CountedRecord;
+  unit: RecordUnit;
+  onOpen: (line: CountedRecord['lines'][number]) => void;
+}
+
+export function RecordCard({ record: { lines }, unit, onOpen }: RecordCardProps) {
+  const { timeZone } = useSession().district;
+  const [line] = lines;
+  if (!line) return null;
+  const names = unique(lines.map(studentName)).join(', ');
+  const shared = { names, timeZone, onPress: () => onOpen(line) };
+  if ('at' in line) return <AttemptRecord line={line} {...shared} />;
+  if (unit === 'assignment') return <AssignmentRecord line={line} {...shared} />;
+  return (
+    <PersonCard
+      name={names}
+      detail={`${gradeLabel(line.grade)} · ${line.school}`}
+      onPress={shared.onPress}
+    >
+      <Pill label={countOf(lines.length, 'assignment')} />
+      {lines.some((one) => one.firstContactAt) && <Pill label="Reached" tone="success" />}
+    </PersonCard>
+  );
+}
