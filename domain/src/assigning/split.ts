@@ -7,6 +7,11 @@ import type { Cutter, Household, Splittable } from './households';
 
 type Member = Pick<TeamMember, 'id' | 'openCount'>;
 
+interface Placing {
+  home: Household;
+  member: Member;
+}
+
 type Divide<Home> = (homes: Home[], cut: Cutter<Home>) => [Home[], Home[]];
 
 /** How many of `count` new assignments each takes, if the lightest caseload always gets the next. */
@@ -38,9 +43,9 @@ function share<Home extends Household>(
   homes: Home[],
   team: Member[],
   divide: Divide<Home>,
-): [Home, Member][] {
+): Placing[] {
   if (homes.length === 0 || team.length <= 1) {
-    return team.flatMap((only) => homes.map((home): [Home, Member] => [home, only]));
+    return team.flatMap((member) => homes.map((home) => ({ home, member })));
   }
   const half = Math.floor(team.length / 2);
   const shares = levelShares(team, sumOf(homes.map(({ size }) => size)));
@@ -48,10 +53,29 @@ function share<Home extends Household>(
   return [...share(near, team.slice(0, half), divide), ...share(far, team.slice(half), divide)];
 }
 
+function counted(placings: Placing[]): Placing[] {
+  for (const { home, member } of placings) member.openCount += home.size;
+  return placings;
+}
+
+/** Large households can leave the cuts uneven. Moves one at a time for as long as that helps. */
+function level(placings: Placing[], team: Member[]): void {
+  while (team.length > 0) {
+    const lightest = team.reduce((a, b) => (b.openCount < a.openCount ? b : a));
+    const placing = placings.find(
+      ({ home, member }) => member.openCount - home.size > lightest.openCount,
+    );
+    if (!placing) return;
+    placing.member.openCount -= placing.home.size;
+    placing.member = lightest;
+    lightest.openCount += placing.home.size;
+  }
+}
+
 /**
- * Gives each referral an advocate from the team, which must not be empty. A referral that names
- * its own keeps them and draws its household along; `held` does the same for a household whose
- * open work is already with one of the team.
+ * Gives each referral an advocate from the team. A referral that names its own keeps them and
+ * draws its household along; `held` does the same for a household whose open work is already with
+ * one of the team.
  */
 export function proposeSplit<Referral extends Splittable>(
   referrals: Referral[],
@@ -73,14 +97,12 @@ export function proposeSplit<Referral extends Splittable>(
     const caseload = loads.get(advocateOf(referral));
     if (caseload) caseload.openCount += 1;
   }
-  function handOut<Home extends Household>(homes: Home[], divide: Divide<Home>) {
-    for (const [{ key, size }, caseload] of share(homes, [...loads.values()], divide)) {
-      advocateAt.set(key, caseload.id);
-      caseload.openCount += size;
-    }
-  }
+  const members = [...loads.values()];
   const { doors, others } = householdsOf(referrals.filter((referral) => !advocateOf(referral)));
-  handOut(doors, divideByPlace);
-  handOut(others, divideByStreet);
+  const driven = counted(share(doors, members, divideByPlace));
+  // Those that cost no driving come first, so that they are the first to be moved.
+  const placings = [...counted(share(others, members, divideByStreet)), ...driven];
+  level(placings, members);
+  for (const { home, member } of placings) advocateAt.set(home.key, member.id);
   return referrals.map((referral) => ({ ...referral, advocateId: advocateOf(referral) }));
 }

@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useClient';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToday } from '../../hooks/useToday';
 import { Icon, Text, Touchable } from '../common';
-import { cellStyle, columnsFor, STUDENT_WIDTH } from './tableColumns';
+import { cellStyle, columnsFor, STUDENT_COLUMN } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
 
 interface AssignmentTableProps {
@@ -87,9 +87,9 @@ export function AssignmentTable({
             onPress={selection.toggleListed}
           />
         )}
-        <SortHeader sort="student" listView={listView} style={cellStyle(STUDENT_WIDTH, 4)} />
-        {columns.map(({ sort, width }) => (
-          <SortHeader key={sort} sort={sort} listView={listView} style={cellStyle(width)} />
+        <SortHeader sort="student" listView={listView} style={cellStyle(STUDENT_COLUMN)} />
+        {columns.map(({ sort, ...size }) => (
+          <SortHeader key={sort} sort={sort} listView={listView} style={cellStyle(size)} />
         ))}
       </View>
       {/* Not a FlashList: it reuses rows out of order, and Tab would follow that order. */}

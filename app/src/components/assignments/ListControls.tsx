@@ -14,7 +14,7 @@ export function ListControls({ listView }: { listView: ListView }) {
   const [isFiltering, setFiltering] = useState(false);
   const inForce = sheetFilters.length;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
       <View className="shrink grow basis-80 flex-row flex-wrap gap-2">
         <View className="shrink grow basis-52">
           <Segments

@@ -19,7 +19,7 @@ export function StatusChips({ counts, value, onChange, className }: StatusChipsP
     <View
       role="group"
       aria-label="Status"
-      className={clsx('flex-row flex-wrap gap-1.5', className)}
+      className={clsx('flex-row flex-wrap content-stretch gap-2', className)}
     >
       {STATUSES.map(({ value: status, label }) => {
         const isChosen = status === value;

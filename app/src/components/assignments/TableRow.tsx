@@ -1,11 +1,17 @@
-import { gradeLabel, studentName, TYPE_LABELS, type AssignmentDetail } from '@porchlight/domain';
+import {
+  formatDate,
+  gradeLabel,
+  studentName,
+  TYPE_LABELS,
+  type AssignmentDetail,
+} from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
-import { StatusPill, Text, Tick, Touchable } from '../common';
+import { Pill, StatusPill, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
-import { cellStyle, STUDENT_WIDTH, type CellProps, type Column } from './tableColumns';
+import { cellStyle, STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
 
 interface TickCellProps {
   role: 'cell' | 'columnheader';
@@ -53,7 +59,7 @@ export const TableRow = memo(function TableRow({
   ...cell
 }: TableRowProps) {
   const { assignment, today } = cell;
-  const { id, student, type, grade, school, status } = assignment;
+  const { id, student, type, grade, school, status, dueDate } = assignment;
   const name = studentName(student);
   const has = (wanted: Column['sort']) => columns.some(({ sort }) => sort === wanted);
   const facts = has('school') ? [`ID ${student.studentNumber}`] : [gradeLabel(grade), school];
@@ -67,9 +73,10 @@ export const TableRow = memo(function TableRow({
       onPress={open}
       className={clsx(
         'min-h-14 flex-row items-center border-b border-line pl-3 web:outline-none',
-        isOpen ? 'bg-accent-tint' : 'hover:bg-fill active:bg-fill',
+        isOpen ? 'bg-fill' : 'hover:bg-fill active:bg-fill',
       )}
     >
+      {isOpen && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
       {checked !== undefined && (
         <TickCell
           role="cell"
@@ -80,8 +87,8 @@ export const TableRow = memo(function TableRow({
       )}
       <View
         role="cell"
-        style={cellStyle(STUDENT_WIDTH, 4)}
-        className="flex-row flex-wrap items-center gap-x-1.5 py-1 pr-2"
+        style={cellStyle(STUDENT_COLUMN)}
+        className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2"
       >
         <Touchable
           {...register(id)}
@@ -92,15 +99,16 @@ export const TableRow = memo(function TableRow({
           <Text variant="label" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color={isOpen ? 'ink' : 'muted'} numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={1}>
             {[withType && TYPE_LABELS[type], ...facts].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>
         {!has('status') && <StatusPill status={status} />}
+        {!has('dueDate') && <Pill label={`Due ${formatDate(dueDate, 'MMM D')}`} />}
         <AssignmentMarks assignment={assignment} today={today} />
       </View>
-      {columns.map(({ sort, width, Cell }) => (
-        <View key={sort} role="cell" style={cellStyle(width)} className="py-1 pr-2">
+      {columns.map(({ sort, Cell, ...size }) => (
+        <View key={sort} role="cell" style={cellStyle(size)} className="py-1 pr-2">
           <Cell {...cell} />
         </View>
       ))}

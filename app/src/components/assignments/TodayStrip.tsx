@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import { ALL, NO_SHEET_FILTERS, type ListView } from '../../hooks/assignments/useListView';
 import { TINT_CLASSES, type Tone } from '../../theme';
-import { ProgressBar, Text, Touchable } from '../common';
+import { Icon, ProgressBar, Text, Touchable } from '../common';
 
 export interface RouteLink {
   /** Without one the tile offers to plan the day. */
@@ -22,8 +22,14 @@ interface TodayStripProps {
 const TILE = 'min-h-12 justify-center rounded-[14px] border px-3 py-1';
 
 const DUE_WORK = [
-  { filter: 'overdue', count: 'overdue', label: 'Overdue', tone: 'danger' },
-  { filter: 'followUpDue', count: 'followUpsDue', label: 'Follow-ups', tone: 'warning' },
+  { filter: 'overdue', count: 'overdue', label: 'Overdue', tone: 'danger', icon: 'alarm-outline' },
+  {
+    filter: 'followUpDue',
+    count: 'followUpsDue',
+    label: 'Follow-ups',
+    tone: 'warning',
+    icon: 'flag-outline',
+  },
 ] as const;
 
 function progressOf(route: Route) {
@@ -66,9 +72,13 @@ export function TodayStrip({ summary, listView, routeLink, className }: TodayStr
   const { view, change, clear } = listView;
   const everything = { ...NO_SHEET_FILTERS, status: undefined, year: ALL, type: ALL } as const;
   return (
-    <View role="group" aria-label="Today" className={clsx('flex-row flex-wrap gap-1.5', className)}>
+    <View
+      role="group"
+      aria-label="Today"
+      className={clsx('flex-row flex-wrap content-stretch gap-2', className)}
+    >
       {routeLink && <RouteTile {...routeLink} />}
-      {DUE_WORK.map(({ filter, label, ...work }) => {
+      {DUE_WORK.map(({ filter, label, icon, ...work }) => {
         const count = summary[work.count];
         const tone: Tone = count > 0 ? work.tone : 'muted';
         const isShown = Boolean(view[filter] && !view.year && !view.type);
@@ -86,9 +96,12 @@ export function TodayStrip({ summary, listView, routeLink, className }: TodayStr
               isShown ? 'border-ink' : 'border-transparent',
             )}
           >
-            <Text variant="title" color={tone}>
-              {count.toLocaleString('en-US')}
-            </Text>
+            <View className="flex-row items-center justify-between gap-2">
+              <Text variant="title" color={tone}>
+                {count.toLocaleString('en-US')}
+              </Text>
+              <Icon name={icon} size={16} color={tone} />
+            </View>
             <Text variant="caption">{label}</Text>
           </Touchable>
         );

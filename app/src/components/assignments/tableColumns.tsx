@@ -9,10 +9,15 @@ export interface CellProps {
   timeZone: string;
 }
 
-export interface Column {
-  sort: AssignmentSort;
-  /** The least that it needs. Spare room is shared in proportion. */
+interface ColumnSize {
+  /** The least that it needs. */
   width: number;
+  /** Its share of the spare room. */
+  grow: number;
+}
+
+export interface Column extends ColumnSize {
+  sort: AssignmentSort;
   Cell: (props: CellProps) => ReactNode;
 }
 
@@ -58,25 +63,33 @@ function LastAttempt({ assignment: { lastAttemptAt, attemptCount }, timeZone }: 
   );
 }
 
-export const STUDENT_WIDTH = 150;
+export const STUDENT_COLUMN: ColumnSize = { width: 150, grow: 4 };
 
 const COLUMNS: Column[] = [
   {
     sort: 'grade',
     width: 100,
+    grow: 0,
     Cell: ({ assignment }) => <Lines text={gradeLabel(assignment.grade)} />,
   },
-  { sort: 'school', width: 130, Cell: ({ assignment }) => <Lines text={assignment.school} /> },
+  {
+    sort: 'school',
+    width: 150,
+    grow: 2,
+    Cell: ({ assignment }) => <Lines text={assignment.school} />,
+  },
   {
     sort: 'advocate',
     width: 96,
+    grow: 3,
     Cell: ({ assignment }) => <Lines text={assignment.advocateName} />,
   },
-  { sort: 'dueDate', width: 104, Cell: DueDate },
-  { sort: 'lastAttempt', width: 108, Cell: LastAttempt },
+  { sort: 'dueDate', width: 104, grow: 1, Cell: DueDate },
+  { sort: 'lastAttempt', width: 108, grow: 1, Cell: LastAttempt },
   {
     sort: 'status',
     width: 104,
+    grow: 4,
     Cell: ({ assignment }) => <StatusPill status={assignment.status} />,
   },
 ];
@@ -98,13 +111,13 @@ export function columnsFor(room: number, withAdvocate: boolean): Column[] {
     const more = offered.filter(
       (column) => fitting.includes(column) || group.includes(column.sort),
     );
-    if (more.reduce((sum, { width }) => sum + width, STUDENT_WIDTH) > room) break;
+    if (more.reduce((sum, { width }) => sum + width, STUDENT_COLUMN.width) > room) break;
     fitting = more;
   }
   return fitting;
 }
 
-export const cellStyle = (width: number, grow = 1) => ({
+export const cellStyle = ({ width, grow }: ColumnSize) => ({
   flexBasis: width,
   flexGrow: grow,
   flexShrink: 1,

@@ -34,7 +34,12 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
           }
         />
       </View>
-      <TodayStrip summary={list.summary} listView={listView} routeLink={routeLink} />
+      <TodayStrip
+        summary={list.summary}
+        listView={listView}
+        routeLink={routeLink}
+        className="mb-1.5"
+      />
       <ListControls listView={listView} />
       <StatusChips
         counts={list.counts}
