@@ -1,5 +1,15 @@
 import type { Page } from '@playwright/test';
-import { button, choose, expect, input } from './fixtures';
+import { ok, type TestDistrict } from '@porchlight/dev/testing';
+import { button, choose, expect, input, shown, signIn } from './fixtures';
+
+export async function openAssignment(page: Page, login, { id }) {
+  await signIn(page, login);
+  await page.goto(`/assignments/${id}`);
+  await expect(shown(page, 'History')).toBeVisible();
+}
+
+export const assignmentOnServer = ({ coordinator }: TestDistrict, { id }) =>
+  ok(coordinator.get(`/assignments/${id}`));
 
 export const answer = (page: Page, question: string, name: 'Yes' | 'No') =>
   page.getByRole('radiogroup', { name: question }).getByRole('radio', { name }).click();

@@ -1,0 +1,63 @@
+import { contact, ok } from '@porchlight/dev/testing';
+import { expectAccessible } from './accessibility';
+import { button, expect, input, shown, test } from './fixtures';
+import { openAssignment } from './outcomeForm';
+
+test('acceptance 11: closed with a note, it is Pending & Closed and read-only for the advocate', async ({
+  page,
+  browser,
+  district,
+}) => {
+  const visit = await district.assign();
+  await openAssignment(page, district.coordinator, visit);
+  await page.context().setOffline(true);
+  await expect(button(page, 'Close')).toBeDisabled();
+  await page.context().setOffline(false);
+  await button(page, 'Close').click();
+  await input(page, 'Note').fill('Moved');
+  await button(page, 'Close assignment').click();
+  await expect(shown(page, 'Say why in at least 10 characters.')).toBeVisible();
+  await input(page, 'Note').fill('Moved elsewhere');
+  await button(page, 'Close assignment').click();
+  await expect(shown(page, 'Pending & Closed')).toBeVisible();
+
+  const phone = await browser.newPage();
+  await openAssignment(phone, district.advocate, visit);
+  await expect(shown(phone, 'Moved elsewhere')).toBeVisible();
+  await expect(button(phone, /Complete|Add |Propose|Reopen/)).toHaveCount(0);
+  await phone.goto(`/assignments/${visit.id}/outcome`);
+  await expect(shown(phone, 'Read-only')).toBeVisible();
+  await phone.close();
+
+  await button(page, 'Reopen').click();
+  await expect(shown(page, 'Assigned')).toBeVisible();
+});
+
+test('closing warns of an outstanding follow-up, and can make it a new assignment', async ({
+  page,
+  district,
+}) => {
+  const { advocate, coordinator } = district;
+  const visit = await district.assign();
+  await ok(
+    advocate.post(
+      `/assignments/${visit.id}/attempts`,
+      contact({ followUp: true, followUpDate: '2041-03-05' }),
+    ),
+  );
+  await openAssignment(page, coordinator, visit);
+  await button(page, 'Close').click();
+  await expect(shown(page, 'A follow-up is outstanding')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Turn it into a new assignment' }).click();
+  await expectAccessible(page);
+  await button(page, 'Close assignment').click();
+  await expect(input(page, 'Due date')).toHaveValue('2041-03-05');
+  await button(page, /^(Create assignment|Assign|Save)$/).click();
+
+  const work = async () =>
+    (await ok(coordinator.get(`/assignments?studentId=${visit.studentId}`))).items;
+  await expect.poll(work).toMatchObject([
+    { status: 'completed_closed', followUpDate: null },
+    { status: 'assigned', dueDate: '2041-03-05', advocateId: advocate.id },
+  ]);
+});
