@@ -119,6 +119,16 @@ test('a draft keeps its time through a restart, and takes that of a later visit'
   expect(resumedEntry(blank(), draft, hour(41))).toEqual({ ...draft, at: hour(41) });
 });
 
+test('a draft from a call loses its result at a door, and keeps its words', () => {
+  const draft = entryWith({ byPhone: true, result: 'voicemail', notes: 'Half a thought' });
+  expect(resumedEntry(blank(), draft)).toEqual(draft);
+  expect(resumedEntry(blank(), draft, hour(18))).toEqual({
+    ...draft,
+    byPhone: false,
+    result: null,
+  });
+});
+
 test('a sibling’s draft does not pass to the student who replaced them', () => {
   const draft = entryWith({}, { notes: 'About Ana', studentId: neighbor.studentId });
   expect(resumedEntry(blank(), draft).siblings).toEqual(blank().siblings);

@@ -7,7 +7,7 @@ import { isInFuture } from './record';
 import type { AttemptInput, NoContactResult, Outcome, OutcomeEntry, Unfinished } from './types';
 
 const RESULTS: Record<AssignmentType, NoContactResult[]> = {
-  home_visit: ['no_answer', 'left_letter', 'wrong_address', 'moved', 'refused', 'unsafe'],
+  home_visit: ['no_answer', 'left_letter', 'moved', 'wrong_address', 'refused', 'unsafe'],
   phone_call: ['no_answer', 'voicemail', 'bad_number', 'moved', 'refused'],
 };
 
@@ -75,11 +75,12 @@ export function resumedEntry(
   arrivedAt?: Instant,
 ): Unfinished<OutcomeEntry> {
   const isNewVisit = arrivedAt && Date.parse(arrivedAt) - Date.parse(draft.at) > SAME_VISIT_MS;
+  const byPhone = blank.byPhone || (draft.byPhone && !arrivedAt);
   return {
     ...blank,
     ...draft,
     ...(isNewVisit && { at: arrivedAt }),
-    ...(arrivedAt && { byPhone: false }),
+    ...(byPhone !== draft.byPhone && { byPhone, result: null }),
     siblings: blank.siblings.map(
       (sibling) =>
         draft.siblings.find(

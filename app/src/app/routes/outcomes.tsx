@@ -68,7 +68,12 @@ const OutcomePage = ({ route: { params } }: PageProps<'Outcome'>) => (
   <Outcome key={`${params.id}:${params.refusedId}`} params={params} />
 );
 
-function CorrectionEditor(record: { assignment: AssignmentDetail; attempt: Attempt }) {
+interface CorrectionSubject {
+  assignment: AssignmentDetail;
+  attempt: Attempt;
+}
+
+function CorrectionEditor(record: CorrectionSubject) {
   const { goBack } = useNavigation();
   const form = useCorrectionForm(record.attempt, ({ voided }) => {
     toast.success(voided ? 'Attempt voided' : 'Correction saved');
@@ -77,16 +82,22 @@ function CorrectionEditor(record: { assignment: AssignmentDetail; attempt: Attem
   return <CorrectAttemptScreen {...record} form={form} />;
 }
 
-function CorrectAttemptPage({ route: { params } }: PageProps<'CorrectAttempt'>) {
+function CorrectAttempt({ id, attemptId }: StackParams['CorrectAttempt']) {
   const { user } = useSession();
-  const { assignment, ...loading } = useAssignment(params.id);
-  const attempt = assignment?.attempts.find(({ id }) => id === params.attemptId);
-  if (assignment && attempt && mayRevise(assignment, attempt, user)) {
-    return <CorrectionEditor key={attempt.id} assignment={assignment} attempt={attempt} />;
-  }
+  const { assignment, ...loading } = useAssignment(id);
+  const attempt = assignment?.attempts.find((one) => one.id === attemptId);
+  // Once open the form stays, so that a close or a reassignment cannot take typed words away.
+  const [opened, setOpened] = useState<CorrectionSubject>();
+  const live = assignment && attempt && { assignment, attempt };
+  if (opened) return <CorrectionEditor {...(live ?? opened)} />;
+  if (live && mayRevise(live.assignment, live.attempt, user)) setOpened(live);
   const locked = assignment && 'You cannot correct this attempt. Go back to see its history.';
   return <UnavailableScreen title="Correct attempt" lockedBecause={locked} {...loading} />;
 }
+
+const CorrectAttemptPage = ({ route: { params } }: PageProps<'CorrectAttempt'>) => (
+  <CorrectAttempt key={params.attemptId} {...params} />
+);
 
 function readInstant(text: string) {
   const checked = check(field.instant(), text);

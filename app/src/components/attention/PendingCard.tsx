@@ -16,7 +16,7 @@ export function PendingCard({ change }: { change: PendingChange }) {
       <ChangeLines lines={lines} />
       {change.tries > 0 && (
         <Text variant="caption" color="muted">
-          Tried {countOf(change.tries, 'time')}. Porchlight keeps trying.
+          Not sent after {countOf(change.tries, 'try', 'tries')}. Porchlight keeps trying.
         </Text>
       )}
     </NoticeCard>

@@ -1,12 +1,24 @@
-import { formatDate, gradeLabel, isFollowUpDue, isOverdue, studentName } from '@porchlight/domain';
+import {
+  describeAttempt,
+  formatDate,
+  formatInstant,
+  gradeLabel,
+  happenedAt,
+  isFollowUpDue,
+  isOverdue,
+  studentName,
+} from '@porchlight/domain';
 import type { AssignmentDetail } from '@porchlight/domain';
 import { View } from 'react-native';
+import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
 import { Avatar, Pill, StatusPill, Text, WaitingPill } from '../common';
 
 export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail }) {
   const today = useToday();
   const { student, followUpDate } = assignment;
+  const { timeZone } = useSession().district;
+  const last = assignment.attempts.filter(({ voided }) => !voided).at(-1);
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -35,6 +47,11 @@ export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail
         )}
         <WaitingPill recordId={assignment.id} />
       </View>
+      {last && (
+        <Text variant="secondary" color="muted">
+          Last attempt {formatInstant(timeZone, happenedAt(last), 'MMM D')}: {describeAttempt(last)}
+        </Text>
+      )}
     </View>
   );
 }

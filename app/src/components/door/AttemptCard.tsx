@@ -46,7 +46,7 @@ export function AttemptFlags({ attempt }: { attempt: Attempt }) {
       {voided && <Pill label="Voided" tone="danger" />}
       {!voided && revisions.length > 0 && <Pill label="Corrected" />}
       {byPhone && <Pill label="By phone" icon="call" />}
-      {clockSuspect && <Pill label="Device clock was off" tone="warning" icon="time-outline" />}
+      {clockSuspect && <Pill label="Time may be wrong" tone="warning" icon="time-outline" />}
     </View>
   );
 }
@@ -56,11 +56,13 @@ function RevisionText({ revision, waiting }: { revision: Revision; waiting: bool
   const { voided, byName, at, reason, before } = revision;
   return (
     <View className="gap-1 rounded-xl bg-fill p-3">
-      <Text variant="caption" color="muted">
-        {voided ? 'Voided' : 'Corrected'} by {byName} ·{' '}
-        {waiting ? 'waiting to send' : formatInstant(timeZone, at)}
+      <Text variant="badge">
+        {voided ? 'Voided' : 'Corrected'} by {byName}
       </Text>
-      <Text variant="secondary">{reason}</Text>
+      <Text variant="caption" color="muted">
+        {waiting ? 'Not sent yet' : formatInstant(timeZone, at)}
+      </Text>
+      <Text variant="secondary">Reason: {reason}</Text>
       {!voided && (
         <>
           <Text variant="badge" color="muted" className="mt-2">

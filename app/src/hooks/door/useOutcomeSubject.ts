@@ -36,7 +36,7 @@ function subjectFor(
   return {
     assignment,
     draft,
-    siblings: refused || byPhone ? [] : siblingsAtDoor(assignment, assignments.values(), route),
+    siblings: refused ? [] : siblingsAtDoor(assignment, assignments.values(), route),
     attemptId: refused ? attemptIdOf(refused) : client.newId(),
     openedAt: new Date().toISOString(),
     byPhone: byPhone && assignment.type === 'home_visit',

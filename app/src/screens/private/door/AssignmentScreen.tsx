@@ -73,10 +73,12 @@ function Record(props: RecordProps) {
           <DoorWarnings student={assignment.student} />
           <ContactButtons assignment={assignment} />
         </View>
-        <FamilyFacts assignment={assignment} />
+        {/* An advocate needs the door first; a coordinator, what has been done. */}
+        {!isCoordinator && <FamilyFacts assignment={assignment} />}
         <ReferralFacts assignment={assignment} />
         <History assignment={assignment} onCorrect={onCorrect} />
         {!isCoordinator && !closed && <WrongDetails assignment={assignment} />}
+        {isCoordinator && <FamilyFacts assignment={assignment} />}
         {isCoordinator && (
           <Group>
             <GroupRow

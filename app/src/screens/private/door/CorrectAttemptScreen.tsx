@@ -52,7 +52,8 @@ export function CorrectAttemptScreen({ assignment, attempt, form }: CorrectAttem
         <NotesField {...form.field('notes')} />
         <DateFields form={form} />
       </PageScroll>
-      {voiding ? (
+      {!voiding && <LeaveGuard form={form} />}
+      {voiding && !attempt.voided && (
         <VoidSheet
           reason={reason}
           reopensAssignment={
@@ -61,8 +62,6 @@ export function CorrectAttemptScreen({ assignment, attempt, form }: CorrectAttem
           onVoid={form.voidAttempt}
           onClose={() => setVoiding(false)}
         />
-      ) : (
-        <LeaveGuard form={form} />
       )}
     </DetailPage>
   );

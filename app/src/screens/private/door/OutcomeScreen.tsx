@@ -1,11 +1,4 @@
-import {
-  asksForAddress,
-  asksForPhone,
-  doorAddress,
-  resultsFor,
-  studentName,
-} from '@porchlight/domain';
-import { View } from 'react-native';
+import { asksForAddress, asksForPhone, resultsFor } from '@porchlight/domain';
 import { Banner, Button, Text } from '../../../components/common';
 import { DraftBanner } from '../../../components/door/DraftBanner';
 import {
@@ -15,8 +8,9 @@ import {
   PersonField,
   ReasonField,
 } from '../../../components/door/OutcomeFields';
+import { OutcomeHeading } from '../../../components/door/OutcomeHeading';
 import { NewAddressField, NewPhoneField } from '../../../components/door/ProposalSheet';
-import { SiblingFields } from '../../../components/door/SiblingFields';
+import { SiblingFields, SiblingTicks } from '../../../components/door/SiblingFields';
 import type { OutcomeForm } from '../../../hooks/door/useOutcomeForm';
 import type { OutcomeSubject } from '../../../hooks/door/useOutcomeSubject';
 import { DetailPage, PageScroll } from '../../../layouts';
@@ -51,24 +45,17 @@ function Footer({ subject: { assignment, siblings }, form, isLate }: OutcomeScre
 }
 
 export function OutcomeScreen(props: OutcomeScreenProps) {
-  const { assignment, siblings, route } = props.subject;
+  const { assignment, siblings } = props.subject;
   const { student, type } = assignment;
   const { form } = props;
   const { contactMade, byPhone } = form.values;
-  const isAtDoor = type === 'home_visit' && !byPhone;
   const hasSiblings = siblings.length > 0;
   return (
     <DetailPage title="Outcome" footer={<Footer {...props} />}>
       <PageScroll>
-        <View>
-          <Text variant="dialog" heading={2}>
-            {studentName(student)}
-          </Text>
-          <Text variant="secondary" color="muted">
-            {isAtDoor ? doorAddress(assignment, route) : 'By phone'}
-          </Text>
-        </View>
+        <OutcomeHeading subject={props.subject} form={form} />
         <DraftBanner form={form} />
+        {hasSiblings && <SiblingTicks form={form} siblings={siblings} />}
         <ContactFields form={form} results={resultsFor(type, byPhone)} />
         {contactMade && <PersonField form={form} student={student} />}
         {contactMade && <ReasonField {...form.field('absenceReason')} />}
@@ -82,7 +69,9 @@ export function OutcomeScreen(props: OutcomeScreenProps) {
           hint={hasSiblings ? `These go on ${student.firstName}’s record only.` : undefined}
           {...form.field('notes')}
         />
-        {hasSiblings && <SiblingFields form={form} siblings={siblings} />}
+        {siblings.map((sibling, index) => (
+          <SiblingFields key={sibling.id} form={form} sibling={sibling} index={index} />
+        ))}
         <DateFields form={form} />
       </PageScroll>
     </DetailPage>
