@@ -23,6 +23,7 @@ module.exports = ({ projectRoot }) => {
       },
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('logo.png') },
+    extra: { hasAndroidMapKey: Boolean(process.env.ANDROID_MAPS_API_KEY) },
     plugins: [
       [
         'expo-splash-screen',

@@ -32,3 +32,23 @@ export async function expectAccessible(page: Page) {
   }
   expect(await smallTargets(page), `Targets under 44 points on ${page.url()}`).toEqual([]);
 }
+
+function textOffTheSide() {
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
+    .filter(
+      (text) =>
+        text.offsetWidth > 0 && !text.closest('[aria-hidden=true]') && !scrollsSideways(text),
+    )
+    .filter((text) => text.getBoundingClientRect().right > innerWidth + 1)
+    .map((text) => text.innerText);
+}
+
+export async function expectLargeTextToFit(page: Page) {
+  const style = await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect.poll(() => page.evaluate(textOffTheSide), `200% text on ${page.url()}`).toEqual([]);
+  await style.evaluate((element: HTMLElement) => element.remove());
+}

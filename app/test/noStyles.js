@@ -1,0 +1,1 @@
+// Jest cannot read CSS, and phones use none.
