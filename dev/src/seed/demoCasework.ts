@@ -1,12 +1,19 @@
 import { academicYearOf, academicYearRange, addDays, groupBy } from '@porchlight/domain';
-import type { AssignmentDetail, AssignmentStatus, PlainDate, Student, User } from '@porchlight/domain';
+import type {
+  AssignmentDetail,
+  AssignmentStatus,
+  PlainDate,
+  Student,
+  User,
+} from '@porchlight/domain';
 import { makeAssignment } from './casework';
-import type { Chance } from './chance';
+import { createChance, type Chance } from './chance';
 
 const YEARS = 3;
 // The first families all have an open visit with the first advocate: the sample file names some,
 // and the routes take others.
 const FAMILIES_AWAITING_A_VISIT = 26;
+const FAMILIES_REFERRED_TWICE = 30;
 
 /** A day in an academic year, counted back from today or from an earlier year's last school day. */
 export function dueDateIn(yearsAgo: number, daysAgo: number, today: PlainDate): PlainDate {
@@ -21,14 +28,34 @@ export function likelyStatus(chance: Chance, isRecent: boolean): AssignmentStatu
   return chance.percent(85) ? 'completed_closed' : 'pending_closed';
 }
 
-export function makeDemoCasework(chance: Chance, students: Student[], staff: { coordinator: User; advocates: User[] }, today: PlainDate): AssignmentDetail[] {
+/** Siblings' histories are made alike, so each round of their attempts is one knock. */
+function atOneDoor(siblings: AssignmentDetail[]): AssignmentDetail[] {
+  const [first, second] = siblings;
+  if (!first || !second) return siblings;
+  return siblings.map((sibling) => ({
+    ...sibling,
+    attempts: sibling.attempts.map((attempt, round) => ({
+      ...attempt,
+      doorId: first.attempts[round]?.id ?? null,
+    })),
+  }));
+}
+
+export function makeDemoCasework(
+  chance: Chance,
+  students: Student[],
+  staff: { coordinator: User; advocates: User[] },
+  today: PlainDate,
+): AssignmentDetail[] {
   const { coordinator, advocates } = staff;
   const families = [...groupBy(students, ({ address }) => address).values()];
   return Array.from({ length: YEARS }, (_, yearsAgo) =>
-    families.flatMap((children, index) => {
+    [...families, ...families.slice(-FAMILIES_REFERRED_TWICE)].flatMap((children, index) => {
       const awaitsVisit = yearsAgo === 0 && index < FAMILIES_AWAITING_A_VISIT;
       if (yearsAgo > 0 && chance.percent(15)) return [];
-      const daysAgo = awaitsVisit ? chance.between(-12, 4) : chance.between(-5, yearsAgo ? 270 : 125);
+      const daysAgo = awaitsVisit
+        ? chance.between(-12, 4)
+        : chance.between(-5, yearsAgo ? 270 : 125);
       const story = {
         coordinator,
         advocate: chance.pick(awaitsVisit ? advocates.slice(0, 1) : advocates),
@@ -37,9 +64,13 @@ export function makeDemoCasework(chance: Chance, students: Student[], staff: { c
         status: awaitsVisit ? 'assigned' : likelyStatus(chance, yearsAgo === 0 && daysAgo < 25),
         misses: chance.pick(awaitsVisit ? [0, 0, 1] : [0, 1, 1, 2]),
       };
-      return children
+      const seed = chance.between(0, 1_000_000);
+      const enrolled = children
         .filter(({ grade }) => grade >= yearsAgo)
-        .map((child) => makeAssignment(chance, { ...story, student: { ...child, grade: child.grade - yearsAgo } }, today));
+        .map((child) => ({ ...child, grade: child.grade - yearsAgo }));
+      return atOneDoor(
+        enrolled.map((student) => makeAssignment(createChance(seed), { ...story, student }, today)),
+      );
     }),
   ).flat();
 }

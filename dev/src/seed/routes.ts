@@ -23,7 +23,11 @@ interface Driver {
 }
 
 /** A completed route, one in progress and a draft, made by the changes that a device would send. */
-export async function seedRoutes(context: Context, chance: Chance, { advocate, visits, office, today }: Driver) {
+export async function seedRoutes(
+  context: Context,
+  chance: Chance,
+  { advocate, visits, office, today }: Driver,
+) {
   const scope = scopeOf(advocate);
   const district = await context.store.scoped(scope).districts.first({});
   if (!district) throw new Error('The district must exist before its routes.');
@@ -32,23 +36,33 @@ export async function seedRoutes(context: Context, chance: Chance, { advocate, v
 
   for (const { name, daysFromToday, stops, visited } of ROUNDS) {
     const chosen = unplanned.splice(0, stops);
-    const order = planStopOrder(straightTable([start, ...chosen.flatMap(({ student }) => pointOf(student) ?? [])]));
+    const order = planStopOrder(
+      straightTable([start, ...chosen.flatMap(({ student }) => pointOf(student) ?? [])]),
+    );
     const ordered = order.flatMap((index) => chosen[index - 1] ?? []);
     const routeId = randomUUID();
     const timeOf = (stop: number) =>
-      new Date(Date.parse(context.now()) + (daysFromToday * 24 * 60 + (stop - visited) * MINUTES_A_STOP) * 60_000).toISOString();
+      new Date(
+        Date.parse(context.now()) +
+          (Math.min(daysFromToday, 0) * 24 * 60 + (stop - visited) * MINUTES_A_STOP) * 60_000,
+      ).toISOString();
 
     const changes: NewChange[] = [
       { entity: 'route', payload: { id: routeId, name, date: addDays(today, daysFromToday) } },
       { entity: 'routeDetails', payload: { routeId, version: 1, start, end: start } },
-      { entity: 'addedStops', payload: { routeId, stops: ordered.map(({ id }) => ({ assignmentId: id })) } },
+      {
+        entity: 'addedStops',
+        payload: { routeId, stops: ordered.map(({ id }) => ({ assignmentId: id })) },
+      },
     ];
-    if (visited > 0) changes.push({ entity: 'routeState', payload: { routeId, state: 'in_progress' } });
+    if (visited > 0)
+      changes.push({ entity: 'routeState', payload: { routeId, state: 'in_progress' } });
     ordered.slice(0, visited).forEach((visit, stop) => {
       const outcome = makeOutcome(chance, visit, timeOf(stop), stop % 2 === 0);
       changes.push({ entity: 'attempt', payload: { ...outcome, assignmentId: visit.id, routeId } });
     });
-    if (visited === stops) changes.push({ entity: 'routeState', payload: { routeId, state: 'completed' } });
+    if (visited === stops)
+      changes.push({ entity: 'routeState', payload: { routeId, state: 'completed' } });
 
     const caller = { user: advocate, district, scope, sessionId: randomUUID(), lastSyncAt: null };
     await applyNow({ ...context, now: () => timeOf(visited) }, caller, changes);

@@ -19,7 +19,10 @@ const STUDENTS_IN_SAMPLE_FILE = 6;
 async function seedDistrict(context: Context, demo: DemoDistrict, mapFile?: string) {
   const chance = createChance(demo.students);
   const today = dateIn(SEED_TIME_ZONE, context.now());
-  const { id: districtId } = await createDistrict(context, { name: demo.name, timeZone: SEED_TIME_ZONE });
+  const { id: districtId } = await createDistrict(context, {
+    name: demo.name,
+    timeZone: SEED_TIME_ZONE,
+  });
   const hire = (role: Role) => (person: { name: string; email: string }) =>
     createUser(context, { ...person, districtId, role, password: DEMO_PASSWORD });
   const [first, ...others] = demo.advocates;
@@ -29,20 +32,32 @@ async function seedDistrict(context: Context, demo: DemoDistrict, mapFile?: stri
   await Promise.all(demo.newAdvocates.map(hire('advocate')));
 
   const homes = await seedMap(context, districtId, mapFile);
-  const students = makeStudents(chance, { count: demo.students, homes, campuses: [...demo.campuses], coordinator, today });
+  const students = makeStudents(chance, {
+    count: demo.students,
+    homes,
+    campuses: [...demo.campuses],
+    coordinator,
+    today,
+  });
   const assignments = makeDemoCasework(chance, students, { coordinator, advocates }, today);
   await write(context, { user: coordinator, scope: { districtId } }, async (writing) => {
     await saveStudents(writing, students);
-    await saveAssignments(writing, assignments.map((after) => ({ after })));
+    await saveAssignments(
+      writing,
+      assignments.map((after) => ({ after })),
+    );
   });
 
   const visits = assignments
     .slice(STUDENTS_IN_SAMPLE_FILE)
-    .filter((visit) => visit.advocateId === advocate.id && isOpenVisit(visit) && pointOf(visit.student));
+    .filter(
+      (visit) => visit.advocateId === advocate.id && isOpenVisit(visit) && pointOf(visit.student),
+    );
   await seedRoutes(context, chance, { advocate, visits, office: chance.pick(homes), today });
 }
 
 /** Two made-up districts, on the generated town unless given a real extract. */
 export async function seedDemo(context: Context, mapFile?: string): Promise<void> {
   await Promise.all(DEMO_DISTRICTS.map((demo) => seedDistrict(context, demo, mapFile)));
+  await context.geo.settle();
 }

@@ -3,7 +3,6 @@ import type { Db, Queries, Scope, Store, TableName, Tables } from '@porchlight/s
 import { Mutex } from 'async-mutex';
 import { authQueries } from './authQueries';
 import { browsingQueries } from './browsingQueries';
-import { geoQueries } from './geoQueries';
 import { MemoryTable } from './memoryTable';
 import { reportQueries } from './reportQueries';
 import { studentQueries } from './studentQueries';
@@ -12,7 +11,6 @@ import { teamQueries } from './teamQueries';
 const QUERIES: { [Name in keyof Queries]: (tables: Tables) => Queries[Name] } = {
   auth: authQueries,
   browsing: browsingQueries,
-  geo: geoQueries,
   reports: reportQueries,
   students: studentQueries,
   team: teamQueries,

@@ -30,9 +30,9 @@ export async function spawnServer(env: NodeJS.ProcessEnv) {
 }
 
 /** The production build on a database, a data folder and an SMTP server of its own. */
-export async function startProduction() {
+export async function startProduction(onDatabase?: { url: string; drop: () => Promise<unknown> }) {
   const [database, folder, mailbox, port] = await Promise.all([
-    scratchDatabase(),
+    onDatabase ?? scratchDatabase(),
     scratchFolder(),
     startMailbox(),
     freePort(),

@@ -1,7 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import { authQueries } from '../auth/store';
 import { browsingQueries } from '../browsing/store';
-import { geoQueries } from '../geo/store';
 import { reportQueries } from '../reports/store';
 import { studentQueries } from '../students/store';
 import { teamQueries } from '../team/store';
@@ -14,7 +13,6 @@ import type { Queries, Rows, Scope, Store } from './types';
 const QUERIES: { [Name in keyof Queries]: (db: Sql, scope: Scope) => Queries[Name] } = {
   auth: authQueries,
   browsing: browsingQueries,
-  geo: geoQueries,
   reports: reportQueries,
   students: studentQueries,
   team: teamQueries,

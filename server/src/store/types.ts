@@ -6,7 +6,6 @@ import type { AuthQueries } from '../auth/store';
 import type { BrowsingQueries } from '../browsing/store';
 import type { DistrictRows } from '../districts/rows';
 import type { GeoRows } from '../geo/rows';
-import type { GeoQueries } from '../geo/store';
 import type { ReportRows } from '../reports/rows';
 import type { ReportQueries } from '../reports/store';
 import type { ReviewRows } from '../review/rows';
@@ -37,7 +36,6 @@ export type TableName = keyof Rows;
 export interface Queries {
   auth: AuthQueries;
   browsing: BrowsingQueries;
-  geo: GeoQueries;
   reports: ReportQueries;
   students: StudentQueries;
   team: TeamQueries;

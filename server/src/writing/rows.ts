@@ -1,4 +1,4 @@
-import type { Instant } from '@porchlight/domain';
+import type { AuditAction, Instant } from '@porchlight/domain';
 
 /** Ids, statuses and field names only: the log outlives an erased student. */
 export interface AuditRow {
@@ -8,7 +8,7 @@ export interface AuditRow {
   /** Null for an admin command or the server's own work. */
   actorId: string | null;
   /** The kind of record and what was done to it, such as `assignment.close`. */
-  action: `${string}.${string}`;
+  action: AuditAction;
   recordId: string | null;
   studentId: string | null;
   fields: string[];

@@ -1,3 +1,0 @@
-import type { GeoQueries } from '@porchlight/server/geo/store';
-
-export const geoQueries = (): GeoQueries => ({});

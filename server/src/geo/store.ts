@@ -1,3 +1,0 @@
-export type GeoQueries = object;
-
-export const geoQueries = (): GeoQueries => ({});

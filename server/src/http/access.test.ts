@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import { noAnswer, newEmail, ok } from '@porchlight/dev/testing';
+import { ACCESS_RULES, PUBLIC_ROUTES } from '@porchlight/dev/testing/accessRules';
+import { onBothStores } from '@porchlight/dev/testing/onBothStores';
+import { townAddresses, writeTown } from '@porchlight/dev/town/index';
+import { flatten } from '@porchlight/domain';
+import { expect, test } from 'vitest';
+import { endpoints } from '../features';
+import { importMap } from '../geo/importMap';
+import { describeMap } from '../geo/maps';
+
+const SECRET = 'Hushhush';
+
+/** One of every kind of record for this advocate, with `word` in all their personal values. */
+async function casework(district, advocate, word) {
+  const { coordinator } = district;
+  const { cursor } = await ok(advocate.get('/sync'));
+  const student = await district.addStudent({ lastName: word, address: `1 ${word} Street` });
+  const assign = () =>
+    district.assign({ studentId: student.id, advocateId: advocate.id, referralReason: word });
+  const [visit, tried, closed] = [await assign(), await assign(), await assign()];
+  const route = await district.addRoute([visit, tried], {
+    by: advocate,
+    started: true,
+    name: word,
+  });
+  const draft = await district.addRoute([], { by: advocate, name: word });
+  const [attempt, lateNote, proposal] = [randomUUID(), randomUUID(), randomUUID()];
+  await ok(district.edit(closed, { status: 'pending_closed', closeNote: `${word} has moved` }));
+  await ok(
+    advocate.post('/sync', {
+      changes: [
+        {
+          id: attempt,
+          entity: 'attempt',
+          payload: noAnswer({ assignmentId: tried.id, routeId: route.id, notes: word }),
+        },
+        {
+          id: lateNote,
+          entity: 'attempt',
+          payload: noAnswer({ assignmentId: closed.id, notes: word }),
+        },
+        {
+          id: proposal,
+          entity: 'proposal',
+          payload: { assignmentId: visit.id, address: `2 ${word} Street` },
+        },
+      ],
+    }),
+  );
+  const invited = await ok(
+    coordinator.post('/users', { name: word, email: newEmail('invited'), role: 'advocate' }),
+  );
+  const {
+    items: [session],
+  } = await ok(advocate.get('/auth/sessions'));
+  const records = { advocate, student, visit, tried, closed, route, draft, invited, session };
+  const ids = Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id]));
+  const { studentNumber, address } = student;
+  return { ...ids, attempt, lateNote, proposal, cursor, studentNumber, address };
+}
+
+async function storedState({ context }, districtId, ids) {
+  const db = context.store.scoped({ districtId });
+  const inOrder = { orderBy: ['id'] };
+  return Promise.all([
+    db.students.find({ id: ids.student }),
+    db.assignments.find({ advocateId: ids.advocate }, inOrder),
+    db.attempts.find({ assignmentId: { in: [ids.visit, ids.tried, ids.closed] } }, inOrder),
+    db.routes.find({ advocateId: ids.advocate }, inOrder),
+    db.lateNotes.find({ studentId: ids.student }, inOrder),
+    db.users.find({ id: { in: [ids.advocate, ids.invited] } }, inOrder),
+    db.sessions.find({ userId: ids.advocate }, inOrder),
+  ]);
+}
+
+test('every route has a rule, and declares the access that its rule states', () => {
+  const declared = endpoints.map(({ method, url, access }) => `${method} ${url} ${access}`);
+  const ruled = [
+    ...PUBLIC_ROUTES.map((route) => `${route} public`),
+    ...ACCESS_RULES.map(({ route, access }) => `${route} ${access}`),
+  ];
+  expect(declared.toSorted()).toEqual(ruled.toSorted());
+});
+
+onBothStores('access', (server) => {
+  async function buildWorld() {
+    const [home, away] = await Promise.all([server.addDistrict(), server.addDistrict()]);
+    const colleague = await home.addUser('advocate');
+    const [target, theirs] = await Promise.all([
+      casework(home, home.advocate, SECRET),
+      casework(away, away.advocate, 'Away'),
+    ]);
+    const outsiders = [
+      [colleague, await casework(home, colleague, 'Nextdoor')],
+      [away.advocate, theirs],
+      [away.coordinator, theirs],
+    ];
+    return { home, target, outsiders };
+  }
+
+  async function withMap(world) {
+    const { context } = server;
+    await importMap(context, world.home.id, await writeTown(context.settings.dataDir));
+    const { id } = await describeMap(context, world.home.id);
+    const [x, y] = Object.values(flatten(townAddresses()[0])).map((part) =>
+      Math.floor(part * 2 ** 10),
+    );
+    world.target.tile = { map: id, z: 10, x, y };
+    return world;
+  }
+  let worldForReading;
+
+  test.each(ACCESS_RULES)(
+    '$route is for its own $access alone',
+    async ({ route, access, callsFor }) => {
+      const verb = route.split(' ')[0].toLowerCase();
+      const { home, target, outsiders } = await (verb === 'get'
+        ? (worldForReading ??= buildWorld().then(withMap))
+        : buildWorld());
+      const mayCall = ({ user }) => access === 'staff' || access === user.role;
+      const before = await storedState(server, home.id, target);
+
+      for (const call of callsFor(target, target)) {
+        expect((await server.nobody[verb](...call)).status).toBe(401);
+        for (const actor of [home.advocate, home.coordinator].filter((one) => !mayCall(one))) {
+          expect((await actor[verb](...call)).status).toBe(403);
+        }
+      }
+      for (const [outsider, own] of outsiders.filter(([actor]) => mayCall(actor))) {
+        for (const [path, body] of callsFor(target, own)) {
+          const { status, bytes } = await outsider[verb](path, body);
+          const asked = path + JSON.stringify(body);
+          const unasked = [target.student, target.visit, target.tried, target.route].filter(
+            (id) => !asked.includes(id),
+          );
+          for (const secret of [SECRET, ...unasked])
+            expect(bytes.toString(), asked).not.toContain(secret);
+          expect(status, asked).toBeLessThan(500);
+          if (Object.values(target).some((id) => path.split(/[/?]/).includes(id)))
+            expect(status, asked).toBe(404);
+        }
+      }
+      expect(await storedState(server, home.id, target)).toEqual(before);
+
+      // The same calls work for the rightful caller, so the refusals above were about access.
+      const owner = [home.advocate, home.coordinator].find(mayCall);
+      for (const call of callsFor(target, target)) {
+        const { results = [] } = await ok(owner[verb](...call));
+        expect(results.filter(({ error }) => error)).toEqual([]);
+      }
+    },
+  );
+});
