@@ -3,7 +3,13 @@ import { ROLE_LABELS } from '../accounts';
 import { STATUS_LABELS } from '../assignments';
 import { countOf, field, unique, type Instant, type Page } from '../common';
 import { ROUTE_STATE_LABELS, STOP_STATE_LABELS } from '../routes';
-import { AUDIT_KIND_LABELS, AUDIT_PHRASES, type AuditAction, type AuditKind } from './auditActions';
+import {
+  AUDIT_KIND_LABELS,
+  AUDIT_PHRASES,
+  AUTOMATIC_ACTION,
+  type AuditAction,
+  type AuditKind,
+} from './auditActions';
 import type { DateRange } from './calendar';
 import { dateRangeFields } from './filters';
 
@@ -89,10 +95,11 @@ export function describeAuditEvent(event: AuditEvent) {
   };
   const phrase = (PHRASES[action] ?? action).replace(/\{(\w+)\}/g, (_, name) => blanks[name] ?? '');
   const changed = unique(fields.map(wordsFor).filter(Boolean)).join(', ');
+  const actor = actorName ?? (action === AUTOMATIC_ACTION ? 'Porchlight' : 'An administrator');
   const hasMoved = fields.includes('status') || fields.includes('role');
   return {
     kind: KINDS.find((kind) => action in AUDIT_PHRASES[kind]) ?? 'district',
-    sentence: `${actorName ?? 'An administrator'} ${phrase}.`,
+    sentence: `${actor} ${phrase}.`,
     detail: [changed && `Changed: ${changed}.`, hasMoved && status && `Now ${status}.`]
       .filter(Boolean)
       .join(' '),

@@ -62,10 +62,18 @@ export const AUDIT_PHRASES = {
     'route.move': 'marked a route {status}',
     'route.stop': 'marked a stop {status}',
     'route.delete': 'deleted a route',
+    'route.measure': 'measured a route along the roads',
   },
   district: {
     'district.create': 'created the district',
+    'map.import': 'imported a map',
+    'addresses.import': 'imported address points',
+    'students.locate': 'had map pins found for students who had none',
+    'roster.settings': 'saved the roster import settings',
   },
 } satisfies Record<AuditKind, Record<string, string>>;
+
+/** The server's own bookkeeping. It follows most route edits, so it is listed only with those. */
+export const AUTOMATIC_ACTION: AuditAction = 'route.measure';
 
 export type AuditAction = { [Kind in AuditKind]: keyof (typeof AUDIT_PHRASES)[Kind] }[AuditKind];

@@ -20,10 +20,10 @@ export const WEEKDAYS = [
 ];
 
 export const DAY_PARTS = [
-  { label: 'Before 10 AM', starts: '00:00' },
-  { label: '10 AM–1 PM', starts: '10:00' },
-  { label: '1–4 PM', starts: '13:00' },
-  { label: 'After 4 PM', starts: '16:00' },
+  { label: 'Before 10\u00a0AM', starts: '00:00' },
+  { label: '10\u00a0AM to\u00a01\u00a0PM', starts: '10:00' },
+  { label: '1\u00a0PM to\u00a04\u00a0PM', starts: '13:00' },
+  { label: 'After 4\u00a0PM', starts: '16:00' },
 ];
 
 /** Its start is included, and its end is not. */
@@ -65,6 +65,9 @@ export function timeSlots({ from, to }: DateRange, timeZone: string): TimeSlot[]
   const { ends } = spanOf({ from, to }, timeZone);
   return slots.map((slot, index) => ({ ...slot, ends: slots[index + 1]?.starts ?? ends }));
 }
+
+export const fallsOn = (slot: TimeSlot, { weekday, dayPart }: Partial<TimeSlot>) =>
+  slot.weekday === (weekday ?? slot.weekday) && slot.dayPart === (dayPart ?? slot.dayPart);
 
 /** Monday to Sunday, with the first and the last cut to the range. */
 export function weeksOf({ from, to }: DateRange): DateRange[] {

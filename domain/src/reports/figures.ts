@@ -11,8 +11,7 @@ export interface ReferralTally {
   referred: number;
   reached: number;
   overdue: number;
-  /** The assignments with a contact, and the median of their waits for it. */
-  contacted: number;
+  /** The median, over the assignments with a contact. */
   daysToFirstContact: number | null;
 }
 
@@ -32,7 +31,8 @@ export interface NamedTally extends Tally {
 export interface WeekTally extends DateRange, AttemptTally {}
 
 export interface AnswerTime {
-  weekday: number;
+  /** Absent for all days together, which a small district fills long before any one day. */
+  weekday?: number;
   dayPart: number;
   attempts: number;
   /** Null where the attempts are too few for a rate to mean anything. */

@@ -3,7 +3,7 @@ import type { User } from '../accounts';
 import { TYPE_LABELS, type AssignmentType } from '../assignments';
 import { ABSENCE_REASON_LABELS } from '../attempts';
 import { byId, compareText, foldText, groupBy, unique } from '../common';
-import { DAY_PARTS, WEEKDAYS, weeksOf, yearEarlier } from './calendar';
+import { DAY_PARTS, fallsOn, WEEKDAYS, weeksOf, yearEarlier } from './calendar';
 import type { DateRange, TimeSlot } from './calendar';
 import { FEWEST_ATTEMPTS_FOR_A_RATE } from './figures';
 import type { AnswerTime, AttemptTally, NamedTally, Overview, ReferralTally } from './figures';
@@ -30,7 +30,6 @@ const NO_REFERRALS: ReferralTally = {
   referred: 0,
   reached: 0,
   overdue: 0,
-  contacted: 0,
   daysToFirstContact: null,
 };
 
@@ -58,12 +57,12 @@ function weekTally(sums: SlotSum[], { from, to }: DateRange) {
 }
 
 function answerTimes(sums: SlotSum[]): AnswerTime[] {
-  const cells = groupBy(sums, ({ slot }) => `${slot.weekday} ${slot.dayPart}`);
-  return [...WEEKDAYS.keys()].flatMap((weekday) =>
+  return [undefined, ...WEEKDAYS.keys()].flatMap((weekday) =>
     [...DAY_PARTS.keys()].map((dayPart) => {
-      const { attempts, contacts } = addUp(cells.get(`${weekday} ${dayPart}`));
+      const time = { weekday, dayPart };
+      const { attempts, contacts } = addUp(sums.filter(({ slot }) => fallsOn(slot, time)));
       const isTooFew = attempts < FEWEST_ATTEMPTS_FOR_A_RATE;
-      return { weekday, dayPart, attempts, contacts: isTooFew ? null : contacts };
+      return { ...time, attempts, contacts: isTooFew ? null : contacts };
     }),
   );
 }

@@ -1,5 +1,6 @@
 import {
   auditActionsOf,
+  AUTOMATIC_ACTION,
   byId,
   field,
   spanOf,
@@ -34,7 +35,7 @@ export async function readAuditLog(
   const span = from && to ? spanOf({ from, to }, caller.district.timeZone) : undefined;
   const where = withoutUndefined({
     actorId,
-    action: kind && { in: auditActionsOf(kind) },
+    action: kind ? { in: auditActionsOf(kind) } : { not: AUTOMATIC_ACTION },
     at: span && { gte: span.starts, lt: span.ends },
   });
   const search = { where, studentId, after: readCursor(cursor), limit: limit + 1 };

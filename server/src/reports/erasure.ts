@@ -4,6 +4,7 @@ import { findAssignments } from '../assignments/load';
 import { deleteAssignments, storeAssignments } from '../assignments/save';
 import type { Caller, Context } from '../context';
 import { getStudent } from '../students/load';
+import { unlistUnusedSchools } from '../students/schools';
 import { write, type Writing } from '../writing/write';
 import { householdOf } from './household';
 import { editAssignmentText, editAttemptText, withoutNameOf } from './mentions';
@@ -44,6 +45,8 @@ export async function eraseStudent(context: Context, caller: Caller, id: string)
     await db.lateNotes.remove(theirs);
     await db.replacedDetails.remove(theirs);
     await db.students.remove({ id });
+    const schools = [student, ...assignments].map(({ school }) => school);
+    await unlistUnusedSchools(writing, schools);
     writing.audit({ action: 'student.erase', recordId: id, ...theirs });
     return changedRouteIds;
   });

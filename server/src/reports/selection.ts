@@ -1,4 +1,4 @@
-import { dateIn, spanOf, timeSlots } from '@porchlight/domain';
+import { dateIn, fallsOn, spanOf, timeSlots } from '@porchlight/domain';
 import type { AttemptFilters, PlainDate, RecordFilters, Span } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
 
@@ -15,11 +15,7 @@ export const todayFor = (context: Context, { district }: Caller) =>
 function spansFor({ from, to, weekday, dayPart }: AttemptFilters, timeZone: string) {
   if (!from || !to) return undefined;
   if (weekday === undefined && dayPart === undefined) return [spanOf({ from, to }, timeZone)];
-  return timeSlots({ from, to }, timeZone).filter(
-    (slot) =>
-      (weekday === undefined || slot.weekday === weekday) &&
-      (dayPart === undefined || slot.dayPart === dayPart),
-  );
+  return timeSlots({ from, to }, timeZone).filter((slot) => fallsOn(slot, { weekday, dayPart }));
 }
 
 export function select(context: Context, caller: Caller, filters: RecordFilters): Selection {

@@ -22,6 +22,7 @@ const METHODS = optionsOf<AssignmentType>({ home_visit: 'Visits', phone_call: 'C
 // A time this close to the best is as good, for choosing when to go.
 const NEARLY_BEST = 0.85;
 
+const dayName = (weekday = -1) => WEEKDAYS[weekday] ?? 'Any day';
 const rateOf = ({ attempts, contacts }: AnswerTime) => (contacts ? contacts / attempts : 0);
 
 interface CellProps {
@@ -42,7 +43,7 @@ function Cell({ time, bestRate, onPress }: CellProps) {
     <Box
       accessible
       {...(onPress ? { onPress } : { role: 'img' })}
-      aria-label={`${WEEKDAYS[weekday]}, ${DAY_PARTS[dayPart]?.label}: ${said}`}
+      aria-label={`${dayName(weekday)}, ${DAY_PARTS[dayPart]?.label}: ${said}`}
       className={clsx(
         'min-h-12 flex-1 items-center justify-center rounded-lg',
         isBest ? 'bg-accent-solid' : rate && ground,
@@ -77,7 +78,7 @@ export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
   return (
     <Panel
       title="When families answer"
-      caption={`${whose}, where there are ${FEWEST_ATTEMPTS_FOR_A_RATE} attempts or more`}
+      caption={`${whose}, shown from ${FEWEST_ATTEMPTS_FOR_A_RATE} attempts up`}
     >
       <Segments label="Visits or calls" options={METHODS} value={method} onChange={setMethod} />
       {daysTried.length === 0 ? (
@@ -92,7 +93,7 @@ export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
           {daysTried.map(([weekday, parts]) => (
             <View key={weekday} className="flex-row items-center gap-1">
               <Text variant="label" className="w-9" maxFontSizeMultiplier={1.1}>
-                {WEEKDAYS[weekday]?.slice(0, 3)}
+                {dayName(weekday).slice(0, 3)}
               </Text>
               {parts.map((time) => (
                 <Cell key={time.dayPart} time={time} bestRate={bestRate} onPress={opener(time)} />

@@ -44,7 +44,7 @@ function headlinesOf(overview: Overview): Headline[] {
       icon: 'time-outline',
       caption: 'Days to first contact',
       figure: days === null ? '–' : days.toFixed(1),
-      detail: `Median of ${formatCount(overview.contacted)}`,
+      detail: 'Median, from referral',
       records: { unit: 'assignment', reached: true },
     },
     {

@@ -14,11 +14,12 @@ const contactsIn = ({ contacts }: WeekTally) => contacts;
 const total = (counts: number[]) => formatCount(counts.reduce((sum, count) => sum + count, 0));
 
 /** Evenly spaced, from the first week's point to the last's. */
-function axisLabels({ from, weeks }: Overview): string[] {
+function axisLabels(weeks: WeekTally[]): string[] {
   if (weeks.length <= 5) return weeks.map((week) => formatDate(week.from, 'MMM D'));
   return [0, 0.25, 0.5, 0.75, 1].map((share) => {
     const along = share * (weeks.length - 1);
-    const date = addDays(weeks[Math.floor(along)]?.from ?? from, Math.floor((along % 1) * 7));
+    const { from } = weeks[Math.floor(along)] as WeekTally;
+    const date = addDays(from, Math.floor((along % 1) * 7));
     return formatDate(date, weeks.length > 54 ? 'MMM ’YY' : 'MMM D');
   });
 }
@@ -64,12 +65,12 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
   const { accent, outline } = usePalette();
   const today = useToday();
   const [showsTable, setShowsTable] = useState(false);
-  const weeksSoFar = overview.weeks.filter(({ from }) => from <= today);
-  const current = weeksSoFar.map(contactsIn);
-  const earlier = overview.weeks.map(({ lastYear }) => contactsIn(lastYear));
+  const weeks = overview.weeks.filter(({ from }) => from <= today);
+  const current = weeks.map(contactsIn);
+  const earlier = weeks.map(({ lastYear }) => contactsIn(lastYear));
   return (
-    <Panel title="Weekly trend" caption="Contacts each week, against the year before">
-      {overview.weeks.length > 1 && (
+    <Panel title="Weekly trend" caption="Contacts made each week">
+      {weeks.length > 1 && (
         <View>
           <TrendChart current={current} earlier={earlier} />
           <View
@@ -77,7 +78,7 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
             className="flex-row justify-between"
             style={{ marginLeft: TREND_AXIS_WIDTH }}
           >
-            {axisLabels(overview).map((label) => (
+            {axisLabels(weeks).map((label) => (
               <Text key={label} variant="caption" color="muted" className="shrink">
                 {label}
               </Text>
@@ -87,10 +88,7 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
       )}
       <View className="flex-row flex-wrap items-center gap-x-5 gap-y-1">
         <Key color={accent} label={`This period: ${total(current)}`} />
-        <Key
-          color={outline}
-          label={`Same weeks a year before: ${total(earlier.slice(0, current.length))}`}
-        />
+        <Key color={outline} label={`Same weeks a year before: ${total(earlier)}`} />
         <Button
           small
           look="link"
@@ -99,7 +97,7 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
           onPress={() => setShowsTable(!showsTable)}
         />
       </View>
-      {showsTable && <WeekTable weeks={weeksSoFar} onOpen={onOpen} />}
+      {showsTable && <WeekTable weeks={weeks} onOpen={onOpen} />}
     </Panel>
   );
 }

@@ -8,7 +8,6 @@ export interface DonutProps {
 }
 
 export interface TrendProps {
-  /** It stops at today, so it can be the shorter. */
   current: number[];
   earlier: number[];
   width: number;
@@ -54,9 +53,7 @@ export function Trend({ current, earlier, width, height, axisWidth }: TrendProps
       curved
       // A cubic curve swings below zero after an empty week.
       curveType={CurveType.QUADRATIC}
-      hideDataPoints1
-      hideDataPoints2={current.length > 1}
-      dataPointsColor2={accent}
+      hideDataPoints
       hideRules
       disableScroll
       width={plotWidth}

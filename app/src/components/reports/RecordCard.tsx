@@ -1,4 +1,5 @@
 import {
+  ABSENCE_REASON_LABELS,
   countOf,
   dateIn,
   describeAttempt,
@@ -10,7 +11,13 @@ import {
   TYPE_LABELS,
   unique,
 } from '@porchlight/domain';
-import type { AssignmentLine, AttemptLine, CountedRecord, RecordUnit } from '@porchlight/domain';
+import type {
+  AbsenceReason,
+  AssignmentLine,
+  AttemptLine,
+  CountedRecord,
+  RecordUnit,
+} from '@porchlight/domain';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { DatedCard, PersonCard, Pill, StatusPill, Text } from '../common';
@@ -29,15 +36,26 @@ const Muted = ({ children }: { children: string }) => (
   </Text>
 );
 
-function AttemptRecord({ line, names, timeZone, onPress }: LineProps<AttemptLine>) {
+function AttemptRecord({
+  line,
+  names,
+  reasons,
+  timeZone,
+  onPress,
+}: LineProps<AttemptLine> & { reasons: AbsenceReason[] }) {
   const at = happenedAt(line);
+  const outcome = describeAttempt({ ...line, personContacted: null, absenceReason: null });
   const time = formatInstant(timeZone, at, 'h:mm A');
   return (
     <DatedCard date={dateIn(timeZone, at)} onPress={onPress}>
       <Text variant="title">{names}</Text>
-      <Muted>{`${TYPE_LABELS[methodOf(line, line.type)]} at ${time} · ${line.createdByName}`}</Muted>
+      <Muted>{`${TYPE_LABELS[methodOf(line, line.type)]} at ${time}`}</Muted>
+      <Muted>{line.createdByName}</Muted>
       <View className="flex-row flex-wrap gap-2">
-        <Pill label={describeAttempt(line)} tone={line.contactMade ? 'success' : 'muted'} />
+        <Pill label={outcome} tone={line.contactMade ? 'success' : 'muted'} />
+        {reasons.map((reason) => (
+          <Pill key={reason} label={ABSENCE_REASON_LABELS[reason]} />
+        ))}
         {line.clockSuspect && <Pill label="Clock was off" tone="warning" icon="time-outline" />}
       </View>
     </DatedCard>
@@ -69,7 +87,10 @@ export function RecordCard({ record: { lines }, unit, onOpen }: RecordCardProps)
   if (!line) return null;
   const names = unique(lines.map(studentName)).join(', ');
   const shared = { names, timeZone, onPress: () => onOpen(line) };
-  if ('at' in line) return <AttemptRecord line={line} {...shared} />;
+  if ('at' in line) {
+    const reasons = unique(lines.flatMap((one) => ('at' in one && one.absenceReason) || []));
+    return <AttemptRecord line={line} reasons={reasons} {...shared} />;
+  }
   if (unit === 'assignment') return <AssignmentRecord line={line} {...shared} />;
   return (
     <PersonCard

@@ -24,7 +24,6 @@ function referralTally(rows: Assignment[], today: PlainDate): ReferralTally {
     referred: countStudents(rows),
     reached: countStudents(rows.filter((row) => row.firstContactAt)),
     overdue: rows.filter((row) => isOverdue(row, today)).length,
-    contacted: waits.length,
     daysToFirstContact: median(waits),
   };
 }

@@ -27,7 +27,6 @@ export const sumQueries = (db: Sql, scope: Scope): SumQueries => ({
         count(distinct "studentId") as referred,
         count(distinct "studentId") ${IF_REACHED} as reached,
         count(*) filter (where status = 'assigned' and "dueDate" < ${selection.today}) as overdue,
-        count(*) ${IF_REACHED} as contacted,
         percentile_cont(0.5) within group (order by ${DAYS_WAITED}) ${IF_REACHED}
           as "daysToFirstContact"
       ${selected(scope, selection)}
