@@ -5,10 +5,32 @@ import type { Change, WorkingSet } from '@porchlight/domain';
 import { findAssignments } from '../assignments/load';
 import { storeAssignments } from '../assignments/save';
 import { deleteRoutes, saveRoutes, toRoutes } from '../routes/records';
+import type { Tables } from '../store/types';
 import { saveStudents } from '../students/save';
 import type { Writing } from '../writing/write';
 
 export type BatchRecords = Awaited<ReturnType<typeof loadBatchRecords>>;
+
+/** Tells whether an assignment is, or once was, for a student whom the district still has. */
+async function pastStudents(
+  db: Tables,
+  held: { id: string; studentId: string | null }[],
+  outcomes: Change<'attempt'>[],
+) {
+  const known = new Set(held.map(({ id, studentId }) => `${id} ${studentId}`));
+  const wasFor = (assignmentId: string, studentId: string) =>
+    known.has(`${assignmentId} ${studentId}`);
+  const doubted = outcomes.flatMap(({ payload: { assignmentId, studentId } }) =>
+    studentId && !wasFor(assignmentId, studentId) ? studentId : [],
+  );
+  const students = await db.students.find({ id: { in: doubted } });
+  const entries = await db.audit.find({
+    studentId: { in: students.map(({ id }) => id) },
+    recordId: { in: held.map(({ id }) => id) },
+  });
+  for (const { recordId, studentId } of entries) known.add(`${recordId} ${studentId}`);
+  return wasFor;
+}
 
 export async function loadBatchRecords({ visible, db, user }: Writing, changes: Change[]) {
   const named = changes.map(recordsNamedBy);
@@ -33,23 +55,18 @@ export async function loadBatchRecords({ visible, db, user }: Writing, changes: 
   const removals = await db.removals.find({ advocateId: user.id, id: { in: missingIds } });
 
   const outcomes = changes.filter((change) => change.entity === 'attempt');
-  const attemptIds = outcomes.map(({ id, payload }) => payload.id ?? id);
-  const correctedIds = changes.flatMap(({ payload }) =>
-    'attemptId' in payload ? payload.attemptId : [],
-  );
-  const studentIds = new Set([...assignments.values()].map(({ studentId }) => studentId));
-  const mentioned = [...removals, ...outcomes.map(({ payload }) => payload)].flatMap(
-    ({ studentId }) => (studentId && !studentIds.has(studentId) ? studentId : []),
-  );
-  for (const { id } of await db.students.find({ id: { in: mentioned } })) studentIds.add(id);
+  const attemptIds = [
+    ...outcomes.map(({ id, payload }) => payload.id ?? id),
+    ...changes.flatMap(({ payload }) => ('attemptId' in payload ? payload.attemptId : [])),
+  ];
   return {
     assignments,
     routes,
     foreignRouteIds: new Set(others.map(({ id }) => id).filter((id) => !routes.has(id))),
     removals: byId(removals),
-    studentIds,
+    wasFor: await pastStudents(db, [...assignments.values(), ...removals], outcomes),
     attempts: byId(await db.attempts.find({ id: { in: attemptIds } })),
-    lateNotes: byId(await db.lateNotes.find({ id: { in: [...attemptIds, ...correctedIds] } })),
+    lateNotes: byId(await db.lateNotes.find({ id: { in: attemptIds } })),
   };
 }
 

@@ -47,8 +47,8 @@ function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Ref
   const { id, assignmentId } = input;
   const held = records.assignments.get(assignmentId) ?? records.removals.get(assignmentId);
   const studentId = input.studentId ?? held?.studentId;
-  if (!studentId || !records.studentIds.has(studentId)) {
-    return refuse.conflict('student_erased', 'The district no longer keeps this student’s record.');
+  if (!studentId || !records.wasFor(assignmentId, studentId)) {
+    return refuse.conflict('student_erased', 'That student is no longer on this record.');
   }
   changedLateNotes.set(id, {
     districtId: writing.district.id,
@@ -89,13 +89,14 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
 
 /** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
 function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
-  const { writing, work, changedLateNotes } = hearing;
+  const { writing, records, work, changedLateNotes } = hearing;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
   const note = lateNoteWith(hearing, input.attemptId);
+  const attempt = records.attempts.get(input.attemptId) ?? note?.attempt;
+  if (attempt?.revisions.some(({ id, by }) => id === input.id && by === work.user.id)) return;
   if (!note || note.state === 'filed' || note.attempt.createdBy !== work.user.id) {
     return applyAndAudit(hearing, change);
   }
-  if (note.attempt.revisions.some(({ id }) => id === input.id)) return;
   if (note.attempt.voided) throw refuse.conflict('voided', 'This attempt was voided.');
   changedLateNotes.set(note.id, { ...note, attempt: revisedAttempt(note.attempt, input, work) });
   const { assignmentId: recordId, studentId } = note;
