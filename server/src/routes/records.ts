@@ -1,4 +1,11 @@
-import { approximateHops, refuse, visitedStops, type Route } from '@porchlight/domain';
+import {
+  approximateHops,
+  byId,
+  isUnfinished,
+  refuse,
+  visitedStops,
+  type Route,
+} from '@porchlight/domain';
 import { advocateNames } from '../assignments/load';
 import type { Ordering, Tables, Where } from '../store/types';
 import type { AnyWriting } from '../writing/write';
@@ -43,7 +50,15 @@ export function toRouteRow(route: Route, stamp: number): RouteRow {
 
 /** Returns the ids of those that have straight lines for the router to replace. */
 export async function saveRoutes({ db, stamp }: AnyWriting, routes: Route[]): Promise<string[]> {
-  const rows = routes.map((route) => toRouteRow(route, stamp));
+  // A completed route is saved again when a stop is withdrawn, and its miles must not change then.
+  const completedIds = routes.filter((route) => !isUnfinished(route)).map(({ id }) => id);
+  const settled = byId(
+    await db.routes.find({ id: { in: completedIds }, state: 'completed', awaitsRoads: false }),
+  );
+  const rows = routes.map((route) => ({
+    ...toRouteRow(route, stamp),
+    ...(settled.has(route.id) && { awaitsRoads: false }),
+  }));
   await db.routes.save(rows);
   return rows.filter(({ awaitsRoads }) => awaitsRoads).map(({ id }) => id);
 }

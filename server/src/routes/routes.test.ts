@@ -248,6 +248,21 @@ onBothStores('routes', (server) => {
     ]);
   });
 
+  test('withdrawing a stop does not send a settled route back to the router', async () => {
+    const stops = await visits(3);
+    const route = await district.addRoute(stops, { started: true });
+    for (const visit of stops) await ok(mark(route, visit, 'done'));
+    await ok(move(route, 'completed'));
+    const { routes } = server.context.store.scoped({ districtId: district.id });
+    await routes.update({ id: route.id }, { awaitsRoads: false });
+    await ok(district.edit(stops[2], { advocateId: colleague.id }));
+    expect(await routes.first({ id: route.id })).toMatchObject({
+      awaitsRoads: false,
+      totalMeters: 2224,
+      stops: [{}, {}, { withdrawn: true }],
+    });
+  });
+
   test('legs follow a moved pin until the route is completed', async () => {
     const [a, b] = await visits(2);
     const [draft, driven] = [
