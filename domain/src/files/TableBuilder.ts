@@ -1,5 +1,5 @@
 import { cleanCell } from './cells';
-import { columnsOf, findHeader, ROWS_SEARCHED_FOR_HEADER } from './columns';
+import { columnsOf, findHeader, MAX_HEADING_LENGTH, ROWS_SEARCHED_FOR_HEADER } from './columns';
 import { fileTooLong, noStudentColumn, unreadableFile } from './refusals';
 import type { Problem, Row, Table, TableKind } from './types';
 
@@ -12,12 +12,13 @@ const SUMMARY = new RegExp(
   'i',
 );
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\uffff]/i;
-const CONTENT = /[^\s\-–—=_*+.~]/;
+const CONTENT = /[^\s\-–—=_*+.~`]/;
 const TOO_MANY_CELLS =
   'This line has more cells than the header. Put quotes around any value that holds a comma.';
 
 function isSummary({ cells }: Row): boolean {
-  const summarizes = (cell: string) => SUMMARY.test(cell.trim());
+  const summarizes = (cell: string) =>
+    cell.length < MAX_HEADING_LENGTH && SUMMARY.test(cell.trim());
   return cells.every((cell) => !LETTER.test(cell) || summarizes(cell)) && cells.some(summarizes);
 }
 

@@ -9,6 +9,8 @@ const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const NO_VALUE = /^(n\/?a|null|none|nan|unknown|tbd|\\N|[-–—?.]+)$/i;
 const SCIENTIFIC = /^\d([.,]\d+e[+-]?|e[+-])\d+$/i;
 const IN_THOUSANDS = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/;
+// Words, a list, a date or mere punctuation.
+const NO_NUMBER = /[a-z]{2} [a-z]{2}|[,;:|]|\d\/\d+\/\d|^\W+$/i;
 const MAX_QUOTED_LENGTH = 40;
 
 /** Why a row is left out. It is no Error: a stack trace for each of 100,000 rows takes seconds. */
@@ -81,7 +83,7 @@ export function digitsIn(row: Row, column: Column | undefined, what: string): st
 export function studentNumberIn(row: Row, column: Column | undefined): string {
   const number = digitsIn(row, column, 'student number');
   if (!number) throw new RowFault('The student number is missing.');
-  if (number.length > STUDENT_LIMITS.studentNumber || /[a-z]{2} [a-z]{2}|[,;:|]/i.test(number)) {
+  if (number.length > STUDENT_LIMITS.studentNumber || NO_NUMBER.test(number)) {
     throw new RowFault(`${quoted(number)} is not a student number.`);
   }
   return number;

@@ -2,13 +2,22 @@
 // freezes the screen for seconds on a large roster, and unzip in a Web Worker, which phones lack.
 import { MAX_COLUMNS, ROWS_SEARCHED_FOR_HEADER } from './columns';
 import type { Row } from './types';
-import { damagedWorkbook, readPart, type Attributes, type PartReader } from './workbookPart';
+import {
+  damagedWorkbook,
+  hugeWorkbook,
+  readPart,
+  type Attributes,
+  type PartReader,
+} from './workbookPart';
 import { dateOfSerial } from './writtenDates';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 const BUILT_IN_DATE_FORMATS = ['14', '15', '16', '17', '22'];
 // Excel keeps 15 digits of a number and turns the rest into zeros.
 const FIRST_INEXACT_NUMBER = 1e15;
+const MAX_SHEETS = 30;
+// One value far to the right costs a few bytes, yet makes a whole row of empty cells.
+const MAX_CELLS_PER_BYTE = 20;
 
 export interface Sheet {
   name: string;
@@ -91,6 +100,7 @@ function sheetReader(workbook: Workbook, onRow: (row: Row) => void): PartReader 
   let row: Row = { line: 0, cells: [] };
   let cell: Attributes = {};
   let index = -1;
+  let cellsLeft = workbook.bytes.length * MAX_CELLS_PER_BYTE;
   const values = textReader('c', (value) => {
     index = cell.r ? columnIndex(cell.r) : index + 1;
     if (value === '' || index >= MAX_COLUMNS) return;
@@ -107,7 +117,10 @@ function sheetReader(workbook: Workbook, onRow: (row: Row) => void): PartReader 
     text: values.text,
     close(tag) {
       values.close(tag);
-      if (tag === 'row' && row.cells.length > 0) onRow(row);
+      if (tag !== 'row' || row.cells.length === 0) return;
+      cellsLeft -= row.cells.length;
+      if (cellsLeft < 0) throw hugeWorkbook();
+      onRow(row);
     },
   };
 }
@@ -143,7 +156,7 @@ export async function openWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   );
 
   const sheets: Sheet[] = [];
-  for (const [position, { name, path }] of tabs.entries()) {
+  for (const [position, { name, path }] of tabs.slice(0, MAX_SHEETS).entries()) {
     const top: Row[] = [];
     await readPart(bytes, path, {
       ...sheetReader(workbook, (row) => top.length < ROWS_SEARCHED_FOR_HEADER && top.push(row)),

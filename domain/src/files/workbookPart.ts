@@ -23,6 +23,9 @@ export interface PartReader {
 export const damagedWorkbook = () =>
   unreadableFile(`This file is damaged, or is not an Excel workbook (.xlsx). ${SAVE_AS_CSV}`);
 
+export const hugeWorkbook = () =>
+  refuse.tooLarge(`This workbook is too large once unpacked. ${SAVE_AS_CSV}`);
+
 const localName = (tag: string) => tag.slice(tag.indexOf(':') + 1);
 
 function parserFor(reader: PartReader) {
@@ -38,8 +41,7 @@ function parserFor(reader: PartReader) {
 export async function readPart(bytes: Uint8Array, path: string, reader: PartReader): Promise<void> {
   const allowed = Math.min(ALWAYS_UNPACKED + bytes.length * MAX_GROWTH, MOST_UNPACKED);
   const assertAllowed = (size: number) => {
-    if (size > allowed)
-      throw refuse.tooLarge(`This workbook is too large once unpacked. ${SAVE_AS_CSV}`);
+    if (size > allowed) throw hugeWorkbook();
   };
   const parser = parserFor(reader);
   const decoder = new TextDecoder('utf-8', { fatal: true });

@@ -11,6 +11,10 @@ const ROWS_SAMPLED = 50;
 
 export const ROSTER_FIELD_NAMES = Object.keys(ROSTER_FIELDS) as RosterField[];
 
+const AERIES_HEADINGS = spellings(
+  'schoolCode, residenceAddress, residenceAddressCity, parentGuardianName',
+);
+
 /** A system is known by any two of its headings. */
 const SYSTEMS = Object.entries({
   Clever: spellings(
@@ -19,7 +23,7 @@ const SYSTEMS = Object.entries({
   PowerSchool: spellings('grade_level, schoolid, lastfirst, mailing_street, enroll_status, dcid'),
   'Infinite Campus': spellings('addressLine1, householdPhone, homePrimaryLanguage, personID'),
   Skyward: spellings('other id, stu first name, stu last name, entity'),
-  Aeries: spellings('schoolCode, residenceAddress, residenceAddressCity, parentGuardianName'),
+  Aeries: AERIES_HEADINGS,
   OneRoster: spellings('sourcedId, orgSourcedIds, enabledUser, identifier'),
 });
 
@@ -31,7 +35,8 @@ export function rosterSystemOf({ columns }: Table): string | undefined {
 
 function candidatesFor(table: Table, field: RosterField): Column[] {
   // Aeries's StudentNumber starts again in each school. Its StudentID is the district's.
-  const isAeriesNumber = field === 'studentNumber' && rosterSystemOf(table) === 'Aeries';
+  const isAeriesNumber =
+    field === 'studentNumber' && table.columns.some(({ key }) => AERIES_HEADINGS.includes(key));
   const found = columnsUnder(table, [
     ...(isAeriesNumber ? ['studentid'] : []),
     ...ROSTER_FIELDS[field].headings,

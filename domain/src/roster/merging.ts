@@ -45,7 +45,9 @@ function mergeContacts(known: Contact[], listed: Contact[]): Contact[] {
     if (kept) {
       if (!same) kept.phone = contact.phone;
       kept.relationship ||= contact.relationship;
-    } else if (contacts.length < MAX_CONTACTS) contacts.push({ ...contact, doNotContact });
+    } else if (contact.doNotContact || contacts.length < MAX_CONTACTS) {
+      contacts.push({ ...contact, doNotContact });
+    }
     if (contact.doNotContact) for (const namesake of namesakes) namesake.doNotContact = true;
   }
   return contacts;
@@ -79,8 +81,8 @@ export function rosterChanges(
     homeLanguage: entry.homeLanguage,
     contacts: mergeContacts(student.contacts, entry.contacts),
   };
-  const changed = changedFields(offered, student).filter(
-    (name) => name in offered && offered[name] !== '',
+  const changed = changedFields<typeof offered>(student, offered).filter(
+    (name) => offered[name] !== '',
   );
   return Object.fromEntries(changed.map((name) => [name, offered[name]]));
 }

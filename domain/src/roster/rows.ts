@@ -48,9 +48,12 @@ function within(limit: keyof typeof STUDENT_LIMITS, text: string): string {
 }
 
 export function schoolIn(row: Row, { school }: Columns): string {
-  const written = digitsIn(row, school, 'school code');
   // OneRoster lists every school that a student attends, their own first.
-  return within('school', school?.key === 'orgsourcedids' ? written.replace(/ ?,.*/, '') : written);
+  const written =
+    school?.key === 'orgsourcedids'
+      ? valueIn(row, school).replace(/ ?,.*/, '')
+      : digitsIn(row, school, 'school code');
+  return within('school', written);
 }
 
 function splitName(fullName: string): [first: string, last: string] {

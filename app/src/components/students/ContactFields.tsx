@@ -1,7 +1,7 @@
 import { MAX_CONTACTS, type Contact } from '@porchlight/domain';
 import { View } from 'react-native';
 import type { StudentForm } from '../../hooks/students/useStudentForm';
-import { Button, Card, Section, SwitchRow, TextField } from '../common';
+import { Banner, Button, Card, Section, SwitchRow, TextField } from '../common';
 import { FIELD_ROW, HALF_ROW, NAME_INPUT, PHONE_INPUT } from './StudentFields';
 
 const BLANK: Contact = { name: '', relationship: '', phone: '', doNotContact: false };
@@ -64,6 +64,7 @@ export function ContactFields({ form }: { form: StudentForm }) {
       {contacts.map((contact, index) => (
         <ContactCard key={index} form={form} contact={contact} index={index} />
       ))}
+      <Banner message={form.errorAt('contacts')} />
       {contacts.length < MAX_CONTACTS && (
         <Button
           small

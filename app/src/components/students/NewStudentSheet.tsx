@@ -3,6 +3,7 @@ import { useNewStudentForm } from '../../hooks/students/useStudentForm';
 import { useOfflineReason } from '../../hooks/useClient';
 import { FormSheet } from '../modals';
 import { StudentFields } from './StudentFields';
+import { StudentFormFailure } from './StudentFormFailure';
 
 interface NewStudentSheetProps {
   /** What was searched for in vain, so that it need not be typed again. */
@@ -24,10 +25,13 @@ export function NewStudentSheet({ searched, onChosen, onClose }: NewStudentSheet
       title="New student"
       form={form}
       submitLabel="Add student"
+      failure={
+        <StudentFormFailure form={form} duplicateLabel="Use this student" onDuplicate={onChosen} />
+      }
       disabledBecause={useOfflineReason()}
       onClose={onClose}
     >
-      <StudentFields form={form} duplicateLabel="Use this student" onDuplicate={onChosen} />
+      <StudentFields form={form} />
     </FormSheet>
   );
 }

@@ -1,10 +1,8 @@
-import { studentName, type Student } from '@porchlight/domain';
 import { View } from 'react-native';
 import type { StudentForm } from '../../hooks/students/useStudentForm';
-import { Banner, Button, SelectField, TextField } from '../common';
+import { SelectField, TextField } from '../common';
 import { GRADE_OPTIONS } from './options';
 import { SchoolField } from './SchoolField';
-import { studentSummary } from './StudentCard';
 
 // These are somebody else's details, so the device must not offer the coordinator's own.
 export const NAME_INPUT = {
@@ -16,32 +14,9 @@ export const PHONE_INPUT = { inputMode: 'tel', autoComplete: 'off' } as const;
 export const FIELD_ROW = 'flex-row flex-wrap gap-x-3 gap-y-4';
 export const HALF_ROW = 'flex-1 basis-32';
 
-interface StudentFieldsProps {
-  form: StudentForm;
-  /** What can be done with the student who turns out to have the number already. */
-  duplicateLabel: string;
-  onDuplicate: (student: Student) => void;
-}
-
-export function StudentFields({ form, duplicateLabel, onDuplicate }: StudentFieldsProps) {
-  const { field, duplicate } = form;
+export function StudentFields({ form: { field } }: { form: StudentForm }) {
   return (
     <View className="gap-4">
-      {duplicate && (
-        <Banner
-          tone="warning"
-          title={`${studentName(duplicate)} already has this number`}
-          message={studentSummary(duplicate)}
-          action={
-            <Button
-              small
-              look="link"
-              label={duplicateLabel}
-              onPress={() => onDuplicate(duplicate)}
-            />
-          }
-        />
-      )}
       <View className={FIELD_ROW}>
         <TextField
           label="First name"

@@ -1,4 +1,4 @@
-import { changedFields, Refusal, studentSchema } from '@porchlight/domain';
+import { changedFields, Refusal, refuse, studentSchema } from '@porchlight/domain';
 import type { Student, StudentInput } from '@porchlight/domain';
 import { useState } from 'react';
 import { useClient } from '../useClient';
@@ -37,8 +37,9 @@ function useStudentForm(
       onSaved(student);
     } catch (error) {
       const holder = currentIn(error, 'duplicate_student');
-      if (holder) setTaken({ number: valid.studentNumber, holder });
-      throw error;
+      if (!holder) throw error;
+      setTaken({ number: valid.studentNumber, holder });
+      throw refuse.invalid({ studentNumber: 'This number is taken.' });
     }
   });
   /** The student who already has the number that is typed. */

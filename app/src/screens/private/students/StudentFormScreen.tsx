@@ -1,9 +1,10 @@
 import type { Student } from '@porchlight/domain';
-import { Banner, Button } from '../../../components/common';
+import { Button } from '../../../components/common';
 import { LeaveGuard } from '../../../components/modals';
 import { ContactFields } from '../../../components/students/ContactFields';
 import { SafetyNoteField } from '../../../components/students/SafetyNoteField';
 import { StudentFields } from '../../../components/students/StudentFields';
+import { StudentFormFailure } from '../../../components/students/StudentFormFailure';
 import type { StudentForm } from '../../../hooks/students/useStudentForm';
 import { useOfflineReason } from '../../../hooks/useClient';
 import { DetailPage, PageScroll } from '../../../layouts';
@@ -21,7 +22,7 @@ export function StudentFormScreen({ title, submitLabel, form, onOpen }: StudentF
       title={title}
       footer={
         <>
-          <Banner message={form.failure} />
+          <StudentFormFailure form={form} duplicateLabel="Open record" onDuplicate={onOpen} />
           <Button
             label={submitLabel}
             busy={form.busy}
@@ -32,7 +33,7 @@ export function StudentFormScreen({ title, submitLabel, form, onOpen }: StudentF
       }
     >
       <PageScroll>
-        <StudentFields form={form} duplicateLabel="Open their record" onDuplicate={onOpen} />
+        <StudentFields form={form} />
         <SafetyNoteField form={form} />
         <ContactFields form={form} />
       </PageScroll>

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { ok } from '@porchlight/dev/testing';
+import { expectAccessible } from './accessibility';
+import { button, choose, expect, input, openTab, shown, signIn, test } from './fixtures';
+
+const card = (page: Page, name: string) =>
+  page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+test('a student is added with a contact and a safety note, once the number is free', async ({
+  page,
+  district,
+}) => {
+  await district.addStudent({ studentNumber: '11', firstName: 'Mai', lastName: 'Tran' });
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Students');
+  await button(page, 'New student').click();
+  await button(page, 'Add student').click();
+  await expect(shown(page, 'First name is required.')).toBeVisible();
+
+  await input(page, 'First name').fill('José');
+  await input(page, 'Last name').fill('Peña');
+  await input(page, 'Student number').fill('11');
+  await input(page, 'Grade').selectOption('Kindergarten');
+  await input(page, 'School').selectOption('Lantern Elementary');
+  await input(page, 'Safety note').fill('Dog in the yard');
+  await button(page, 'Add contact').click();
+  await input(page, 'Name').fill('Ray Peña');
+  await page.getByRole('switch', { name: 'Do not contact' }).click();
+  await button(page, 'Add student').click();
+  await expect(shown(page, 'Mai Tran already has this number')).toBeInViewport();
+  await expectAccessible(page);
+
+  await input(page, 'Student number').fill('12');
+  await button(page, 'Add student').click();
+  await expect(page.getByRole('heading', { name: 'José Peña' })).toBeVisible();
+  expect((await ok(district.coordinator.get('/students?q=pena'))).items).toMatchObject([
+    {
+      grade: 0,
+      safetyNote: { text: 'Dog in the yard' },
+      contacts: [{ name: 'Ray Peña', doNotContact: true }],
+    },
+  ]);
+  await button(page, 'Back').click();
+  await expect(card(page, 'José Peña')).toBeVisible();
+});
+
+test('students are searched, filtered, and selected for assigning', async ({ page, district }) => {
+  await district.addStudent({ firstName: 'José', lastName: 'Peña', grade: 0, lat: 45, lng: -122 });
+  await district.addStudent({ firstName: 'Mai', lastName: 'Tran' });
+  await district.addStudent({ firstName: 'Noah', lastName: 'Moss' });
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Students');
+  await page.getByRole('checkbox', { name: 'No location' }).click();
+  await expect(card(page, 'José')).toBeHidden();
+  await input(page, 'Search students').fill('pena');
+  await expect(shown(page, 'No students match')).toBeVisible();
+  expect(new URL(page.url()).search).toBe('?noLocation=true');
+  await button(page, 'Clear filters').click();
+
+  await button(page, 'Select').click();
+  await page.getByRole('checkbox', { name: 'Mai Tran' }).click();
+  await button(page, 'Grade: All grades').click();
+  await choose(page, 'Kindergarten');
+  await button(page, 'Select all').click();
+  await expect(shown(page, '2 selected')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Assign').click();
+  await expect(shown(page, '2 students')).toBeVisible();
+});
+
+test('a student’s page has every year, takes a pin, and keeps both of two edits', async ({
+  page,
+  district,
+}) => {
+  const { studentId } = await district.assign({ dueDate: '2023-10-02' });
+  await district.assign({ studentId, dueDate: '2024-10-02', type: 'phone_call' });
+  const path = `/students/${studentId}`;
+  await signIn(page, district.coordinator);
+  await page.goto(path);
+  await expect(page.getByRole('heading', { level: 3 })).toHaveText(['2024-25', '2023-24']);
+
+  await button(page, 'Place pin').click();
+  await input(page, 'Address or coordinates').fill('45.5, -122.5');
+  await button(page, 'Find').click();
+  await button(page, 'Save pin').click();
+  await expect(shown(page, 'Placed by hand.')).toBeVisible();
+
+  await button(page, 'Edit student').click();
+  await input(page, 'Home language').fill('Spanish');
+  await ok(district.coordinator.patch(path, { version: 2, guardianPhone: '202-555-0177' }));
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Someone else just changed/)).toBeVisible();
+  await expect(input(page, 'Guardian phone')).toHaveValue('202-555-0177');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Spanish')).toBeVisible();
+  expect(await ok(district.coordinator.get(path))).toMatchObject({
+    homeLanguage: 'Spanish',
+    guardianPhone: '202-555-0177',
+    lat: 45.5,
+  });
+});
