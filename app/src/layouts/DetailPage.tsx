@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { IconButton, Text } from '../components/common';
+import { View } from 'react-native';
+import { FormScroll, IconButton, Text } from '../components/common';
 import { PageFrame } from './PageFrame';
 
 interface DetailPageProps {
@@ -43,14 +43,10 @@ export function PageFooter({ children }: { children: ReactNode }) {
 /** Scrolling content, held to a readable width unless `full`. */
 export function PageScroll({ full, children }: { full?: boolean; children: ReactNode }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName={clsx(
-        'w-full grow gap-5 self-center px-4 pb-8 pt-2',
-        !full && 'max-w-2xl',
-      )}
+    <FormScroll
+      className={clsx('w-full grow gap-5 self-center px-4 pb-8 pt-2', !full && 'max-w-2xl')}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   );
 }

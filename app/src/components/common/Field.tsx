@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useRevealedOnError } from './FormScroll';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -23,7 +24,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   return (
-    <View className={clsx('gap-2', className)}>
+    <View ref={useRevealedOnError(error)} className={clsx('gap-2', className)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label" className="shrink">
           {label}

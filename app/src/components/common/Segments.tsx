@@ -17,7 +17,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             onPress={() => onChange(option.value)}
             className={clsx(
               'min-h-11 flex-1 items-center justify-center rounded-xl border p-2',
-              selected ? 'border-accent bg-accent-tint' : 'border-line bg-card',
+              selected ? 'border-accent bg-accent-tint' : 'border-outline bg-card',
             )}
           >
             <Text

@@ -1,11 +1,11 @@
 import clsx from 'clsx';
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { IconButton, Text } from '../common';
+import { FormScroll, IconButton, Text } from '../common';
 import { Overlay, type OverlayProps } from './Overlay';
 
 const NO_BOUNCE = { duration: 250, dampingRatio: 1 };
@@ -60,12 +60,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               className="absolute top-3 h-1.5 w-12 self-center rounded-full bg-line"
             />
           )}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-6 pb-4 pt-2"
-          >
-            {children}
-          </ScrollView>
+          <FormScroll className="gap-4 px-6 pb-4 pt-2">{children}</FormScroll>
           {footer ? <View className="gap-2 px-6 pb-4 pt-2">{footer}</View> : null}
         </View>
       </Animated.View>
