@@ -15,6 +15,7 @@ import { Workspace } from './workspace';
 
 /** Unsent work is stored under it, so a release that raises it must carry that work over. */
 const STORAGE_VERSION = 1;
+const FIRST_SCREEN_MS = 1500;
 const LOCK_AFTER_MS = 30 * 24 * 60 * 60_000;
 
 export interface ClientParts extends Device {
@@ -71,7 +72,8 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
     // Each sync reads the same storage, and reports it if that fails.
     const stopFollowing = tabs.onAnnouncement(() => followOtherTabs().catch(() => {}));
     closed.addEventListener('abort', stopFollowing);
-    workspace.finishOpening().catch(() => {});
+    const cancel = clock.after(FIRST_SCREEN_MS, () => workspace?.finishOpening().catch(() => {}));
+    closed.addEventListener('abort', cancel);
     void runSync();
   }
 
@@ -107,13 +109,15 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
 
   async function signIn(credentials: Credentials) {
     const { id } = await session.begin(credentials);
-    const [{ user, district }, vault] = await Promise.all([
+    const [{ user, district, cursor }, vault] = await Promise.all([
       services.sync.pull({ records: false }),
       Vault.open(device, namespace, id),
       wipeCaches(device, namespace),
     ]);
     if (!district) throw unreachable();
     const head = emptyHead({ user, district, reachedAt: new Date(clock.now()).toISOString() });
+    // A coordinator's device loads no records, so that was its whole first sync.
+    if (user.role === 'coordinator') head.cursor = cursor;
     await writeHead(vault, head);
     await enter(vault, head);
   }

@@ -56,9 +56,9 @@ export class Workspace {
       },
     }));
     const { newId } = device.crypto;
-    this.exchange = new Exchange({ service, cache, outbox, newId, now: () => this.now() });
+    const kept = (this.kept = new KeptAssignments(cache, outbox));
+    this.exchange = new Exchange({ service, cache, outbox, kept, newId, now: () => this.now() });
     this.earlier = new EarlierYears(cache, service, (work) => vault.exclusive(SYNC_LOCK, work));
-    this.kept = new KeptAssignments(cache, outbox);
   }
 
   async open(): Promise<void> {

@@ -38,7 +38,7 @@ export const emptyHead = ({ user, district, reachedAt }: Profile): CacheHead => 
 });
 
 export async function readHead(vault: Vault): Promise<CacheHead | undefined> {
-  const head = await vault.read<CacheHead>(HEAD);
+  const head = await vault.reread<CacheHead>(HEAD);
   return head && head.format !== CACHE_FORMAT ? emptyHead(head) : head;
 }
 

@@ -6,6 +6,7 @@ import { unreachable } from '../api/http';
 import type { SyncService } from '../services/syncService';
 import type { Cache } from './cache';
 import { cacheUpdateFor, joinPages } from './feedPages';
+import type { KeptAssignments } from './keptAssignments';
 import type { Outbox } from './outbox';
 import { lostChanges } from './recovery';
 
@@ -16,6 +17,7 @@ interface ExchangeParts {
   service: SyncService;
   cache: Cache;
   outbox: Outbox;
+  kept: KeptAssignments;
   now: () => Instant;
   newId: () => string;
 }
@@ -87,7 +89,8 @@ export class Exchange {
   }
 
   private async receive(feed: FeedPage, isFullLoad: boolean): Promise<void> {
-    const { cache, now } = this.parts;
+    const { cache, kept, now } = this.parts;
+    if (feed.user.role === 'coordinator') kept.noteDeleted(feed.removed.assignments);
     // Both come before the cursor moves, after which nothing would call for them again.
     if (isFullLoad) await this.queueLostChanges(feed);
     if (feed.erased?.length) await this.forget(feed.erased);

@@ -8,6 +8,7 @@ const MAX_OPENED = 50;
 /** What a coordinator's device keeps for offline reading: the last list, and what they opened. */
 export class KeptAssignments {
   private openedIds: string[] = [];
+  private readonly deletedIds = new Set<string>();
 
   constructor(
     private readonly cache: Cache,
@@ -32,10 +33,16 @@ export class KeptAssignments {
     this.store(() => ({ assignments: this.notOlder([assignment]) }));
   }
 
-  /** A page that was read before a change was sent must not undo it. */
+  noteDeleted(ids: string[]): void {
+    for (const id of ids) this.deletedIds.add(id);
+  }
+
+  /** A page that was read before a change or an erasure must not undo it. */
   private notOlder(assignments: AssignmentDetail[]): AssignmentDetail[] {
     const held = this.cache.records.assignments;
-    return assignments.filter(({ id, version }) => version >= (held.get(id)?.version ?? 0));
+    return assignments.filter(
+      ({ id, version }) => !this.deletedIds.has(id) && version >= (held.get(id)?.version ?? 0),
+    );
   }
 
   private store(plan: () => CacheUpdate): void {

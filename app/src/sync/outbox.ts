@@ -78,7 +78,7 @@ export class Outbox {
   private locked<Result>(work: () => Promise<Result>): Promise<Result> {
     const { vault } = this.parts;
     return vault.exclusive(OUTBOX, async () => {
-      const stored = (await vault.read<OutboxContents>(OUTBOX)) ?? EMPTY;
+      const stored = (await vault.reread<OutboxContents>(OUTBOX)) ?? EMPTY;
       if (!dequal(stored, this.contents)) {
         await this.parts.loadRecordsFor(stored.pending);
         this.contents = stored;

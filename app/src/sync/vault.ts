@@ -1,12 +1,12 @@
-// One user's entries for one server. Each is JSON, deflated, encrypted and written as base64.
+// One user's entries for one server. Each is JSON, gzipped, encrypted and written as base64.
 import { fromByteArray, toByteArray } from 'base64-js';
-import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 import type { Cipher, Device, DeviceStorage } from '../platform/device.types';
 
 /** Entries under this name are copies of what the server has. */
 export const CACHE = 'cache/';
 
-// Higher levels take twice as long to save a twentieth more.
+// This runs on the thread that draws, so speed counts for more than the last few bytes.
 const COMPRESSION = { level: 3 } as const;
 
 /** As browsers, Android and iOS word it. AsyncStorage gives no error codes. */
@@ -24,6 +24,8 @@ export function wipeCaches({ storage, tabs }: Device, namespace: string): Promis
 }
 
 export class Vault {
+  private readonly remembered = new Map<string, { text: string | null; value: unknown }>();
+
   private constructor(
     private readonly device: Device,
     private readonly cipher: Cipher,
@@ -43,18 +45,23 @@ export class Vault {
 
   /** Undefined when the entry is missing or damaged. A storage that cannot be read rejects. */
   async read<Value>(name: string): Promise<Value | undefined> {
+    return this.decode(await this.device.storage.getItem(this.keyOf(name)));
+  }
+
+  /** For an entry that is checked before every edit: it is decoded only when it has changed. */
+  async reread<Value>(name: string): Promise<Value | undefined> {
     const text = await this.device.storage.getItem(this.keyOf(name));
-    if (text === null) return undefined;
-    try {
-      return JSON.parse(strFromU8(inflateSync(await this.cipher.open(toByteArray(text)))));
-    } catch {
-      return undefined;
-    }
+    const known = this.remembered.get(name);
+    const value = known?.text === text ? (known.value as Value) : await this.decode<Value>(text);
+    this.remembered.set(name, { text, value });
+    return value;
   }
 
   async write(name: string, value: unknown): Promise<void> {
-    const sealed = await this.cipher.seal(deflateSync(strToU8(JSON.stringify(value)), COMPRESSION));
-    await this.device.storage.setItem(this.keyOf(name), fromByteArray(sealed));
+    const packed = gzipSync(strToU8(JSON.stringify(value)), COMPRESSION);
+    const text = fromByteArray(await this.cipher.seal(packed));
+    await this.device.storage.setItem(this.keyOf(name), text);
+    if (this.remembered.has(name)) this.remembered.set(name, { text, value });
   }
 
   remove(name: string): Promise<void> {
@@ -70,6 +77,15 @@ export class Vault {
         key.endsWith(suffix) &&
         matches(key.slice(namespace.length, -suffix.length)),
     );
+  }
+
+  private async decode<Value>(text: string | null): Promise<Value | undefined> {
+    if (text === null) return undefined;
+    try {
+      return JSON.parse(strFromU8(gunzipSync(await this.cipher.open(toByteArray(text)))));
+    } catch {
+      return undefined;
+    }
   }
 
   private keyOf(name: string): string {

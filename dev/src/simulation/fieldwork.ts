@@ -6,10 +6,9 @@ import {
   isUnfinished,
   mayRevise,
   pendingStops,
-  Refusal,
   stopFor,
 } from '@porchlight/domain';
-import type { AssignmentDetail, NewChange, Route } from '@porchlight/domain';
+import type { AssignmentDetail, NewChange, Refusal, Route } from '@porchlight/domain';
 import type { Device } from './device';
 import type { Dice, Odds } from './dice';
 import { count, someDueDate, type Entry } from './world';
@@ -178,9 +177,9 @@ export function doFieldwork(device: Device, client: Client): void {
       if (entry) entry.answer = 'saved';
       for (const { entity } of changes) count(world, `saved ${replaces ? 'again' : entity}`);
     },
-    (error: unknown) => {
+    (error: Partial<Refusal>) => {
       if (entry) entry.answer = 'failed';
-      if (!(error instanceof Refusal)) world.problems.push(`A save threw ${String(error)}`);
+      if (!error.status) world.problems.push(`A save threw ${String(error)}`);
     },
   );
 }

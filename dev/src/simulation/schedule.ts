@@ -2,13 +2,14 @@
 // mishap strikes, or one of the things under way finishes. In the calm everything must add up.
 import { setImmediate as devicesIdle } from 'node:timers/promises';
 import type { Client } from '@porchlight/app/client';
+import { academicYearOf } from '@porchlight/domain';
 import { checkAtRest } from './checks';
 import { browse, doDeskwork } from './deskwork';
 import { Device } from './device';
 import { diceFor, type Odds } from './dice';
 import { doFieldwork } from './fieldwork';
 import type { SimulatedServer } from './server';
-import { count, createWorld, type World } from './world';
+import { count, createWorld, DUE_DATES, type World } from './world';
 
 const STORM_STEPS = 60;
 const SCHEDULES_AT_ONCE = 8;
@@ -36,7 +37,7 @@ const STEPS: Odds<(device: Device, client: Client) => unknown> = [
   [42, ({ world }) => finishOne(world)],
   [40, doFieldwork],
   [8, ({ world }) => doDeskwork(world)],
-  [5, (_, client) => void client.syncNow()],
+  [5, ({ clock }) => void clock.fireTimers()],
   [5, mishap],
 ];
 
@@ -77,7 +78,7 @@ async function calm(world: World, devices: Device[]) {
     }
     await signEveryoneIn(world, devices);
   }
-  const years = (await world.db.districts.first({}))?.years ?? [];
+  const years = DUE_DATES.map(academicYearOf);
   const loading = clients().flatMap((client) => years.map((year) => client.loadYear(year)));
   await Promise.all([...loading, finishAll(world)]);
 }

@@ -61,8 +61,10 @@ export function strikes(world: World, fault: string, odds: number): boolean {
   return doesStrike;
 }
 
-export const someDueDate = (dice: Dice) =>
-  addDays(dateIn(TIME_ZONE, Date.now()), dice.chance(0.3) ? -400 : 0);
+const TODAY = dateIn(TIME_ZONE, Date.now());
+export const DUE_DATES = [TODAY, addDays(TODAY, -400)] as const;
+
+export const someDueDate = (dice: Dice) => DUE_DATES[dice.chance(0.3) ? 1 : 0];
 
 const sampleStudent = (id: string, number: number, { districtId, ...author }: User): Student => ({
   id,

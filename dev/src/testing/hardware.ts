@@ -62,6 +62,12 @@ export class ManualClock implements Clock {
 
   now = () => Date.now() + this.aheadMs;
 
+  fireTimers() {
+    const due = [...this.timers];
+    this.timers.clear();
+    return Promise.all(due.map(({ fire }) => fire()));
+  }
+
   after(delayMs: number, fire: () => unknown) {
     const timer = { delayMs, fire };
     this.timers.add(timer);
