@@ -5,6 +5,7 @@ import type { ChangeResult, FeedPage, Instant, PendingChange, Role } from '@porc
 import { unreachable } from '../api/http';
 import type { SyncService } from '../services/syncService';
 import type { Cache } from './cache';
+import { forgetErased } from './erasure';
 import { cacheUpdateFor, joinPages } from './feedPages';
 import type { KeptAssignments } from './keptAssignments';
 import type { Outbox } from './outbox';
@@ -89,11 +90,11 @@ export class Exchange {
   }
 
   private async receive(feed: FeedPage, isFullLoad: boolean): Promise<void> {
-    const { cache, kept, now } = this.parts;
+    const { cache, outbox, kept, now } = this.parts;
     if (feed.user.role === 'coordinator') kept.noteDeleted(feed.removed.assignments);
     // Both come before the cursor moves, after which nothing would call for them again.
     if (isFullLoad) await this.queueLostChanges(feed);
-    if (feed.erased?.length) await this.forget(feed.erased);
+    if (feed.erased?.length) await forgetErased(outbox, feed.erased);
     await cache.update(() => cacheUpdateFor(cache, feed, { isFullLoad, now: now() }));
   }
 
@@ -110,17 +111,6 @@ export class Exchange {
         .map((change) => ({ ...change, id: newId(), createdAt: now(), tries: 0 }));
       return { pending: [...again, ...pending] };
     });
-  }
-
-  /** Drops the drafts and refused notes about students whom the district has erased. */
-  private async forget(assignmentIds: string[]): Promise<void> {
-    const { outbox } = this.parts;
-    await outbox.removeDrafts((key) => assignmentIds.some((id) => key.includes(id)));
-    const isAboutThem = (change: PendingChange) =>
-      recordsNamedBy(change).assignmentIds.some((id) => assignmentIds.includes(id));
-    await outbox.edit(({ refused }) => ({
-      refused: refused.filter(({ change }) => !isAboutThem(change)),
-    }));
   }
 
   private settle(results: ChangeResult[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inflateRawSync } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 import { createClient, type Client, type SaveOptions } from '@porchlight/app/client';
 import { createTabs } from '@porchlight/app/platform/tabs';
 import type { Credentials } from '@porchlight/domain';
@@ -99,7 +99,7 @@ export class TestPhone {
       const [, namespace, owner] = /^((?:[^/]*\/){3}).*(@.*)$/.exec(key) ?? [];
       if (!owner) return value;
       const cipher = await testCrypto.cipherFor(`${namespace}key${owner}`);
-      return inflateRawSync(await cipher.open(Buffer.from(value, 'base64'))).toString();
+      return gunzipSync(await cipher.open(Buffer.from(value, 'base64'))).toString();
     });
     return (await Promise.all(texts)).join('\n');
   }

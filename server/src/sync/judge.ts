@@ -46,9 +46,13 @@ function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Ref
   const { writing, records, work, changedLateNotes } = hearing;
   const { id, assignmentId } = input;
   const held = records.assignments.get(assignmentId) ?? records.removals.get(assignmentId);
-  const studentId = input.studentId ?? held?.studentId;
-  if (!studentId || !records.wasFor(assignmentId, studentId)) {
-    return refuse.conflict('student_erased', 'That student is no longer on this record.');
+  if (!held?.studentId) {
+    const message = 'The district erased this student’s record, and your note with it.';
+    return refuse.conflict('student_erased', message);
+  }
+  const { studentId = held.studentId } = input;
+  if (!records.wasFor(assignmentId, studentId)) {
+    return refuse.conflict('wrong_student', 'This assignment is for a different student.');
   }
   changedLateNotes.set(id, {
     districtId: writing.district.id,

@@ -1,0 +1,29 @@
+import type { PendingChange } from '@porchlight/domain';
+import type { Outbox } from './outbox';
+
+const NOTHING_SAID = {
+  contactMade: false,
+  personContacted: null,
+  absenceReason: null,
+  result: null,
+  notes: '',
+};
+
+/**
+ * The one case in which the user's words are dropped: the district has erased the student. A queued
+ * outcome stays, emptied, so that its refusal tells its author why.
+ */
+export async function forgetErased(outbox: Outbox, assignmentIds: string[]): Promise<void> {
+  const isAboutThem = ({ payload }: PendingChange) =>
+    'assignmentId' in payload && assignmentIds.includes(payload.assignmentId);
+  const emptied = (change: PendingChange): PendingChange[] =>
+    change.entity === 'attempt'
+      ? [{ ...change, payload: { ...change.payload, ...NOTHING_SAID } }]
+      : [];
+
+  await outbox.removeDrafts((key) => assignmentIds.some((id) => key.includes(id)));
+  await outbox.edit(({ pending, refused }) => ({
+    pending: pending.flatMap((change) => (isAboutThem(change) ? emptied(change) : change)),
+    refused: refused.filter(({ change }) => !isAboutThem(change)),
+  }));
+}
