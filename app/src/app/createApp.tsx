@@ -3,11 +3,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/common';
 import { useAppliedAppearance } from '../hooks/useAppearance';
 import '../platform/browserStyles.css';
+import { GestureRoot } from '../platform/GestureRoot';
 import type { watchForReleases } from '../platform/releases';
 import { FONTS } from '../theme/fonts';
 import { ClientProvider } from './ClientProvider';
@@ -33,7 +33,7 @@ export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts
     }, [ready]);
 
     return (
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider>
           <View className="flex-1 bg-page">
             {watchForReleases && <ReleaseBanner watch={watchForReleases} />}
@@ -48,7 +48,7 @@ export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts
           <ToastHost />
           <StatusBar style="auto" />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     );
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner, Button } from '../common';
 import { DiscardDialog } from './Dialog';
 import type { OverlayProps } from './Overlay';
@@ -7,6 +7,8 @@ import { Sheet } from './Sheet';
 interface FormSheetProps extends OverlayProps {
   form: { dirty: boolean; busy: boolean; failure?: string; submit: () => Promise<void> };
   submitLabel: string;
+  /** In place of the form's own message, when a failure needs more than words. */
+  failure?: ReactNode;
   disabledBecause?: string | null;
 }
 
@@ -15,6 +17,7 @@ export function FormSheet({
   title,
   form,
   submitLabel,
+  failure,
   disabledBecause,
   onClose,
   children,
@@ -26,7 +29,7 @@ export function FormSheet({
       onClose={form.dirty ? () => setAsking(true) : onClose}
       footer={
         <>
-          <Banner message={form.failure} />
+          {failure ?? <Banner message={form.failure} />}
           <Button
             label={submitLabel}
             busy={form.busy}

@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { GestureRoot } from '../../platform/GestureRoot';
 
 export interface OverlayProps {
   title: string;
@@ -27,7 +27,7 @@ export function Overlay({
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={{ flex: 1 }}>
+      <GestureRoot style={{ flex: 1 }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className={clsx('flex-1 items-center', className)} onAccessibilityEscape={onClose}>
             <Pressable
@@ -39,7 +39,7 @@ export function Overlay({
             {children}
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

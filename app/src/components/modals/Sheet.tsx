@@ -1,14 +1,11 @@
 import clsx from 'clsx';
-import { useEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { FormScroll, IconButton, Text } from '../common';
 import { Overlay, type OverlayProps } from './Overlay';
-
-const NO_BOUNCE = { duration: 250, dampingRatio: 1 };
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps extends OverlayProps {
   /** Stays in view below the scrolling content: the place for the submit button. */
@@ -17,21 +14,9 @@ export interface SheetProps extends OverlayProps {
 
 /** Open while it is rendered, so its form starts afresh each time. On a tablet it is centred. */
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
-  const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
-  const offset = useSharedValue(isWide ? 0 : height / 2);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withSpring(0, NO_BOUNCE)), [offset]);
-
-  const drag = Gesture.Pan()
-    .enabled(!isWide)
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      offset.set(withSpring(0, NO_BOUNCE));
-      if (translationY > height / 4) onClose();
-    });
+  const { slide, dragHandlers } = useSheetMotion(!isWide, onClose);
 
   return (
     <Overlay
@@ -45,13 +30,15 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           style={{ paddingBottom: isWide ? 8 : bottom }}
         >
           <View className="flex-row items-end pr-4">
-            <GestureDetector gesture={drag}>
-              <View className="flex-1 pb-2 pl-6 pt-7">
-                <Text variant="dialog" heading={2}>
-                  {title}
-                </Text>
-              </View>
-            </GestureDetector>
+            <View
+              {...dragHandlers}
+              className="flex-1 pb-2 pl-6 pt-7 web:touch-none web:select-none"
+            >
+              <Text variant="dialog" heading={2}>
+                {title}
+              </Text>
+            </View>
+
             <IconButton bare icon="close" label="Dismiss" onPress={onClose} />
           </View>
           {!isWide && (

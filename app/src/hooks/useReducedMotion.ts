@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+export const useReducedMotion = create<boolean>((set) => {
+  void AccessibilityInfo.isReduceMotionEnabled().then(set);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', (isReduced) => set(isReduced));
+  return false;
+});
