@@ -11,8 +11,10 @@ import {
 } from '@porchlight/domain';
 import type { Door, StopState } from '@porchlight/domain';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
 import { Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
@@ -33,7 +35,7 @@ export function DoorBadge({ door }: { door: Door }) {
   return (
     <View
       className={clsx(
-        'min-h-8 min-w-8 items-center justify-center self-start rounded-full px-1.5',
+        'min-h-[32px] min-w-[32px] items-center justify-center self-start rounded-full px-[4px]',
         BADGE_CLASSES[state],
       )}
     >
@@ -58,7 +60,7 @@ function DoorFacts({ door, visits, drive }: DoorRow) {
     ? formatInstant(timeZone, stop.arrivedAt, 'h:mm A')
     : SKIP_REASON_LABELS.completed;
   return (
-    <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
+    <View className="flex-1 basis-28 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
       {stop.state === 'done' && <Pill tone="success" icon="checkmark" label={`Done · ${when}`} />}
       {stop.state === 'skipped' && <Pill label={['Skipped', ...reasons].join(' · ')} />}
       {isOnTheWay(stop) && !isUnlocated && (
@@ -83,7 +85,7 @@ interface DoorCardProps {
   handle: ReactNode;
 }
 
-export function DoorCard({ row, mode, selected, actions, handle }: DoorCardProps) {
+function DoorCardFace({ row, mode, selected, actions, handle }: DoorCardProps) {
   const { door, visits } = row;
   const [stop] = door;
   const name = `stop ${doorNumber(door)}`;
@@ -99,7 +101,7 @@ export function DoorCard({ row, mode, selected, actions, handle }: DoorCardProps
         <Touchable
           aria-current={selected}
           onPress={() => actions.select(door)}
-          className="min-h-11 flex-1 flex-row gap-3 pl-3 pr-1 pt-3"
+          className="min-h-11 flex-1 flex-row gap-[12px] pl-[12px] pr-[4px] pt-[12px]"
         >
           <DoorBadge door={door} />
           <View className="flex-1">
@@ -113,7 +115,7 @@ export function DoorCard({ row, mode, selected, actions, handle }: DoorCardProps
         </Touchable>
         {handle}
       </View>
-      <View className="flex-row items-center pl-14 pr-1">
+      <View className="flex-row flex-wrap items-center justify-end pl-[56px] pr-[4px]">
         <DoorFacts {...row} />
         {mode === 'planning' && selected && (
           <>
@@ -172,3 +174,10 @@ export function DoorCard({ row, mode, selected, actions, handle }: DoorCardProps
     </View>
   );
 }
+
+// Any change remakes every stop of the route, though few of them then look different.
+export const DoorCard = memo(
+  DoorCardFace,
+  ({ row, ...others }, { row: newRow, ...newOthers }) =>
+    shallow(others, newOthers) && dequal(row, newRow),
+);

@@ -1,8 +1,7 @@
 import { sharedPoint, type Route } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../common';
 import { RouteMap } from '../map/RouteMap';
 
@@ -13,9 +12,10 @@ interface MapBesideListProps {
   children: ReactNode;
 }
 
-/** The map stays in view while the list scrolls: above it on a phone, and beside it on a tablet. */
+/** The map stays in view while the list scrolls: above it, or beside it on a screen held sideways. */
 export function MapBesideList({ children, ...map }: MapBesideListProps) {
-  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const isBeside = width > height;
   const [enlarged, setEnlarged] = useState(false);
   const phoneHeight = enlarged
     ? 'h-[70%]'
@@ -23,11 +23,11 @@ export function MapBesideList({ children, ...map }: MapBesideListProps) {
       ? 'h-[26%]'
       : 'h-[34%]';
   return (
-    <View className={clsx('flex-1', isWide && 'flex-row-reverse')}>
-      {(isWide || sharedPoint(map.route.stops)) && (
-        <View className={isWide ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
+    <View className={clsx('flex-1', isBeside && 'flex-row-reverse')}>
+      {(isBeside || sharedPoint(map.route.stops)) && (
+        <View className={isBeside ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
           <RouteMap {...map} className="flex-1" />
-          {!isWide && (
+          {!isBeside && (
             <View className="absolute left-6 top-2 rounded-full border border-line bg-card">
               <IconButton
                 bare
@@ -39,7 +39,7 @@ export function MapBesideList({ children, ...map }: MapBesideListProps) {
           )}
         </View>
       )}
-      <View className={isWide ? 'w-2/5 min-w-[360px]' : 'flex-1'}>{children}</View>
+      <View className={isBeside ? 'w-2/5 min-w-[360px]' : 'flex-1'}>{children}</View>
     </View>
   );
 }

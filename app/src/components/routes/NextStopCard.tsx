@@ -48,11 +48,12 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
   return (
     <View role="group" aria-label="Next stop">
       <Card selected>
-        <View className="-my-2 -mr-3 flex-row items-center gap-x-1">
+        <View className="-my-2 -mr-3 flex-row flex-wrap items-center justify-end gap-x-1">
           <View className="mr-2">
             <DoorBadge door={door} />
           </View>
-          <View className="flex-1">
+          <View className="flex-1 basis-20">
+            {' '}
             <Text variant="overline" color="accent" heading={2}>
               Next stop
             </Text>

@@ -32,7 +32,7 @@ export function RouteProgress({ route }: { route: Route }) {
   const total = route.stops.length;
   const finished = total - pendingStops(route).length;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="max-w-md flex-row items-center gap-3">
       <View className="flex-1">
         <ProgressBar label="Stops finished" done={finished} total={total} />
       </View>

@@ -1,120 +1,81 @@
-import { memo, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
-import Animated, { useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
-import { shallow } from 'zustand/shallow';
+import { lazy, Suspense, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
-import { Icon, toast } from '../common';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { DoorCard, type RouteMode } from './DoorCard';
+import { keyOfRow, ROW_GAP, StopRows, type StopRowsProps } from './StopRows';
 
-const GAP = 8;
 const HEADER = 'header';
+const ROWS_ON_A_SCREEN = 6;
+
+// Should the signal drop before it has downloaded, the route still works without dragging.
+const DraggableStopRows = lazy(() =>
+  import('./DraggableStopRows').catch(() => ({ default: StopRows })),
+);
 
 export interface StopListHandle {
   /** Without a row, to the top. */
   scrollTo: (row?: DoorRow) => void;
 }
 
-interface RowProps {
-  row: DoorRow;
-  mode: RouteMode;
-  selected: boolean;
-  actions: DoorActions;
-}
-
-const keyOf = ({ door }: DoorRow) => door[0].assignmentId;
-
-// Screen readers and keyboards reorder with Move up and Move down.
-const DRAG_HANDLE = (
-  <Sortable.Handle>
-    <View
-      aria-hidden
-      testID="drag-handle"
-      className="h-14 w-[52px] items-center justify-center web:cursor-grab"
-    >
-      <Icon name="reorder-three" size={26} />
-    </View>
-  </Sortable.Handle>
-);
-
-const looksOf = ({ row: { door, drive }, mode, selected }: RowProps) =>
-  JSON.stringify([door, drive, mode, selected]);
-
-// Any change remakes every stop of the route, though few of them then look different.
-const Row = memo(
-  function Row(props: RowProps) {
-    return (
-      <DoorCard
-        {...props}
-        handle={props.mode !== 'reading' && props.row.door[0].state === 'pending' && DRAG_HANDLE}
-      />
-    );
-  },
-  (before, after) =>
-    before.actions === after.actions &&
-    looksOf(before) === looksOf(after) &&
-    shallow(before.row.visits, after.row.visits),
-);
-
-interface StopListProps extends Pick<RowProps, 'mode' | 'actions'> {
+interface StopListProps {
   rows: DoorRow[];
   selected: DoorRow | undefined;
+  mode: RouteMode;
+  actions: DoorActions;
   header: ReactNode;
   footer: ReactNode;
   ref: Ref<StopListHandle>;
 }
 
-export function StopList({ rows, selected, header, footer, ref, ...rowProps }: StopListProps) {
-  const scroller = useAnimatedRef<Animated.ScrollView>();
+export function StopList({ selected, actions, header, footer, ref, ...latest }: StopListProps) {
+  // Fifty rows take a while, so the rest of the page is drawn first.
+  const rows = useDeferredValue(latest.rows, latest.rows.slice(0, ROWS_ON_A_SCREEN));
+  const mode = useDeferredValue(latest.mode);
+  const [scroller, setScroller] = useState<ScrollView | null>(null);
   const animated = !useReducedMotion();
   const heights = useRef(new Map<string, number>());
   const noteHeight = (key: string, { nativeEvent }: LayoutChangeEvent) =>
     heights.current.set(key, nativeEvent.layout.height);
 
-  const [failedDrops, setFailedDrops] = useState(0);
-
-  // The grid keeps the order that it was dropped in, so after a failed save it starts afresh.
-  const drop = (dropped: DoorRow[]) =>
-    rowProps.actions.reorder(dropped.map(({ door }) => door)).catch((error) => {
-      toast.failure(error);
-      setFailedDrops(failedDrops + 1);
-    });
-
   // Rows are placed by animation, so their heights are known and their positions are not.
   useImperativeHandle(ref, () => ({
     scrollTo(row) {
-      const above = row ? [HEADER, ...rows.slice(0, rows.indexOf(row)).map(keyOf)] : [];
-      const y = above.reduce((sum, key) => sum + (heights.current.get(key) ?? 0) + GAP, -2 * GAP);
-      scroller.current?.scrollTo({ y: Math.max(0, y), animated });
+      const above = row
+        ? [HEADER, ...latest.rows.slice(0, latest.rows.indexOf(row)).map(keyOfRow)]
+        : [];
+      const y = above.reduce((sum, key) => sum + (heights.current.get(key) ?? 0) + ROW_GAP, 0);
+      scroller?.scrollTo({ y: Math.max(0, y - 2 * ROW_GAP), animated });
     },
   }));
 
+  const list: StopRowsProps | null = scroller && {
+    rows,
+    scroller,
+    onReorder: (dropped) => actions.reorder(dropped.map(({ door }) => door)),
+    renderRow(row, handle) {
+      const key = keyOfRow(row);
+      const isSelected = key === (selected && keyOfRow(selected));
+      return (
+        <View key={key} onLayout={(event) => noteHeight(key, event)}>
+          <DoorCard row={row} mode={mode} selected={isSelected} actions={actions} handle={handle} />
+        </View>
+      );
+    },
+  };
+  const Rows = mode === 'reading' ? StopRows : DraggableStopRows;
   return (
-    <Animated.ScrollView ref={scroller} contentContainerStyle={{ paddingHorizontal: 16 }}>
+    <ScrollView ref={setScroller} contentContainerClassName="px-4">
       <View className="gap-4 py-3" onLayout={(event) => noteHeight(HEADER, event)}>
         {header}
       </View>
-      <Sortable.Grid
-        key={failedDrops}
-        data={rows}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => (
-          <View onLayout={(event) => noteHeight(keyOf(item), event)}>
-            <Row row={item} selected={item === selected} {...rowProps} />
-          </View>
-        )}
-        onDragEnd={({ data }) => drop(data)}
-        scrollableRef={scroller}
-        rowGap={GAP}
-        customHandle
-        hapticsEnabled
-        overDrag="vertical"
-        dragActivationDelay={0}
-        activeItemScale={1.02}
-        inactiveItemOpacity={1}
-        itemsLayoutTransitionMode="reorder"
-      />
+      {list && (
+        <Suspense fallback={<StopRows {...list} />}>
+          <Rows {...list} />
+        </Suspense>
+      )}
       <View className="gap-3 pb-8 pt-4">{footer}</View>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }

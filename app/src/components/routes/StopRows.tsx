@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import type { DoorRow } from '../../hooks/routes/useDoors';
+
+export const ROW_GAP = 8;
+
+export const keyOfRow = ({ door }: DoorRow) => door[0].assignmentId;
+
+export interface StopRowsProps {
+  rows: DoorRow[];
+  renderRow: (row: DoorRow, handle?: ReactNode) => ReactElement;
+  /** What the rows are in, to be scrolled when a drag nears its edge. */
+  scroller: ScrollView;
+  onReorder: (rows: DoorRow[]) => Promise<void>;
+}
+
+/** The rows without dragging. */
+export function StopRows({ rows, renderRow }: StopRowsProps) {
+  return <View style={{ gap: ROW_GAP }}>{rows.map((row) => renderRow(row))}</View>;
+}
