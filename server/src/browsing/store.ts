@@ -29,6 +29,9 @@ export interface BrowsingQueries {
   counts(filters: AssignmentFilters, today: PlainDate): Promise<StatusCounts>;
 }
 
+const searchTests = (table: 'assignments' | 'students', q?: string) =>
+  searchWords(q).map((word) => sql`${sql.id(table, 'searchText')} like ${`%${word}%`}`);
+
 /** The domain's `assignmentMatcher`, on the table `assignments`. */
 export function assignmentFilterCondition(
   scope: Scope,
@@ -51,7 +54,7 @@ export function assignmentFilterCondition(
     filters.dueTo && sql`assignments."dueDate" <= ${filters.dueTo}`,
     filters.overdue && sql`assignments.status = 'assigned' and assignments."dueDate" < ${today}`,
     filters.followUpDue && sql`assignments."followUpDate" <= ${today}`,
-    ...searchWords(filters.q).map((word) => sql`assignments."searchText" like ${`%${word}%`}`),
+    ...searchTests('assignments', filters.q),
   ];
   return sql`${sql.join(tests.filter(Boolean), sql` and `)}`;
 }
@@ -66,7 +69,24 @@ const SORT_KEYS: Record<AssignmentSort, RawBuilder<unknown>> = {
   status: sql`status`,
 };
 
+const FEW_STUDENTS = 2000;
+
 export function browsingQueries(db: Sql, scope: Scope): BrowsingQueries {
+  // Over all years there are several times more assignments than students, so a search that fits
+  // few students is quicker by way of them.
+  async function matching(filters: AssignmentFilters, today: PlainDate) {
+    const condition = assignmentFilterCondition(scope, filters, today);
+    const tests = searchTests('students', filters.q);
+    if (filters.year || tests.length === 0) return condition;
+    const { rows } = await sql<{ id: string }>`
+      select id from students
+      where ${sql.join([scopedCondition('students', scope), ...tests], sql` and `)}
+      limit ${FEW_STUDENTS + 1}
+    `.execute(db);
+    if (rows.length > FEW_STUDENTS) return condition;
+    return sql`${condition} and "studentId" = any(${rows.map(({ id }) => id)})`;
+  }
+
   // Names are folded here, by the domain's function, so that Ángel sorts with the other A's.
   async function joinAdvocates() {
     const users = await db
@@ -86,7 +106,7 @@ export function browsingQueries(db: Sql, scope: Scope): BrowsingQueries {
       const [direction, beyond] = descending ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
       const { rows } = await sql<{ id: string }>`
         select id from assignments ${sort === 'advocate' ? await joinAdvocates() : sql``}
-        where ${assignmentFilterCondition(scope, filters, today)}
+        where ${await matching(filters, today)}
           ${after ? sql`and (${sql.join(position)}) ${beyond} (${sql.join(after)})` : sql``}
         order by ${sql.join(position.map((part) => sql`${part} ${direction}`))}
         limit ${limit}
@@ -97,7 +117,7 @@ export function browsingQueries(db: Sql, scope: Scope): BrowsingQueries {
     async counts(filters, today) {
       const { rows } = await sql<{ status: AssignmentStatus; count: number }>`
         select status, count(*) from assignments
-        where ${assignmentFilterCondition(scope, filters, today)}
+        where ${await matching(filters, today)}
         group by status
       `.execute(db);
       return { ...NO_COUNTS, ...Object.fromEntries(rows.map((row) => [row.status, row.count])) };

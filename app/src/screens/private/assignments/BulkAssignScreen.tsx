@@ -1,5 +1,5 @@
 import { countOf, REFERRAL_FILE_LIMITS } from '@porchlight/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PlanChoices } from '../../../components/assigning/PlanChoices';
 import { PlanSummary } from '../../../components/assigning/PlanSummary';
@@ -10,6 +10,7 @@ import { LeaveGuard } from '../../../components/modals';
 import type { AssignmentPlan, PlanPreview } from '../../../hooks/assigning/useAssignmentPlan';
 import type { ReferralSource, ReferralSourcing } from '../../../hooks/assigning/useReferralSource';
 import { useOfflineReason } from '../../../hooks/useClient';
+import { messageOf } from '../../../hooks/useSchemaForm';
 import { DetailPage, PageScroll } from '../../../layouts';
 
 interface BulkAssignScreenProps {
@@ -94,9 +95,17 @@ function ChoicesStep({
 
 function PreviewStep({ plan, preview }: { plan: AssignmentPlan; preview: PlanPreview }) {
   const offlineReason = useOfflineReason();
+  const [failure, setFailure] = useState<string>();
   const { length } = preview.planned;
+  function assign() {
+    setFailure(undefined);
+    return plan
+      .assign()
+      .catch((error) => setFailure(`${messageOf(error)} Nothing will be assigned twice.`));
+  }
   const footer = (
     <>
+      <Banner message={failure} />
       {plan.progress && <ProgressBar label="Assigning" {...plan.progress} />}
       <View className="flex-row gap-3">
         <Button
@@ -108,7 +117,7 @@ function PreviewStep({ plan, preview }: { plan: AssignmentPlan; preview: PlanPre
         <Button
           label={`Assign ${countOf(length, 'referral')}`}
           disabledBecause={length === 0 ? 'There is nothing left to assign.' : offlineReason}
-          onPress={plan.assign}
+          onPress={assign}
           className="flex-1"
         />
       </View>
