@@ -17,9 +17,11 @@ export async function assertServerAnswers(address: string): Promise<void> {
 }
 
 export const accountService = (api: Api) => ({
-  requestCode: (email: string) => api.post('/auth/reset', { email }),
-  checkCode: (email: string, code: string) => api.post('/auth/reset/check', { email, code }),
-  confirmReset: (confirmation: ResetConfirmation) => api.post('/auth/reset/confirm', confirmation),
+  requestCode: (email: string) => api.postSignedOut('/auth/reset', { email }),
+  checkCode: (email: string, code: string) =>
+    api.postSignedOut('/auth/reset/check', { email, code }),
+  confirmReset: (confirmation: ResetConfirmation) =>
+    api.postSignedOut('/auth/reset/confirm', confirmation),
   changePassword: (change: PasswordChange) => api.post('/auth/password', change),
   devices: () => api.get<Page<SignedInDevice>>('/auth/sessions', { limit: MAX_PAGE_SIZE }),
   signOutDevice: (id: string) => api.delete(`/auth/sessions/${id}`),

@@ -74,12 +74,12 @@ export type Invitation = Pick<User, 'email' | 'name' | 'role'> & { id?: string }
 
 export type UserEdit = Partial<Pick<User, 'active' | 'role' | 'name'>>;
 
-export interface OpenWork {
+export interface OpenCounts {
   openCount: number;
   overdueCount: number;
 }
 
-export interface TeamMember extends User, OpenWork {
+export interface TeamMember extends User, OpenCounts {
   /** They have not yet chosen a password. */
   invited: boolean;
   lastSyncAt: Instant | null;

@@ -1,10 +1,10 @@
-import type { OpenWork, PlainDate } from '@porchlight/domain';
+import type { OpenCounts, PlainDate } from '@porchlight/domain';
 import { scopedCondition, type Sql } from '../store/postgresTable';
 import type { Scope } from '../store/types';
 
 export interface TeamQueries {
   /** One for each user who holds open work, of any year. */
-  caseloads(today: PlainDate): Promise<(OpenWork & { id: string })[]>;
+  caseloads(today: PlainDate): Promise<(OpenCounts & { id: string })[]>;
 }
 
 export const teamQueries = (db: Sql, scope: Scope): TeamQueries => ({
