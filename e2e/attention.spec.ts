@@ -2,6 +2,7 @@ import { ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
 import { button, choose, expect, input, shown, signIn, test } from './fixtures';
 import { assignmentOnServer, openAssignment, recordNoAnswer, saveOutcome } from './outcomeForm';
+import { chooseForStop, openRoute, routeOnServer, visitsAt } from './routePage';
 
 const NOTE = 'A neighbor says they are away until Friday';
 const CLOSING = { status: 'pending_closed', closeNote: 'Family left town' };
@@ -102,6 +103,34 @@ test('a form stays open when its assignment is taken away, and its note reaches 
   await expect(shown(desk, 'Nothing needs attention')).toBeVisible();
   expect((await assignmentOnServer(district, visit)).attempts).toMatchObject([{ notes: NOTE }]);
   await desk.context().close();
+});
+
+test('a route edit is listed in words while it waits, and can be applied again if refused', async ({
+  page,
+  district,
+}) => {
+  const [ana, bo] = await visitsAt(district, { Ana: 1, Bo: 2 });
+  const route = await district.addRoute([ana, bo]);
+  await openRoute(page, district.advocate, route);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  await chooseForStop(page, 'Ana', 'Remove');
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
+  await page.goto('/pending');
+  await expect(shown(page, '1. Bo Example')).toBeVisible();
+
+  await ok(
+    district.advocate.patch(`/routes/${route.id}`, { version: route.version, name: 'East' }),
+  );
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Everything is sent')).toBeVisible();
+  await page.goto('/attention');
+  await button(page, 'Apply again').click();
+  await button(page, 'Apply').click();
+  await expect(shown(page, 'Nothing needs attention')).toBeVisible();
+  await expect
+    .poll(() => routeOnServer(district, route))
+    .toMatchObject({ name: 'East', stops: [{ assignmentId: bo.id }] });
 });
 
 test('proposed details change the student only when a coordinator accepts them', async ({

@@ -94,6 +94,32 @@ test('a draft comes back whole after a restart, for its own student only, until 
     .toMatchObject({ attempts: [{ notes }] });
 });
 
+test('when storage fails the form stays open, says so and can be saved later', async ({
+  page,
+  district,
+}) => {
+  const visit = await district.assign();
+  await openAssignment(page, district.advocate, visit);
+  await button(page, 'Complete').click();
+  await choose(page, 'No answer');
+  const setItem = await page.evaluateHandle(() => Storage.prototype.setItem);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('The disk failed.');
+    };
+  });
+  await input(page, 'Notes').fill('Blue door');
+  await expect(shown(page, /cannot keep a draft/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(shown(page, /Free up some space/)).toBeVisible();
+
+  await setItem.evaluate((working) => void (Storage.prototype.setItem = working));
+  await saveOutcome(page);
+  await expect
+    .poll(() => assignmentOnServer(district, visit))
+    .toMatchObject({ attempts: [{ notes: 'Blue door' }] });
+});
+
 test('one form covers the ticked siblings, and keeps each note with its child', async ({
   page,
   district,

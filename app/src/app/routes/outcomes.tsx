@@ -1,6 +1,7 @@
 import { check, field, isClosed, mayRevise } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { toast } from '../../components/common';
 import { useAssignment } from '../../hooks/door/useAssignment';
 import { useCorrectionForm } from '../../hooks/door/useCorrectionForm';
