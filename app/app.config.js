@@ -10,6 +10,7 @@ module.exports = ({ projectRoot }) => {
     slug: 'porchlight',
     scheme: 'porchlight',
     version: require('./package.json').version,
+    platforms: ['ios', 'android', 'web'],
     icon: asset('icon.png'),
     userInterfaceStyle: 'automatic',
     ios: { bundleIdentifier: identifier, supportsTablet: true },

@@ -4,7 +4,6 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = (projectRoot) =>
   withNativeWind(getDefaultConfig(projectRoot), {
     input: require.resolve('./global.css'),
-    configPath: require.resolve('./tailwind.config.js'),
     // The default of 14 would draw phones at 87.5% of the web's size.
     inlineRem: 16,
     disableTypeScriptGeneration: true,
