@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { roundPoint, type Point } from '@porchlight/domain';
+import { roundPoint, type AddressPoint, type Point } from '@porchlight/domain';
 import { addressOf } from '@porchlight/server/geo/extract/addresses';
 import { identifyExtract } from '@porchlight/server/geo/extract/elements';
 import { readExtract } from '@porchlight/server/geo/extract/readExtract';
@@ -15,14 +15,33 @@ export interface TownAddress extends Point {
   address: string;
 }
 
+function withFullAddress({
+  number,
+  street,
+  city,
+  state,
+  zip,
+  ...point
+}: AddressPoint): TownAddress {
+  const parts = [`${number} ${street}`, city, `${state} ${zip}`.trim()];
+  return { address: parts.filter(Boolean).join(', '), ...roundPoint(point) };
+}
+
 /** Every house, street by street. `size` multiplies the town's area. */
-export function townAddresses(size = 1): TownAddress[] {
+export function townPoints(size = 1): AddressPoint[] {
   const layout = townLayout(size);
   return Array.from(townHouses(layout), ({ number, street, zip, at }) => ({
-    address: `${number} ${street}, ${TOWN_NAME}, OR ${zip}`,
+    number: String(number),
+    street,
+    unit: '',
+    city: TOWN_NAME,
+    state: 'OR',
+    zip,
     ...layout.pointAt(at),
   }));
 }
+
+export const townAddresses = (size = 1) => townPoints(size).map(withFullAddress);
 
 /** Writes the town as an OpenStreetMap extract, and returns the file's path. */
 export async function writeTown(folder: string, size = 1): Promise<string> {
@@ -32,14 +51,13 @@ export async function writeTown(folder: string, size = 1): Promise<string> {
   return file;
 }
 
-/** The houses of a real extract, for seeding on it in place of the town. */
-export async function extractAddresses(file: string): Promise<TownAddress[]> {
+export async function extractPoints(file: string): Promise<AddressPoint[]> {
   const shapes = await readExtract(await identifyExtract(file));
   return Array.from(shapes, addressOf)
     .filter((house) => house !== null)
-    .filter(({ number }) => /^[\d-]+$/.test(number))
-    .map(({ number, street, city, state, zip, ...point }) => ({
-      address: [`${number} ${street}`, city, `${state} ${zip}`.trim()].filter(Boolean).join(', '),
-      ...roundPoint(point),
-    }));
+    .filter(({ number }) => /^\d[^;,]*$/.test(number));
 }
+
+/** The houses of a real extract, for seeding on it in place of the town. */
+export const extractAddresses = async (file: string) =>
+  (await extractPoints(file)).map(withFullAddress);

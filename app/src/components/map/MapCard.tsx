@@ -2,15 +2,16 @@ import type { Point } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { hasRoomForZoomButtons } from '../../platform/map/camera';
 import { StreetMap } from '../../platform/map/StreetMap';
 import type { MapHandle, StreetMapProps } from '../../platform/map/types';
 import { useSize } from '../../platform/map/useSize';
 import { Icon, IconButton, Text } from '../common';
 
-interface MapCardProps extends Omit<StreetMapProps, 'ref'> {
-  /** Brought into view whenever it changes. */
-  focus?: Point | null;
+interface MapCardProps extends Omit<StreetMapProps, 'ref' | 'reducedMotion'> {
+  /** Brought into view whenever it changes, and zoomed in on. */
+  focus?: Point;
   /** Shown in place of the map while `frame` is empty. */
   emptyHint: string;
   className?: string;
@@ -18,6 +19,7 @@ interface MapCardProps extends Omit<StreetMapProps, 'ref'> {
 
 export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardProps) {
   const map = useRef<MapHandle>(null);
+  const reducedMotion = useReducedMotion();
   const { size, onLayout } = useSize();
   const { lat, lng } = focus ?? {};
   useEffect(() => {
@@ -38,11 +40,11 @@ export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardPro
         </View>
       ) : (
         <>
-          <StreetMap ref={map} {...mapProps} />
+          <StreetMap ref={map} reducedMotion={reducedMotion} {...mapProps} />
           <View className="absolute right-2 top-2 rounded-full border border-line bg-card">
             <IconButton
               bare
-              icon="scan-outline"
+              icon="refresh-outline"
               label="Reset the view"
               onPress={() => map.current?.reset()}
             />
@@ -52,7 +54,7 @@ export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardPro
                   bare
                   icon="add"
                   label="Zoom in"
-                  onPress={() => map.current?.zoomBy(1)}
+                  onPress={() => map.current?.zoomBy(1, focus)}
                 />
                 <IconButton
                   bare

@@ -85,6 +85,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
         label="Map for placing the pin"
         emptyHint="Find an address, or paste coordinates such as 41.8781, -87.6298."
         frame={frame}
+        focus={pin ?? undefined}
         markers={
           pin ? [{ id: 'pin', point: pin, label: 'Pin', face: <PlacePin icon="home" /> }] : []
         }

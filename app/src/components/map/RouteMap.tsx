@@ -33,6 +33,7 @@ export function RouteMap({ route, selectedId, onSelect, className = 'h-72' }: Ro
     return {
       ...pin,
       selected: position >= 0,
+      faded: state !== 'pending',
       face: <StopPin text={text} state={state} selected={position >= 0} />,
       onPress: () => next && onSelect(next),
     };

@@ -42,16 +42,25 @@ function PlacedMarker({ label, face, selected, onPress, spot }: MapMarker & { sp
   );
 }
 
-/** Lines and markers, drawn without a map engine. A crowded marker steps aside on a short stalk. */
+/**
+ * Lines and markers, drawn without a map engine. A crowded marker steps aside on a short stalk, or
+ * shrinks to a dot until the view is closer.
+ */
 export function MapDrawing({ camera, size, markers, lines }: MapDrawingProps) {
   const palette = usePalette();
   const { toScreen } = projection(camera, size);
-  const placed = spread(
-    markers
-      .map((marker) => ({ ...marker, place: toScreen(marker.point) }))
-      .filter(({ place }) => isInside(place, size)),
+  const inView = markers
+    .map((marker) => ({ ...marker, place: toScreen(marker.point) }))
+    .filter(({ place }) => isInside(place, size));
+  const byImportance = [...inView].sort((a, b) => Number(a.faded ?? 0) - Number(b.faded ?? 0));
+  const spots = spread(
+    byImportance.map(({ place }) => place),
     (spot) => isInTheOpen(spot, size),
   );
+  const placed = inView.map((marker) => ({
+    ...marker,
+    spot: spots.get(marker.place) ?? (marker.selected ? marker.place : undefined),
+  }));
   return (
     <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <View aria-hidden pointerEvents="none" testID="map-lines">
@@ -73,17 +82,24 @@ export function MapDrawing({ camera, size, markers, lines }: MapDrawingProps) {
           ))}
           {placed
             .filter(({ place, spot }) => place !== spot)
-            .map(({ id, place, spot }) => (
-              <G key={id} stroke={palette.ink} fill={palette.ink}>
-                <Line x1={place.x} y1={place.y} x2={spot.x} y2={spot.y} />
-                <Circle cx={place.x} cy={place.y} r={2} />
+            .map(({ id, place, spot = place, faded }) => (
+              <G key={id}>
+                <Line x1={place.x} y1={place.y} x2={spot.x} y2={spot.y} stroke={palette.muted} />
+                <Circle
+                  cx={place.x}
+                  cy={place.y}
+                  r={4}
+                  fill={faded ? palette.outline : palette['accent-solid']}
+                  stroke={palette['on-solid']}
+                  strokeWidth={1.5}
+                />
               </G>
             ))}
         </Svg>
       </View>
-      {placed.map((marker) => (
-        <PlacedMarker key={marker.id} {...marker} />
-      ))}
+      {placed.map(
+        ({ spot, ...marker }) => spot && <PlacedMarker key={marker.id} {...marker} spot={spot} />,
+      )}
     </View>
   );
 }

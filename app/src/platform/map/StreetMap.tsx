@@ -5,7 +5,6 @@ import { useColorScheme } from 'nativewind';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../../theme';
 import { fitCamera, projection, type Size } from './camera';
 import { PlainMap } from './PlainMap';
@@ -31,11 +30,19 @@ function regionAround(points: Point[], size: Size): Region {
   };
 }
 
-function DeviceMap({ ref, frame, markers, lines, onPick, size }: StreetMapProps & { size: Size }) {
+function DeviceMap({
+  ref,
+  frame,
+  markers,
+  lines,
+  onPick,
+  reducedMotion,
+  size,
+}: StreetMapProps & { size: Size }) {
   const palette = usePalette();
   const { colorScheme } = useColorScheme();
   // Android refuses an animation of no length.
-  const glideMs = useReducedMotion() ? 1 : GLIDE_MS;
+  const glideMs = reducedMotion ? 1 : GLIDE_MS;
   const framed = useMemo(() => regionAround(frame, size), [frame, size]);
   const map = useRef<MapView>(null);
   const shown = useRef(framed);
@@ -48,8 +55,9 @@ function DeviceMap({ ref, frame, markers, lines, onPick, size }: StreetMapProps 
   }, [ready, framed, glideMs]);
 
   useImperativeHandle(ref, () => ({
-    zoomBy: (steps) =>
+    zoomBy: (steps, center) =>
       show({
+        ...(center && toLatLng(center)),
         latitudeDelta: Math.min(WIDEST_DEGREES, shown.current.latitudeDelta / 2 ** steps),
         longitudeDelta: Math.min(WIDEST_DEGREES, shown.current.longitudeDelta / 2 ** steps),
       }),
@@ -92,12 +100,12 @@ function DeviceMap({ ref, frame, markers, lines, onPick, size }: StreetMapProps 
           lineDashPattern={dashed ? [6, 10] : undefined}
         />
       ))}
-      {markers.map(({ id, point, label, face, selected, onPress }) => (
+      {markers.map(({ id, point, label, face, selected, faded, onPress }) => (
         <Marker
           key={id}
           coordinate={toLatLng(point)}
           anchor={{ x: 0.5, y: 0.5 }}
-          zIndex={selected ? 2 : 1}
+          zIndex={selected ? 3 : faded ? 1 : 2}
           accessibilityRole={onPress ? 'button' : 'image'}
           accessibilityLabel={label}
           stopPropagation

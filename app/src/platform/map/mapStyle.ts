@@ -5,6 +5,7 @@ import mapColors from './mapColors.json';
 import type { MapLine, TileSource } from './types';
 
 export const TILE_PATH = '/geo/tile';
+export const STREETS = 'streets';
 
 export interface Scene {
   tiles: TileSource | null;
@@ -20,7 +21,7 @@ const FONT = ['Inter_400Regular'];
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const KIND: ExpressionSpecification = ['get', 'kind'];
 
-const from = (layer: string, id = layer) => ({ id, source: 'streets', 'source-layer': layer });
+const from = (layer: string, id = layer) => ({ id, source: STREETS, 'source-layer': layer });
 
 function roadWidth(extra: number): ExpressionSpecification {
   const widths = (highway: number, main: number, street: number): ExpressionSpecification => [
@@ -75,8 +76,10 @@ function labelLayers(colors: Colors): LayerSpecification[] {
       'symbol-placement': placement,
       'text-field': ['get', 'name'],
       'text-font': FONT,
+      // Beside the street, where the route's line leaves it readable.
+      'text-offset': [0, layer === 'roads' ? -0.95 : 0],
       'text-size': ['interpolate', ['linear'], ['zoom'], 12, 10, 17, 12],
-      'text-padding': ['interpolate', ['linear'], ['zoom'], 11, 14, 15, 2],
+      'text-padding': ['interpolate', ['linear'], ['zoom'], 12, 20, 16, 2],
     },
     paint: { 'text-color': color, 'text-halo-color': colors.land, 'text-halo-width': 1.4 },
   });
@@ -85,7 +88,7 @@ function labelLayers(colors: Colors): LayerSpecification[] {
     names('numbers', 'point', 15.5, muted),
     names('streams', 'line', 12, waterLabel),
     names('places', 'point', 8, ['match', KIND, 'water', waterLabel, 'park', parkLabel, muted]),
-    names('roads', 'line', 11, muted),
+    names('roads', 'line', 11.5, muted),
   ];
 }
 
@@ -121,11 +124,9 @@ export function mapStyle({ tiles, lines, palette, isDark }: Scene): StyleSpecifi
   };
   if (!tiles) return { version: 8, sources, layers: routeLayers(colors) };
 
-  const { west, south, east, north } = tiles.bounds;
-  sources.streets = {
+  sources[STREETS] = {
     type: 'vector',
     tiles: [`${TILE_PATH}?map=${tiles.id}&z={z}&x={x}&y={y}`],
-    bounds: [west, south, east, north],
     minzoom: TILE_ZOOMS.min,
     maxzoom: TILE_ZOOMS.max,
   };
@@ -135,8 +136,8 @@ export function mapStyle({ tiles, lines, palette, isDark }: Scene): StyleSpecifi
     layers: [
       { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
       ...groundLayers(colors),
-      ...routeLayers(colors),
       ...labelLayers(colors),
+      ...routeLayers(colors),
     ],
   };
 }

@@ -2,8 +2,7 @@
 import type { Point } from '@porchlight/domain';
 import { Map as MapLibre } from 'maplibre-gl';
 import { ZOOM_RANGE, type Camera, type Size } from './camera';
-import { mapStyle, TILE_PATH, type Scene } from './mapStyle';
-import type { TileSource } from './types';
+import { mapStyle, STREETS, TILE_PATH, type Scene } from './mapStyle';
 
 /** Marks the moves that React asked for, which it need not hear of again. */
 const ASKED = { asked: true };
@@ -18,11 +17,13 @@ interface StreetLayerOptions {
 
 export function openStreetLayer(container: HTMLElement, options: StreetLayerOptions) {
   const { label, isPicking, onMove, onPress, onDrawing } = options;
-  let tiles: TileSource | null = null;
+  let scene: Scene | undefined;
+  let isReady = false;
   let shown: { camera?: Camera; size?: Size } = {};
 
   const map = new MapLibre({
     container,
+    style: { version: 8, sources: {}, layers: [] },
     minZoom: ZOOM_RANGE.min,
     maxZoom: ZOOM_RANGE.max,
     attributionControl: false,
@@ -32,8 +33,8 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
     boxZoom: false,
     locale: { 'Map.Title': label },
     async transformRequest(url) {
-      if (!tiles) return { url };
-      const { apiUrl, accessToken } = await tiles.authorization();
+      if (!scene?.tiles) return { url };
+      const { apiUrl, accessToken } = await scene.tiles.authorization();
       return {
         url: new URL(apiUrl + url.slice(url.indexOf(TILE_PATH)), location.href).href,
         headers: { authorization: `Bearer ${accessToken}` },
@@ -50,10 +51,20 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
     onMove(shown.camera);
   });
   map.on('click', ({ lngLat }) => onPress(lngLat.wrap()));
-  map.on('style.load', () => onDrawing(true));
-  map.on('webglcontextlost', () => onDrawing(false));
-  // A tile that does not arrive leaves a blank, and there is nothing more to say about it.
+  const repaint = () => isReady && scene && map.setStyle(mapStyle(scene));
+  function setReady(ready: boolean) {
+    if (ready === isReady) return;
+    isReady = ready;
+    repaint();
+    onDrawing(ready);
+  }
+  map.on('style.load', () => setReady(true));
+  map.on('webglcontextlost', () => setReady(false));
+
+  // A tile that does not arrive leaves a blank until the connection is back.
   map.on('error', () => {});
+  const retryTiles = () => isReady && map.getSource(STREETS) && map.refreshTiles(STREETS);
+  window.addEventListener('online', retryTiles);
 
   const canvas = map.getCanvas();
   Object.assign(canvas.style, { cursor: isPicking ? 'crosshair' : 'grab', outlineOffset: '-3px' });
@@ -65,11 +76,14 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
       if (camera !== shown.camera) map.jumpTo(camera, ASKED);
       shown = { camera, size };
     },
-    paint(scene: Scene) {
-      tiles = scene.tiles;
-      map.setStyle(mapStyle(scene));
+    paint(next: Scene) {
+      scene = next;
+      repaint();
     },
-    close: () => map.remove(),
+    close() {
+      window.removeEventListener('online', retryTiles);
+      map.remove();
+    },
   };
 }
 

@@ -10,6 +10,8 @@ export interface MapMarker {
   label: string;
   face: ReactElement;
   selected?: boolean;
+  /** It gives way to the others in a crowd. */
+  faded?: boolean;
   onPress?: () => void;
 }
 
@@ -26,7 +28,7 @@ export interface TileSource extends DistrictMap {
 }
 
 export interface MapHandle {
-  zoomBy(steps: number): void;
+  zoomBy(steps: number, center?: Point): void;
   /** Goes back to `frame`. */
   reset(): void;
   /** Moves only if the point is out of view. */
@@ -42,5 +44,6 @@ export interface StreetMapProps {
   lines: MapLine[];
   /** The district's own streets. A phone draws its provider's instead. */
   tiles: TileSource | null;
+  reducedMotion: boolean;
   onPick?: (point: Point) => void;
 }

@@ -11,7 +11,8 @@ export function useCamera({ ref, frame }: StreetMapProps, size: Size) {
   const moveTo = (next: Camera) => setMoved({ from: frame, camera: next });
 
   useImperativeHandle(ref, () => ({
-    zoomBy: (steps) => moveTo({ ...camera, zoom: clampZoom(camera.zoom + steps) }),
+    zoomBy: (steps, center = camera.center) =>
+      moveTo({ center, zoom: clampZoom(camera.zoom + steps) }),
     reset: () => setMoved(undefined),
     reveal(point) {
       const place = projection(camera, size).toScreen(point);

@@ -31,12 +31,18 @@ const DIRECTIONS = {
 };
 const ORDINALS = (
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth ' +
-  'thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'
+  'thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth'
 ).split(' ');
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const COMPOUND_ORDINAL = new RegExp(
+  `(${TENS.join('|')})[ -]?(${ORDINALS.slice(0, 9).join('|')})`,
+  'g',
+);
 const STANDARD_FORMS = new Map([
   ...STREET_TYPES,
   ...Object.entries({ ...DIRECTIONS, no: 'n', so: 's', saint: 'st', rt: 'rte' }),
   ...ORDINALS.map((word, index) => [word, String(index + 1)] as const),
+  ...TENS.map((word, index) => [word.replace(/y$/, 'ieth'), `${index + 2}0`] as const),
 ]);
 
 export const ORDINAL = /^0*(\d+)(st|nd|rd|th)$/;
@@ -58,6 +64,10 @@ function spellingsIn(text: string): string[] {
     .replace(
       /\b(n|s|north|south)[. -]+(e|w|east|west)\b/g,
       (_, first, second) => first[0] + second[0],
+    )
+    .replace(
+      COMPOUND_ORDINAL,
+      (_, tens, ones) => `${TENS.indexOf(tens) + 2}${ORDINALS.indexOf(ones) + 1}th`,
     )
     .replace(/\bmc +/g, 'mc');
   return plain.match(/c\/o\b|\d\/\d|\d+-\d+[a-z]?\b|[\p{L}\d]+|[#,;\n]/gu) ?? [];

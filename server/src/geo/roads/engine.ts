@@ -1,5 +1,5 @@
 // Runs only in the router's process, since loading Valhalla fails where it has no binary.
-import { accessSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import type { Leg, Point } from '@porchlight/domain';
 import { Actor } from '@valhallajs/valhallajs';
 import { Semaphore } from 'async-mutex';
@@ -27,7 +27,9 @@ function noRoad(error: unknown): null {
 
 export function openEngine(mapFolder: string): RoadEngine {
   // With no graph Valhalla would answer "no road" to everything, and be believed.
-  accessSync(graphFolder(mapFolder));
+  if (!existsSync(graphFolder(mapFolder))) {
+    throw new Error(`There is no map in ${mapFolder}. Check DATA_DIR, or run import-map again.`);
+  }
   const actor = new Actor(valhallaConfig(mapFolder));
   // Tables leave a thread free, so that nobody's legs wait for one.
   const tableThreads = new Semaphore(ROUTER_THREADS - 1);

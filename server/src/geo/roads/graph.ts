@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecException } from 'node:child_process';
 import { rm, symlink, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join, resolve } from 'node:path';
@@ -12,16 +12,22 @@ export function valhallaConfig(mapFolder: string) {
   return { ...config, mjolnir: { ...config.mjolnir, tile_dir: graphFolder(mapFolder) } };
 }
 
-function buildTiles(args: string[], cwd: string) {
+const run = promisify(execFile);
+
+/** It is run directly, because the package's launcher reports a crash as a success. */
+async function findBuilder(): Promise<string> {
   const library = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
-  const command = [join(library, 'bin/valhalla-cli.js'), 'build_tiles', ...args];
-  return promisify(execFile)(process.execPath, command, { cwd });
+  const launcher = join(library, 'bin/valhalla-cli.js');
+  const { stdout } = await run(process.execPath, [launcher, 'print_bin_path']);
+  const builder = join(stdout.trim(), 'valhalla_build_tiles');
+  await run(builder, ['--version']);
+  return builder;
 }
 
 /** Builds the router's graph. Answers false on a machine that Valhalla has no binary for. */
 export async function buildGraph({ file, format }: Extract, mapFolder: string): Promise<boolean> {
-  const version = await buildTiles(['--version'], mapFolder).catch(() => null);
-  if (!version?.stdout) return false;
+  const builder = await findBuilder().catch(() => null);
+  if (!builder) return false;
 
   // Valhalla tells the format by the file's name.
   const [input, settings] = [
@@ -30,11 +36,12 @@ export async function buildGraph({ file, format }: Extract, mapFolder: string): 
   ];
   await symlink(resolve(file), input);
   await writeFile(settings, JSON.stringify(valhallaConfig(mapFolder)));
-  // Its launcher reports success even after a crash, which shows only in what it printed.
-  const { stderr } = await buildTiles(['--config', settings, input], mapFolder).catch(
-    (error: Error) => ({ stderr: error.message }),
+  await run(builder, ['--config', settings, input], { cwd: mapFolder }).catch(
+    (cause: ExecException) => {
+      const detail = cause.stderr?.trim() || `Valhalla ended with ${cause.signal ?? cause.code}.`;
+      throw new Error(`The roads in ${file} could not be prepared. ${detail}`, { cause });
+    },
   );
-  if (stderr) throw new Error(`The roads in ${file} could not be prepared. ${stderr.trim()}`);
   await Promise.all([rm(input), rm(settings)]);
   return true;
 }

@@ -1,5 +1,4 @@
-import { approximateHops, inChunks, measureRoute } from '@porchlight/domain';
-import type { Hop, Leg, Route } from '@porchlight/domain';
+import { approximateHops, inChunks, measureRoute, type Leg } from '@porchlight/domain';
 import type { Context, CoreContext } from '../../context';
 import { findRoutes, toRouteRow, toRoutes } from '../../routes/records';
 import { EVERY_DISTRICT } from '../../store/types';
@@ -8,14 +7,6 @@ import type { RoadEngine } from './protocol';
 
 const ROUTES_AT_A_TIME = 5;
 const ROUTES_PER_RETRY = 100;
-
-/** A leg that left a withdrawn stop has lost its start, so it cannot be measured again. */
-function hopsToAsk(route: Route): Hop[] {
-  const withdrawn = route.stops.filter((stop) => stop.withdrawn);
-  return approximateHops(route).filter(
-    ({ key }) => !withdrawn.some(({ id }) => key.startsWith(id)),
-  );
-}
 
 async function measureSome(
   context: CoreContext,
@@ -27,7 +18,7 @@ async function measureSome(
   const tables = context.store.scoped(scope);
   const waiting = { id: { in: ids }, awaitsRoads: true };
   const rows = await tables.routes.find(waiting);
-  const hops = (await toRoutes(tables, rows)).flatMap(hopsToAsk);
+  const hops = (await toRoutes(tables, rows)).flatMap(approximateHops);
   const legs = hops.length > 0 ? await engine.legs(hops) : [];
   const asked = new Set(hops.map(({ key }) => key));
   const roads = new Map(
@@ -47,7 +38,7 @@ async function measureSome(
     const measured = (await findRoutes(db, waiting)).map((before) => {
       const route = measureRoute(before, before, roads);
       audit({ action: 'route.measure', recordId: route.id });
-      const awaitsRoads = hopsToAsk(route).some(({ key }) => !asked.has(key));
+      const awaitsRoads = approximateHops(route).some(({ key }) => !asked.has(key));
       return { ...toRouteRow(route, stamp), awaitsRoads };
     });
     await db.routes.save(measured);
