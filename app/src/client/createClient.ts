@@ -79,6 +79,7 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
 
   async function forget(reason: EndReason) {
     if (!(await session.isCurrent())) return;
+    if (reason === 'expired') await workspace?.noteRecentWork().catch(() => {});
     await session.end(reason).finally(() => wipeCaches(device, namespace));
   }
 

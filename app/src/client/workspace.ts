@@ -12,10 +12,9 @@ import { KeptAssignments } from '../sync/keptAssignments';
 import { toPendingChanges, type View } from '../sync/newChanges';
 import { Outbox } from '../sync/outbox';
 import { createOverlay } from '../sync/overlay';
+import { noteRecentWork } from '../sync/recovery';
 import type { Vault } from '../sync/vault';
 import type { SaveOptions } from './types';
-
-const SYNC_LOCK = 'sync';
 
 interface WorkspaceParts {
   device: Device;
@@ -58,7 +57,7 @@ export class Workspace {
     const { newId } = device.crypto;
     const kept = (this.kept = new KeptAssignments(cache, outbox));
     this.exchange = new Exchange({ service, cache, outbox, kept, newId, now: () => this.now() });
-    this.earlier = new EarlierYears(cache, service, (work) => vault.exclusive(SYNC_LOCK, work));
+    this.earlier = new EarlierYears(cache, service, (work) => this.holdingSyncLock(work));
   }
 
   async open(): Promise<void> {
@@ -75,14 +74,13 @@ export class Workspace {
 
   /** Takes up what is stored, which another tab may have changed. */
   async catchUp(): Promise<void> {
-    const { cursor } = this.cache.head;
     await this.outbox.reload();
     await this.loadCurrentWork();
-    if (this.cache.head.cursor !== cursor) this.earlier.refetch().catch(() => {});
+    this.earlier.refetch().catch(() => {});
   }
 
   sync(): Promise<void> {
-    return this.parts.vault.exclusive(SYNC_LOCK, async () => {
+    return this.holdingSyncLock(async () => {
       await this.catchUp();
       await this.exchange.run();
       await this.outbox.removeFinishedDrafts();
@@ -108,6 +106,11 @@ export class Workspace {
     }));
   }
 
+  /** A restored server forgets sessions too, so a refused one may mean that outcomes were lost. */
+  noteRecentWork(): Promise<void> {
+    return noteRecentWork(this.cache, this.outbox, this.now());
+  }
+
   discardRefused(changeId: string): Promise<void> {
     return this.outbox.edit(({ refused }) => ({
       refused: refused.filter(({ change }) => change.id !== changeId),
@@ -120,6 +123,10 @@ export class Workspace {
     const others = () => cache.head.unopenedIds.filter((id) => id !== assignmentId);
     // At worst the mark comes back.
     cache.update(() => ({ head: { unopenedIds: others() } })).catch(() => {});
+  }
+
+  private holdingSyncLock(work: () => Promise<void>): Promise<void> {
+    return this.parts.vault.exclusive(`sync/${this.cache.head.user.id}`, work);
   }
 
   private loadCurrentWork(): Promise<void> {

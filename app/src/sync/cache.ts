@@ -1,6 +1,6 @@
 // The device's copy of the server's records. Shelves are written first and the head, with its
 // cursor, last: after a crash between them the feed sends the same records again.
-import { refuse, unique, type FeedPage, type WorkingSet } from '@porchlight/domain';
+import { compareText, refuse, unique, type FeedPage, type WorkingSet } from '@porchlight/domain';
 import type { Device } from '../platform/device.types';
 import { readHead, writeHead, type CacheHead } from './cacheHead';
 import { isLive, KINDS, labelOf, Shelves, type Kind, type Shelved } from './shelves';
@@ -8,11 +8,15 @@ import { CACHE, isStorageFull, type Vault } from './vault';
 
 export interface CacheUpdate extends Partial<Pick<FeedPage, Kind | 'removed'>> {
   head?: Partial<CacheHead>;
+  /** These records are the whole of that shed year. */
+  fetchedYear?: string;
 }
 
 type ShelfTest = (shelf: ReturnType<typeof labelOf> & { live: boolean }) => boolean;
 
 export class Cache {
+  /** The shed years that are whole in memory. */
+  readonly fetchedYears = new Set<string>();
   private readonly shelves = new Shelves();
 
   constructor(
@@ -53,13 +57,14 @@ export class Cache {
   /** Shows the update at once, and resolves when it is stored. */
   update(plan: () => CacheUpdate): Promise<void> {
     return this.locked(async () => {
-      const { head, removed, ...records } = plan();
+      const { head, removed, fetchedYear, ...records } = plan();
       const { cursor } = this.head;
       for (const kind of KINDS) await this.readFor(kind, records[kind], removed?.[kind]);
       const metDamage = this.head.cursor !== cursor;
       for (const kind of KINDS)
         this.shelves.update(kind, records[kind] ?? [], removed?.[kind] ?? []);
       this.head = { ...this.head, ...head, ...(metDamage && { cursor: '' }) };
+      if (fetchedYear) this.fetchedYears.add(fetchedYear);
       await this.readFor('assignments', [], this.routedIds);
       this.onChange();
       await this.store();
@@ -92,10 +97,14 @@ export class Cache {
     // It was wiped at sign-out, and a late reply must not bring any of it back.
     if (!stored) throw refuse.noSession();
     if (stored.revision === known.revision) return;
+    // Another tab's sync leaves no news of records that only this one holds, so they must go.
+    const hasSynced = known.cursor !== stored.cursor;
+    if (hasSynced) this.fetchedYears.clear();
     const isStale = (shelf: string) =>
-      this.shelves.unsaved.has(shelf) ||
-      known.shelves[shelf]?.revision !== stored.shelves[shelf]?.revision ||
-      (known.cursor !== stored.cursor && stored.shedYears.includes(labelOf(shelf).year));
+      stored.shedYears.includes(labelOf(shelf).year)
+        ? hasSynced
+        : this.shelves.unsaved.has(shelf) ||
+          known.shelves[shelf]?.revision !== stored.shelves[shelf]?.revision;
     const names = unique([...this.shelves.names, ...Object.keys(stored.shelves)]);
     await this.read(names.filter(isStale), stored);
   }
@@ -124,9 +133,8 @@ export class Cache {
     const revision = this.device.crypto.newId();
     try {
       // Oldest first, so that a year being shed makes its room before the rest need it.
-      const yearFirst = (shelf: string) => labelOf(shelf).year + shelf;
       const unsaved = [...this.shelves.unsaved].sort((a, b) =>
-        yearFirst(a) < yearFirst(b) ? -1 : 1,
+        compareText(labelOf(a).year, labelOf(b).year),
       );
       for (const shelf of unsaved) await this.storeShelf(shelf, revision);
       await writeHead(this.vault, { ...this.head, revision });

@@ -5,7 +5,7 @@ import { joinPages } from './feedPages';
 
 /** Loads an advocate's earlier records: from storage, or from the server once their year is shed. */
 export class EarlierYears {
-  private readonly fetched = new Set<string>();
+  private readonly picked = new Set<string>();
 
   constructor(
     private readonly cache: Cache,
@@ -15,36 +15,36 @@ export class EarlierYears {
   ) {}
 
   async loadYear(year: string): Promise<void> {
+    this.picked.add(year);
     await this.cache.load((shelf) => shelf.year === year);
-    if (this.shedYears.includes(year) && !this.fetched.has(year)) await this.fetch(year);
+    if (this.isMissing(year)) await this.betweenSyncs(() => this.fetch(year));
   }
 
   async loadAssignments(ids: string[]): Promise<void> {
     await this.cache.loadAssignments(ids);
-    for (const year of [...this.shedYears].reverse()) {
+    for (const year of [...this.cache.head.shedYears].reverse()) {
       if (ids.some((id) => !this.cache.records.assignments.has(id))) await this.loadYear(year);
     }
   }
 
-  /** Another tab's sync carries no news of records that only this one holds. */
+  /** Brings back the shed years that the cache let go when another tab synced. */
   async refetch(): Promise<void> {
-    for (const year of [...this.fetched]) await this.fetch(year);
+    for (const year of this.picked) if (this.isMissing(year)) await this.loadYear(year);
   }
 
-  private get shedYears(): string[] {
-    const { user, shedYears } = this.cache.head;
-    return user.role === 'advocate' ? shedYears : [];
+  private isMissing(year: string): boolean {
+    const { head, fetchedYears } = this.cache;
+    return (
+      head.user.role === 'advocate' && head.shedYears.includes(year) && !fetchedYears.has(year)
+    );
   }
 
-  private fetch(year: string): Promise<void> {
-    this.fetched.delete(year);
-    return this.betweenSyncs(async () => {
-      let feed: FeedPage | undefined;
-      do feed = joinPages(feed, await this.service.pull({ year, since: feed?.cursor }));
-      while (feed.more);
-      const { assignments, routes } = feed;
-      await this.cache.update(() => ({ assignments, routes }));
-      this.fetched.add(year);
-    });
+  private async fetch(year: string): Promise<void> {
+    if (!this.isMissing(year)) return;
+    let feed: FeedPage | undefined;
+    do feed = joinPages(feed, await this.service.pull({ year, since: feed?.cursor }));
+    while (feed.more);
+    const { assignments, routes } = feed;
+    await this.cache.update(() => ({ assignments, routes, fetchedYear: year }));
   }
 }

@@ -1,4 +1,4 @@
-import type { PendingChange } from '@porchlight/domain';
+import type { ChangeResult, FeedPage, PendingChange } from '@porchlight/domain';
 import type { Outbox } from './outbox';
 
 const NOTHING_SAID = {
@@ -8,6 +8,16 @@ const NOTHING_SAID = {
   result: null,
   notes: '',
 };
+
+/** A full load names no removals, so there a refusal is the only news of an erasure. */
+export function erasedIds(feed: FeedPage, batch: PendingChange[], results: ChangeResult[]) {
+  const refused = batch.flatMap(({ entity, payload }, index) =>
+    entity === 'attempt' && results[index]?.error?.code === 'student_erased'
+      ? payload.assignmentId
+      : [],
+  );
+  return [...(feed.erased ?? []), ...refused];
+}
 
 /**
  * The one case in which the user's words are dropped: the district has erased the student. A queued

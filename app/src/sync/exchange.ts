@@ -1,15 +1,15 @@
 // One sync: send the queue in batches, read the feed to its end, store it, and only then let the
 // answered changes leave the queue. Stopping between any two steps costs only a repeat.
-import { byId, MAX_BATCH_LENGTH, recordsNamedBy } from '@porchlight/domain';
+import { byId, MAX_BATCH_LENGTH } from '@porchlight/domain';
 import type { ChangeResult, FeedPage, Instant, PendingChange, Role } from '@porchlight/domain';
 import { unreachable } from '../api/http';
 import type { SyncService } from '../services/syncService';
 import type { Cache } from './cache';
-import { forgetErased } from './erasure';
+import { erasedIds, forgetErased } from './erasure';
 import { cacheUpdateFor, joinPages } from './feedPages';
 import type { KeptAssignments } from './keptAssignments';
-import type { Outbox } from './outbox';
-import { lostChanges } from './recovery';
+import type { Outbox, OutboxContents } from './outbox';
+import { requeueLostWork } from './recovery';
 
 // At three bytes a character this still passes a proxy's usual limit of 1 MB.
 const MAX_BATCH_CHARACTERS = 250_000;
@@ -31,7 +31,9 @@ interface Reading {
   feed?: FeedPage;
 }
 
-function nextBatch(pending: PendingChange[]): PendingChange[] {
+function nextBatch({ pending, unconfirmed }: OutboxContents): PendingChange[] {
+  // Whatever the server turns out to have lost must go first.
+  if (unconfirmed.length > 0) return [];
   let size = 0;
   return pending.slice(0, MAX_BATCH_LENGTH).filter((change, index) => {
     size += JSON.stringify(change).length;
@@ -47,10 +49,10 @@ export class Exchange {
   async run(): Promise<void> {
     const { outbox } = this.parts;
     do {
-      const batch = nextBatch(outbox.contents.pending);
+      const batch = nextBatch(outbox.contents);
       try {
         const { feed, isFullLoad, results } = await this.converse(batch);
-        await this.receive(feed, isFullLoad);
+        await this.receive(feed, isFullLoad, erasedIds(feed, batch, results));
         if (batch.length > 0) await this.settle(results);
       } catch (error) {
         if (batch.length > 0) await this.countTry(batch).catch(() => {});
@@ -60,9 +62,11 @@ export class Exchange {
   }
 
   private async converse(batch: PendingChange[]) {
-    const { cursor, user } = this.parts.cache.head;
+    const { cache, outbox } = this.parts;
+    const { cursor, user } = cache.head;
     if (this.reading?.cacheCursor !== cursor) {
-      this.reading = { cacheCursor: cursor, since: cursor, role: user.role };
+      const since = outbox.contents.unconfirmed.length > 0 ? '' : cursor;
+      this.reading = { cacheCursor: cursor, since, role: user.role };
     }
     const { reading } = this;
     const { results, ...first } = await this.request(reading, batch);
@@ -84,33 +88,19 @@ export class Exchange {
     const request = { since: feed?.cursor ?? since, records: role === 'advocate' };
     if (batch.length === 0) return { ...(await service.pull(request)), results: [] };
     const changes = batch.map(({ id, entity, payload }) => ({ id, entity, payload }));
-    const reply = await service.push({ ...request, changes, sentAt: now() });
-    if (!batch.every(({ id }, index) => reply.results[index]?.id === id)) throw unreachable();
+    const reply = await service.push({ ...request, changes, sentAt: now(), unlessReset: true });
+    const isAnswered = batch.every(({ id }, index) => reply.results[index]?.id === id);
+    if (!isAnswered && !reply.reset) throw unreachable();
     return reply;
   }
 
-  private async receive(feed: FeedPage, isFullLoad: boolean): Promise<void> {
+  private async receive(feed: FeedPage, isFullLoad: boolean, erased: string[]): Promise<void> {
     const { cache, outbox, kept, now } = this.parts;
     if (feed.user.role === 'coordinator') kept.noteDeleted(feed.removed.assignments);
     // Both come before the cursor moves, after which nothing would call for them again.
-    if (isFullLoad) await this.queueLostChanges(feed);
-    if (feed.erased?.length) await forgetErased(outbox, feed.erased);
+    if (isFullLoad) await requeueLostWork(this.parts, feed.assignments, now());
+    if (erased.length > 0) await forgetErased(outbox, erased);
     await cache.update(() => cacheUpdateFor(cache, feed, { isFullLoad, now: now() }));
-  }
-
-  private async queueLostChanges(feed: FeedPage): Promise<void> {
-    const { cache, outbox, now, newId } = this.parts;
-    await cache.load(() => true);
-    const cached = cache.records.assignments.values();
-    const lost = lostChanges(cached, feed.assignments, cache.head, now());
-    await outbox.edit(({ pending, refused }) => {
-      const held = [...pending, ...refused.map(({ change }) => change)];
-      const heldIds = held.map(({ id, payload }) => ('id' in payload ? payload.id : id));
-      const again = lost
-        .filter(({ payload }) => !heldIds.includes(payload.id))
-        .map((change) => ({ ...change, id: newId(), createdAt: now(), tries: 0 }));
-      return { pending: [...again, ...pending] };
-    });
   }
 
   private settle(results: ChangeResult[]): Promise<void> {

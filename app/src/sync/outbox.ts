@@ -1,7 +1,13 @@
 // The user's unsent work: the queue, Needs attention and drafts. The first two share one entry, so
 // a change moves between them in a single write. Every edit starts from the stored copy, under a
 // lock, because another tab may have written since.
-import { Refusal, type ErrorBody, type Instant, type PendingChange } from '@porchlight/domain';
+import {
+  Refusal,
+  type ErrorBody,
+  type Instant,
+  type NewChange,
+  type PendingChange,
+} from '@porchlight/domain';
 import { dequal } from 'dequal';
 import { isStorageFull, type Vault } from './vault';
 
@@ -14,15 +20,26 @@ export interface RefusedChange {
   refusedAt: Instant;
 }
 
+/** Its payload has the id of the attempt or revision that it made. */
+export type SentChange = NewChange<'attempt' | 'revision'>;
+
 export interface OutboxContents {
   pending: PendingChange[];
   refused: RefusedChange[];
+  /** Sent work that the next full load must look for, since the cache that held it is gone. */
+  unconfirmed: SentChange[];
   lastSentAt: Instant | null;
   /** Drafts that became changes. Noted with the change, so that no crash can bring one back. */
   finishedDrafts: string[];
 }
 
-const EMPTY: OutboxContents = { pending: [], refused: [], lastSentAt: null, finishedDrafts: [] };
+const EMPTY: OutboxContents = {
+  pending: [],
+  refused: [],
+  unconfirmed: [],
+  lastSentAt: null,
+  finishedDrafts: [],
+};
 
 interface OutboxParts {
   vault: Vault;

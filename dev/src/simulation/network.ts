@@ -37,8 +37,8 @@ async function reachServer(world: World, user: UserRow, request: Request): Promi
   }
   const reply = await server.send(request);
   if (reply.status > 401) world.problems.push(`${request.url} answered ${reply.body}`);
-  if (reply.status === 200 && request.body) {
-    noteArrivals(world, user, JSON.parse(request.body).changes ?? []);
+  if (request.body && JSON.parse(reply.body || '{}').results?.length > 0) {
+    noteArrivals(world, user, JSON.parse(request.body).changes);
   }
   return reply;
 }

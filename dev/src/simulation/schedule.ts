@@ -20,6 +20,7 @@ const MISHAPS: Record<string, (device: Device, client: Client) => unknown> = {
   'signed out': (_, client) => void client.signOut(),
   'clock wrong': ({ clock, world }) => (clock.aheadMs = (world.dice.below(7) - 3) * DAY_MS),
   'tokens expired': ({ world }) => world.db.accessTokens.remove({}),
+  'session ended': ({ world, user }) => world.db.sessions.remove({ userId: user.id }),
   'cursors pruned': ({ world }) => world.db.cursorTokens.remove({}),
 };
 

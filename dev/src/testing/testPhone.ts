@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { gunzipSync } from 'node:zlib';
 import { createClient, type Client, type SaveOptions } from '@porchlight/app/client';
 import { createTabs } from '@porchlight/app/platform/tabs';
+import { Vault } from '@porchlight/app/sync/vault';
 import type { Credentials } from '@porchlight/domain';
 import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { ManualClock, MemoryStorage, testCrypto } from './hardware';
@@ -95,12 +95,44 @@ export class TestPhone {
 
   /** All that storage holds, decrypted. */
   async storedText() {
-    const texts = [...this.storage.entries].map(async ([key, value]) => {
-      const [, namespace, owner] = /^((?:[^/]*\/){3}).*(@.*)$/.exec(key) ?? [];
-      if (!owner) return value;
-      const cipher = await testCrypto.cipherFor(`${namespace}key${owner}`);
-      return gunzipSync(await cipher.open(Buffer.from(value, 'base64'))).toString();
-    });
-    return (await Promise.all(texts)).join('\n');
+    const entries = await this.sealedEntries();
+    return JSON.stringify(await Promise.all(entries.map(({ vault, name }) => vault.read(name))));
   }
+
+  /** Rewrites the stored entries whose name matches. Undefined leaves one unreadable. */
+  async tamperWith(names: RegExp, change: (value: unknown) => unknown) {
+    for (const { vault, name, key } of await this.sealedEntries()) {
+      if (!names.test(name)) continue;
+      const value = change(await vault.read(name));
+      await (value ? vault.write(name, value) : this.storage.setItem(key, 'damaged'));
+    }
+  }
+
+  private sealedEntries() {
+    const device = { storage: this.storage, crypto: testCrypto };
+    const found = [...this.storage.entries.keys()].map((key) =>
+      /^((?:[^/]*\/){3})(.*)@(.*)$/.exec(key),
+    );
+    return Promise.all(
+      found.filter(Boolean).map(async ([key, namespace, name, userId]) => ({
+        key,
+        name,
+        vault: await Vault.open(device, namespace, userId),
+      })),
+    );
+  }
+}
+
+/** A network on which one request reaches the server, and its reply waits for `release`. */
+export function heldReply() {
+  let [arrive, release] = [() => {}, () => {}];
+  const arrived = new Promise<void>((resolve) => (arrive = resolve));
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const network: Network = async (send) => {
+    const reply = await send();
+    arrive();
+    await released;
+    return reply;
+  };
+  return { network, arrived, release };
 }

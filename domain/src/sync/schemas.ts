@@ -72,4 +72,5 @@ export const batchSchema = feedRequestSchema.append<BatchRequest>({
     .required(),
   // However wrong the device's clock is, its notes must get through.
   sentAt: Joi.string().max(40),
+  unlessReset: Joi.boolean(),
 });

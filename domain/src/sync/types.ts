@@ -85,6 +85,8 @@ export interface BatchRequest extends FeedRequest {
   changes: { id: string; entity: string; payload: unknown }[];
   /** The device's clock as it sent this. */
   sentAt?: Instant;
+  /** Apply nothing if the feed must start again: the device may first have lost work to resend. */
+  unlessReset?: boolean;
 }
 
 /** It carries the feed's next page when the request had `since`. */

@@ -25,8 +25,11 @@ const NO_NEWS: News = { assignments: [], routes: [], removed: { assignments: [],
 
 const comparePositions = (a: Position, b: Position) => a.stamp - b.stamp || compareText(a.id, b.id);
 
-async function isKnown(db: Db, district: DistrictRow, { token }: Cursor) {
-  return token === district.token || Boolean(await db.cursorTokens.first({ id: token }));
+/** Null unless the cursor comes from this database's own history. */
+export async function knownCursor(db: Db, district: DistrictRow, since = '') {
+  const cursor = decodeFeedCursor(since);
+  if (!cursor || cursor.token === district.token) return cursor;
+  return (await db.cursorTokens.first({ id: cursor.token })) ? cursor : null;
 }
 
 function rowsAfter(db: Db, caller: Caller, from: Position | null, request: FeedRequest) {
@@ -93,8 +96,7 @@ export async function readFeed(
   const { user, district } = caller;
   const { counter, token } = district;
   const db = context.store.scoped(caller.scope);
-  const offered = since ? decodeFeedCursor(since) : null;
-  const from = offered && (await isKnown(db, district, offered)) ? offered : null;
+  const from = await knownCursor(db, district, since);
 
   const isCurrent = from?.id === LAST_ID && from.stamp >= counter;
   const { end, ...news } = isCurrent ? NO_NEWS : await newsAfter(db, caller, from, request);

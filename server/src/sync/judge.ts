@@ -75,7 +75,11 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
   const lateNote = lateNoteWith(hearing, input.id);
   const author = (recorded ?? lateNote?.attempt)?.createdBy ?? work.user.id;
   const isElsewhere = recorded && !lateNote && recorded.assignmentId !== input.assignmentId;
-  if (author !== work.user.id || isElsewhere) throw refuse.idTaken();
+  if (author !== work.user.id || isElsewhere) {
+    throw work.assignments.has(input.assignmentId)
+      ? refuse.idTaken()
+      : refuse.notFound('assignment');
+  }
   if (recorded && lateNote && !hasEverSaid(recorded, input.notes)) {
     throw refuse.conflict('already_filed', 'This note was filed as you first wrote it.');
   }

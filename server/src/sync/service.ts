@@ -2,7 +2,7 @@ import type { BatchReply, BatchRequest, FeedPage, FeedRequest } from '@porchligh
 import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { applyQueued } from './batch';
-import { readFeed } from './feed';
+import { knownCursor, readFeed } from './feed';
 
 // Coordinators need only a rough "last sync", and an idle sync should cost no write.
 const LAST_SYNC_PRECISION_MS = 5 * 60_000;
@@ -27,10 +27,13 @@ export async function push(
   caller: Caller,
   batch: BatchRequest,
 ): Promise<BatchReply> {
+  const db = context.store.scoped(caller.scope);
+  if (batch.unlessReset && batch.since && !(await knownCursor(db, caller.district, batch.since))) {
+    return { results: [], ...(await pull(context, caller, batch)) };
+  }
   const { results, assignmentIds } = await applyQueued(context, caller, batch);
   await noteSync(context, caller);
   if (batch.since === undefined) return { results };
-  const db = context.store.scoped(caller.scope);
   // Read again, so that the page reaches the changes just made.
   const district = (await db.districts.first({})) ?? caller.district;
   const page = await readFeed(context, { ...caller, district }, batch);
