@@ -6,7 +6,7 @@ import type { Row, TableKind } from './types';
 
 const SLICE_BYTES = 128 * 1024;
 const SEPARATORS = [',', '\t', ';', '|'];
-const SEPARATOR_LINE = /^"?sep=(.)/i;
+const SEPARATOR_LINE = /^"?sep=([,;|\t:~^])/i;
 const STRAY_QUOTE = 'A quote mark (") on this line is not closed. Remove it, or add its partner.';
 
 const notText = () => unreadableFile(`This file is not saved as UTF-8 text. ${SAVE_AS_CSV}`);
@@ -43,9 +43,9 @@ function* linesOf(slices: Iterable<Uint8Array>): Generator<string> {
 
 /** Papa takes a quote for plain text unless it opens its cell, and would split what it holds. */
 function withoutSpaceBeforeQuotes(text: string, delimiter: string): string {
-  return text.replace(/(^|[^ ]) +(?="(?!"[^,;|\t\n]))/g, (spaced, before: string) =>
-    ['', '\n', delimiter].includes(before) ? before : spaced,
-  );
+  if (!text.includes(' "')) return text;
+  const quotedCell = new RegExp(`(^|[\n${delimiter}]) *((?:"[^"]*")+)`, 'g');
+  return text.replace(quotedCell, '$1$2');
 }
 
 /** The one that the file declares, or else the one under which it has the best header. */

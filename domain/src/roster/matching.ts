@@ -1,8 +1,7 @@
-import { groupBy } from '../common';
-import { numberKeyOf, studentNumberMatcher } from '../students';
+import { groupBy, searchWords } from '../common';
+import { numberKeyOf, studentName, studentNumberMatcher } from '../students';
 import type { Student, StudentChanges, StudentInput } from '../students';
 import { missingDetails, rosterChanges, studentInputOf, type ReplacedDetail } from './merging';
-import { sameName } from './sameness';
 import type { RosterChunk, RosterEntry, RosterResult } from './types';
 
 export type RosterStep =
@@ -17,10 +16,12 @@ const problem = (message: string): Planned => ({
   result: { status: 'problem', message },
 });
 
-const couldBe = ({ firstName, lastName }: RosterEntry, student: Student) =>
-  (!firstName && !lastName) ||
-  sameName(firstName, student.firstName) ||
-  sameName(lastName, student.lastName);
+/** A wholly different name means a wrong number, which would give one child another's history. */
+function couldBe(entry: RosterEntry, student: Student): boolean {
+  if (!entry.firstName || !entry.lastName || entry.lastName === student.lastName) return true;
+  const known = searchWords(studentName(student));
+  return searchWords(studentName(entry)).some((word) => known.includes(word));
+}
 
 /** What to do with each entry, given the students whose numbers could match. */
 export function planRoster(
@@ -41,9 +42,9 @@ export function planRoster(
   }
 
   function update(entry: RosterEntry, student: Student, zerosRestored: boolean): Planned {
-    if (zerosRestored && !couldBe(entry, student)) {
+    if (!couldBe(entry, student)) {
       return problem(
-        `${entry.studentNumber} differs only in leading zeros from ${student.studentNumber}, who has another name. Check the number.`,
+        `Student ${student.studentNumber} is on record under another name. Check the number, or edit their name first.`,
       );
     }
     const changes = rosterChanges(student, entry, replacedFor.get(student.id) ?? []);

@@ -134,6 +134,14 @@ onBothStores('roster import', (server) => {
     expect(await everyone()).toMatchObject([{ ...corrected, address: '9 Oak Ave', ...OAK }]);
   });
 
+  test('a name can be corrected, but one child never replaces another', async () => {
+    await district.addStudent(SAM);
+    expect(await statuses('import', [{ ...SAM, firstName: 'Mai', lastName: 'Tran' }])).toEqual([
+      'problem',
+    ]);
+    expect(await statuses('import', [{ ...SAM, lastName: 'Tran' }])).toEqual(['changed']);
+  });
+
   test('dropped zeros are matched only where one student fits', async () => {
     for (const studentNumber of ['011', '022', '0022', '033', '044', '55'])
       await district.addStudent({ ...SAM, studentNumber });

@@ -18,7 +18,8 @@ export function SchoolNameFields({
     <Section title="School names">
       {codes.some(Boolean) && (
         <Text variant="secondary" color="muted">
-          This file has codes for its schools. Name them once, and Porchlight remembers.
+          This file has codes for its schools. Name them once, and Porchlight remembers. A school
+          left blank keeps its code.
         </Text>
       )}
       <View className="flex-row flex-wrap gap-x-3 gap-y-4">
@@ -26,7 +27,7 @@ export function SchoolNameFields({
           <TextField
             key={code}
             label={code ? `School ${code}` : 'School for new students who have none'}
-            placeholder={code}
+            placeholder="School name"
             autoCapitalize="words"
             maxLength={STUDENT_LIMITS.school}
             value={schoolNames.get(code) ?? ''}

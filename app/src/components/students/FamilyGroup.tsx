@@ -1,7 +1,7 @@
 import type { Student } from '@porchlight/domain';
 import { Group, GroupRow } from '../common';
 
-const dotted = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
+const dotted = (...parts: string[]) => parts.filter(Boolean).join(' · ');
 
 export function FamilyGroup({ student }: { student: Student }) {
   const { guardianName, guardianPhone, contacts, homeLanguage } = student;
@@ -17,8 +17,8 @@ export function FamilyGroup({ student }: { student: Student }) {
           key={index}
           icon={doNotContact ? 'ban' : 'people-outline'}
           tone={doNotContact ? 'danger' : 'accent'}
-          label={name}
-          detail={dotted(doNotContact && 'Do not contact', relationship, phone)}
+          label={doNotContact ? `${name} (do not contact)` : name}
+          detail={dotted(relationship, phone)}
         />
       ))}
       {homeLanguage !== '' && (

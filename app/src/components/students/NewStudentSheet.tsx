@@ -13,7 +13,7 @@ interface NewStudentSheetProps {
 }
 
 function detailsIn(searched: string): Partial<StudentInput> {
-  if (/\d/.test(searched)) return { studentNumber: searched };
+  if (/^\S*\d\S*$/.test(searched)) return { studentNumber: searched };
   const [firstName, ...rest] = searched.split(/\s+/);
   return rest.length > 0 && !searched.includes(',') ? { firstName, lastName: rest.join(' ') } : {};
 }

@@ -1,4 +1,5 @@
 import { gradeLabel, studentName, type Student } from '@porchlight/domain';
+import { useIsWide } from '../../hooks/useIsWide';
 import { PersonCard, Pill } from '../common';
 
 export const studentSummary = ({ studentNumber, grade, school }: Student) =>
@@ -12,6 +13,10 @@ interface StudentCardProps {
 }
 
 export function StudentCard({ student, ...card }: StudentCardProps) {
+  const { studentNumber, grade, school, address } = student;
+  const detail = useIsWide()
+    ? [studentSummary(student), address].filter(Boolean).join(' · ')
+    : `${gradeLabel(grade)} · #${studentNumber}\n${school}`;
   const pills = [
     student.safetyNote && <Pill key="safety" label="Safety note" tone="danger" icon="warning" />,
     student.lat === null && (
@@ -19,7 +24,7 @@ export function StudentCard({ student, ...card }: StudentCardProps) {
     ),
   ].filter(Boolean);
   return (
-    <PersonCard name={studentName(student)} detail={studentSummary(student)} {...card}>
+    <PersonCard name={studentName(student)} detail={detail} {...card}>
       {pills.length > 0 && pills}
     </PersonCard>
   );
