@@ -28,6 +28,7 @@ export function createApi(
   return {
     get: (url, params, config) => send({ ...config, method: 'GET', url, params }),
     post: (url, data = {}, config) => send({ ...config, method: 'POST', url, data }),
+    postSignedOut: (url, data, config) => http({ ...config, method: 'POST', url, data }),
     put: (url, data = {}, config) => send({ ...config, method: 'PUT', url, data }),
     patch: (url, data = {}, config) => send({ ...config, method: 'PATCH', url, data }),
     delete: (url) => send({ method: 'DELETE', url }),

@@ -9,6 +9,8 @@ type Send = <Reply>(path: string, body?: unknown, config?: AxiosRequestConfig) =
 export interface Api {
   get: <Reply>(path: string, query?: object, config?: AxiosRequestConfig) => Promise<Reply>;
   post: Send;
+  /** For the calls that come before signing in. */
+  postSignedOut: Send;
   put: Send;
   patch: Send;
   delete: (path: string) => Promise<void>;
