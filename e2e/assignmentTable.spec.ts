@@ -40,7 +40,7 @@ test('filters, order and the open record live in the URL, and the search does no
 
   await page.reload();
   await expect(tableRows(page)).toHaveText([/Abbot/]);
-  await expect(page.getByRole('region', { name: 'Assignment' })).toContainText('Sam Abbot');
+  await expect(page.getByRole('group', { name: 'Open assignment' })).toContainText('Sam Abbot');
   await expectAccessible(page);
   await button(page, 'Remove filter: Kindergarten').click();
   await expect(tableRows(page)).toHaveCount(3);
@@ -63,7 +63,7 @@ test('the table sorts, selects, opens and closes by keyboard', async ({ page, di
   await press('Tab', 'Space');
   await expect(page.getByRole('checkbox', { name: 'Select Sam Zeller' })).toBeChecked();
   await press('Tab', 'ArrowDown', 'ArrowDown', 'ArrowUp', 'Enter');
-  const detail = page.getByRole('region', { name: 'Assignment' });
+  const detail = page.getByRole('group', { name: 'Open assignment' });
   await expect(detail).toContainText('Sam Ñandú');
   await expect(detail).toBeFocused();
   await press('Escape');

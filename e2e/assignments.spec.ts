@@ -24,7 +24,7 @@ test('acceptance 5: picking 2023-24 lists only that year', async ({ page, distri
   await assign({ dueDate: '2024-07-01', student: { firstName: 'July' } });
   await ok(advocate.post(`/assignments/${finished.id}/attempts`, contact()));
   await signIn(page, advocate);
-  await expect(shown(page, '2 are still open in other years')).toBeVisible();
+  await expect(shown(page, '2 open assignments in other years')).toBeVisible();
   // After a restart, an earlier year's finished work has to be read from storage.
   await page.reload();
 

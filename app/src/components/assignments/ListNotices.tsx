@@ -22,7 +22,7 @@ function OtherYearsBanner({ list, listView: { view, change } }: ListNoticesProps
     <Banner
       tone="accent"
       icon="calendar-outline"
-      message={`${countOf(count, 'is', 'are')} still open in ${where}`}
+      message={`${countOf(count, 'open assignment')} in ${where}`}
       action={
         <Button
           small

@@ -19,8 +19,8 @@ export function SidePane({ width, className, onClose, children }: SidePaneProps)
   }
   return (
     <View
-      role="region"
-      aria-label="Assignment"
+      role="group"
+      aria-label="Open assignment"
       style={{ width }}
       className={`overflow-hidden border-line web:outline-none ${className}`}
       {...(Platform.OS === 'web' && { ref: pane, tabIndex: -1 as const, onKeyDown })}

@@ -47,13 +47,13 @@ function RouteTile({ route, onPress }: RouteLink) {
   const progress = route && progressOf(route);
   return (
     <Touchable
-      aria-label={`Today’s route, ${progress?.text ?? 'Plan one'}`}
+      aria-label={`Today’s route, ${progress?.text ?? 'Not planned'}`}
       onPress={onPress}
       className={clsx(TILE, 'grow-[6] border-transparent bg-accent-tint')}
     >
       <View className="flex-row items-center gap-2">
         <Text variant="title" color="accent">
-          {progress?.text ?? 'Plan one'}
+          {progress?.text ?? 'Not planned'}
         </Text>
         {progress && route.state === 'in_progress' && (
           <View className="flex-1">
