@@ -50,10 +50,10 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
 
   function onReach(online: boolean) {
     const queue = stores.queue.getState();
-    if (queue.online === online) return;
+    if (!workspace || queue.online === online) return;
     stores.queue.setState({ online });
     // Either the queue can go now, or the loop should start looking for the server.
-    if (workspace && !queue.syncing) void runSync();
+    if (!queue.syncing) void runSync();
   }
 
   async function sync() {
@@ -143,8 +143,9 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
     },
     syncNow: () => runSync().then(() => ending),
     networkChanged(connected) {
+      // Once signed in, only a reply from the server counts as being back.
+      if (!connected || !workspace) stores.queue.setState({ online: connected });
       if (connected) void runSync();
-      else stores.queue.setState({ online: false });
     },
     discardRefused: async (changeId) => signedIn().discardRefused(changeId),
     loadYear: async (year) => signedIn().earlier.loadYear(year),

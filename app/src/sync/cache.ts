@@ -1,5 +1,5 @@
-// The device's copy of the server's records. Shelves are written first and the head, with its
-// cursor, last: after a crash between them the feed sends the same records again.
+// The device's copy of the server's records. Storage has no transactions, so the head goes without
+// its cursor while shelves are being written: after a crash among them, the next sync loads all.
 import { compareText, refuse, unique, type FeedPage, type WorkingSet } from '@porchlight/domain';
 import type { Device } from '../platform/device.types';
 import { readHead, writeHead, type CacheHead } from './cacheHead';
@@ -10,6 +10,8 @@ export interface CacheUpdate extends Partial<Pick<FeedPage, Kind | 'removed'>> {
   head?: Partial<CacheHead>;
   /** These records are the whole of that shed year. */
   fetchedYear?: string;
+  /** Every shelf is stored anew, since a crash may have left the head wrong about any of them. */
+  isFullLoad?: boolean;
 }
 
 type ShelfTest = (shelf: ReturnType<typeof labelOf> & { live: boolean }) => boolean;
@@ -57,13 +59,14 @@ export class Cache {
   /** Shows the update at once, and resolves when it is stored. */
   update(plan: () => CacheUpdate): Promise<void> {
     return this.locked(async () => {
-      const { head, removed, fetchedYear, ...records } = plan();
+      const { head, removed, fetchedYear, isFullLoad, ...records } = plan();
       const { cursor } = this.head;
       for (const kind of KINDS) await this.readFor(kind, records[kind], removed?.[kind]);
       const metDamage = this.head.cursor !== cursor;
       for (const kind of KINDS)
         this.shelves.update(kind, records[kind] ?? [], removed?.[kind] ?? []);
       this.head = { ...this.head, ...head, ...(metDamage && { cursor: '' }) };
+      if (isFullLoad) this.shelves.markUnsaved(this.shelves.names);
       if (fetchedYear) this.fetchedYears.add(fetchedYear);
       await this.readFor('assignments', [], this.routedIds);
       this.onChange();
@@ -98,7 +101,7 @@ export class Cache {
     if (!stored) throw refuse.noSession();
     if (stored.revision === known.revision) return;
     // Another tab's sync leaves no news of records that only this one holds, so they must go.
-    const hasSynced = known.cursor !== stored.cursor;
+    const hasSynced = known.cursor !== stored.cursor || stored.cursor === '';
     if (hasSynced) this.fetchedYears.clear();
     const isStale = (shelf: string) =>
       stored.shedYears.includes(labelOf(shelf).year)
@@ -106,7 +109,7 @@ export class Cache {
         : this.shelves.unsaved.has(shelf) ||
           known.shelves[shelf]?.revision !== stored.shelves[shelf]?.revision;
     const names = unique([...this.shelves.names, ...Object.keys(stored.shelves)]);
-    await this.read(names.filter(isStale), stored);
+    await this.read(stored.cursor === '' ? names : names.filter(isStale), stored);
   }
 
   private readFor(kind: Kind, records: Shelved[] = [], ids: string[] = []): Promise<void> {
@@ -125,7 +128,7 @@ export class Cache {
     );
     names.forEach((shelf, index) => this.shelves.fill(shelf, contents[index] ?? []));
     const damaged = names.filter((_, index) => !contents[index]);
-    for (const shelf of damaged) this.shelves.unsaved.add(shelf);
+    this.shelves.markUnsaved(damaged);
     this.head = damaged.length > 0 ? { ...head, cursor: '' } : head;
   }
 
@@ -136,6 +139,7 @@ export class Cache {
       const unsaved = [...this.shelves.unsaved].sort((a, b) =>
         compareText(labelOf(a).year, labelOf(b).year),
       );
+      if (unsaved.length > 0) await this.withdrawCursor(revision);
       for (const shelf of unsaved) await this.storeShelf(shelf, revision);
       await writeHead(this.vault, { ...this.head, revision });
     } catch (error) {
@@ -144,6 +148,12 @@ export class Cache {
     }
     this.head = { ...this.head, revision };
     this.device.tabs.announce();
+  }
+
+  private async withdrawCursor(revision: string): Promise<void> {
+    const stored = (await readHead(this.vault)) ?? this.head;
+    await writeHead(this.vault, { ...stored, cursor: '', revision });
+    this.head = { ...this.head, revision };
   }
 
   private async storeShelf(shelf: string, revision: string): Promise<void> {
@@ -165,7 +175,7 @@ export class Cache {
     if (!year) return false;
     const shed = names.filter((shelf) => labelOf(shelf).year === year);
     await this.readMissing(shed);
-    for (const shelf of shed) this.shelves.unsaved.add(shelf);
+    this.shelves.markUnsaved(shed);
     this.head = { ...this.head, shedYears: [...this.head.shedYears, year] };
     return true;
   }

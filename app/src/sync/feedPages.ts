@@ -57,6 +57,7 @@ export function cacheUpdateFor(
     assignments,
     routes,
     removed,
+    isFullLoad,
     head: { cursor, user, district, unopenedIds, reachedAt: now },
   };
 }

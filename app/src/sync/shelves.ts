@@ -69,13 +69,24 @@ export class Shelves {
   }
 
   update(kind: Kind, records: Shelved[], removedIds: string[]): void {
-    const before = this.all(kind);
-    const changed = records.filter((record) => !dequal(before.get(record.id), record));
-    for (const id of [...removedIds, ...changed.map((record) => record.id)]) {
-      const old = before.get(id);
-      if (old) this.edit(shelfOf(old)).delete(id);
+    const shelves = this.names.filter((shelf) => shelf.startsWith(kind));
+    const takeOff = (id: string, except?: string) => {
+      for (const shelf of shelves) {
+        if (shelf !== except && this.loaded.get(shelf)?.has(id)) this.edit(shelf).delete(id);
+      }
+    };
+    for (const id of removedIds) takeOff(id);
+    for (const record of records) {
+      const shelf = shelfOf(record);
+      // A route's date can move it to another year.
+      if (kind === 'routes') takeOff(record.id, shelf);
+      const held = this.loaded.get(shelf)?.get(record.id);
+      if (!dequal(held, record)) this.edit(shelf).set(record.id, record);
     }
-    for (const record of changed) this.edit(shelfOf(record)).set(record.id, record);
+  }
+
+  markUnsaved(shelves: string[]): void {
+    for (const shelf of shelves) this.unsaved.add(shelf);
   }
 
   private edit(shelf: string): Map<string, Shelved> {
