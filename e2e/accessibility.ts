@@ -7,7 +7,7 @@ const CONTROLS =
 const SMALLEST_TARGET = 44;
 
 async function violations(page: Page) {
-  const results = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+  const results = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze();
   return results.violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -28,6 +28,7 @@ function smallTargets(page: Page) {
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html.dark')).toHaveCount(Number(colorScheme === 'dark'));
     await expect.poll(() => violations(page), `${page.url()}, ${colorScheme}`).toEqual([]);
   }
   expect(await smallTargets(page), `Targets under 44 points on ${page.url()}`).toEqual([]);

@@ -5,7 +5,7 @@ import type { PageDefinition } from './pages';
 import { pagesFor } from './tabs';
 
 const pathsOf = (pages: [string, PageDefinition][]) =>
-  Object.fromEntries(pages.map(([name, { path, parse }]) => [name, { path, parse }]));
+  Object.fromEntries(pages.map(([name, { path, alias, parse }]) => [name, { path, alias, parse }]));
 
 /** A deep link opens above the first page, so that Back always has somewhere to go. */
 export function linkingFor(role: Role | undefined): LinkingOptions<StackParams> {

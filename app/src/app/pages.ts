@@ -16,6 +16,7 @@ export interface PageDefinition<Props = object> {
   /** For the browser's tab and history, so never a student's name. */
   title: string;
   path: string;
+  alias?: string[];
   /** Reads the URL's parameters that are not text. */
   parse?: Record<string, (value: string) => unknown>;
   access: Role | 'staff' | 'signedOut';

@@ -30,6 +30,11 @@ option {
   outline-offset: -1px;
 }
 
+/* A field's ring goes round its box, icons included. */
 :is(input, textarea, select):focus-visible:not([tabindex='-1']) {
-  outline-color: var(--accent);
+  outline: none;
+}
+
+:is(input, textarea)[dir]::placeholder {
+  color: var(--muted);
 }

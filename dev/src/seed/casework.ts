@@ -50,7 +50,7 @@ export function makeOutcome(
   const reason = chance.pick(
     Object.keys(CONTACT_NOTES).slice(0, chance.between(2, 9)),
   ) as AbsenceReason;
-  const followUp = contactMade && chance.percent(12);
+  const followUp = contactMade && chance.percent(25);
   return {
     at,
     contactMade,

@@ -12,7 +12,7 @@ import { createChance, type Chance } from './chance';
 const YEARS = 3;
 // The first families all have an open visit with the first advocate: the sample file names some,
 // and the routes take others.
-const FAMILIES_AWAITING_A_VISIT = 26;
+const FAMILIES_AWAITING_A_VISIT = 30;
 const FAMILIES_REFERRED_TWICE = 30;
 
 /** A day in an academic year, counted back from today or from an earlier year's last school day. */
@@ -24,7 +24,7 @@ export function dueDateIn(yearsAgo: number, daysAgo: number, today: PlainDate): 
 }
 
 export function likelyStatus(chance: Chance, isRecent: boolean): AssignmentStatus {
-  if (isRecent) return chance.percent(50) ? 'assigned' : 'completed';
+  if (isRecent) return chance.percent(40) ? 'assigned' : 'completed';
   return chance.percent(85) ? 'completed_closed' : 'pending_closed';
 }
 
@@ -54,7 +54,7 @@ export function makeDemoCasework(
       const awaitsVisit = yearsAgo === 0 && index < FAMILIES_AWAITING_A_VISIT;
       if (yearsAgo > 0 && chance.percent(15)) return [];
       const daysAgo = awaitsVisit
-        ? chance.between(-12, 4)
+        ? chance.between(-16, 2)
         : chance.between(-5, yearsAgo ? 270 : 125);
       const story = {
         coordinator,

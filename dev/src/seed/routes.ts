@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, planStopOrder, pointOf, straightTable } from '@porchlight/domain';
+import { addDays, groupBy, planStopOrder, pointOf, straightTable } from '@porchlight/domain';
 import type { AssignmentDetail, NewChange, PlainDate, Point, User } from '@porchlight/domain';
 import { scopeOf, type Context } from '@porchlight/server/context';
 import { applyNow } from '@porchlight/server/sync/batch';
@@ -32,7 +32,10 @@ export async function seedRoutes(
   const district = await context.store.scoped(scope).districts.first({});
   if (!district) throw new Error('The district must exist before its routes.');
   const start = { lat: office.lat, lng: office.lng, label: 'District office' };
-  const unplanned = [...visits];
+  // Siblings are left for whoever tries the demo to plan.
+  const unplanned = [...groupBy(visits, ({ student }) => student.address).values()]
+    .filter((household) => household.length === 1)
+    .flat();
 
   for (const { name, daysFromToday, stops, visited } of ROUNDS) {
     const chosen = unplanned.splice(0, stops);

@@ -1,11 +1,9 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Mail } from '@porchlight/server/mail/mailer';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-
-const PATIENCE_MS = 20_000;
+import { takeMail } from './codes';
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailbox(port = 0) {
@@ -22,14 +20,7 @@ export async function startMailbox(port = 0) {
   });
   await once(smtp.listen(port, '127.0.0.1'), 'listening');
 
-  /** Waits for a mail to that address, and takes it out of the box. */
-  async function take(to: string): Promise<Mail> {
-    for (const started = Date.now(); Date.now() - started < PATIENCE_MS; await sleep(25)) {
-      const index = mails.findIndex((mail) => mail.to === to);
-      if (index >= 0) return mails.splice(index, 1)[0];
-    }
-    throw new Error(`No mail reached ${to}.`);
-  }
+  const take = (to: string) => takeMail(mails, to);
   const stop = () => new Promise<void>((done) => smtp.close(done));
   return { url: `smtp://127.0.0.1:${smtp.server.address().port}`, mails, take, stop };
 }

@@ -19,7 +19,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps)
       onPress={onPress}
       className={clsx(
         'min-h-11 justify-center rounded-[14px] border px-4 py-2',
-        selected ? 'border-accent-solid bg-accent-solid' : 'border-outline bg-card',
+        selected ? 'border-accent-solid bg-accent-solid' : 'border-line bg-fill',
       )}
     >
       <Text variant={selected ? 'label' : 'secondary'} color={selected ? 'on-solid' : 'ink'}>

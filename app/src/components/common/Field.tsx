@@ -55,6 +55,7 @@ export function InputBox({ invalid, children }: { invalid?: boolean; children: R
     <View
       className={clsx(
         'min-h-12 flex-row items-center rounded-xl border',
+        'web:-outline-offset-1 web:outline-accent web:focus-within:outline web:focus-within:outline-2',
         invalid ? 'border-danger' : 'border-outline',
       )}
     >
