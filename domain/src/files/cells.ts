@@ -70,7 +70,9 @@ export function valueIn(row: Row, column: Column | undefined): string {
 
 /** Undoes what a spreadsheet does to digits that it takes for an amount. */
 export function digitsIn(row: Row, column: Column | undefined, what: string): string {
-  const text = valueIn(row, column).normalize('NFKC');
+  const written = valueIn(row, column);
+  if (/^[\d-]*$/.test(written)) return written;
+  const text = written.normalize('NFKC');
   if (SCIENTIFIC.test(text)) {
     throw new RowFault(
       `Excel turned the ${what} into ${text} (scientific notation) and lost digits. Format the column as Text and export it again.`,

@@ -1,4 +1,4 @@
-import { searchWords, withoutUndefined, type StudentFilters } from '@porchlight/domain';
+import { searchWords, unique, withoutUndefined, type StudentFilters } from '@porchlight/domain';
 import { sql } from 'kysely';
 import { scopedCondition, type Sql } from '../store/postgresTable';
 import type { Scope, Where } from '../store/types';
@@ -29,11 +29,15 @@ export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
     if (after) query = query.where(sql<boolean>`("searchText", id) > (${sql.join(after)})`);
     return query.orderBy('searchText').orderBy('id').limit(limit).execute();
   },
-  withBareNumbers: (bareNumbers) =>
-    db
-      .selectFrom('students')
-      .selectAll()
-      .where(scopedCondition('students', scope))
-      .where(sql<boolean>`ltrim("numberKey", '0') = any(${bareNumbers})`)
-      .execute(),
+  // Until a new district has been analyzed, PostgreSQL takes it to be tiny and would scan all of
+  // it for each chunk of an import. "offset 0" makes it look the numbers up first.
+  async withBareNumbers(bareNumbers) {
+    const { rows } = await sql<StudentRow>`
+      select students.*
+      from unnest(${unique(bareNumbers)}::text[]) as bare,
+        lateral (select * from students where ltrim("numberKey", '0') = bare offset 0) as students
+      where ${scopedCondition('students', scope)}
+    `.execute(db);
+    return rows;
+  },
 });

@@ -1,7 +1,7 @@
 export const roster = `
 create index on students ("districtId", "searchText", id);
-create index on students ("districtId", ltrim("numberKey", '0'));
-create index on students ("districtId", school);
+create index on students (ltrim("numberKey", '0'));
+create index on students (school, "districtId");
 
 create table "rosterSettings" (
   "districtId" uuid not null references districts,
