@@ -1,11 +1,6 @@
 import type { Role } from '@porchlight/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DarkTheme,
-  DefaultTheme,
-  getFocusedRouteNameFromRoute,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColorScheme } from 'nativewind';
 import { useMemo } from 'react';
@@ -15,12 +10,10 @@ import { useIsWide } from '../hooks/useIsWide';
 import { BottomBar, SideBar } from '../layouts';
 import { usePalette } from '../theme';
 import { linkingFor } from './linking';
-import { destinationsFor, pagesFor } from './tabs';
+import { currentTab, destinationsFor, HOME, pagesFor } from './tabs';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-
-const HOME = 'Assignments';
 
 function Tabs() {
   const { role } = useSession().user;
@@ -73,21 +66,12 @@ export function Navigator({ role }: { role: Role | undefined }) {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         // Outside the stack, so that the side bar stays while a detail page is open.
-        layout={({
-          state: {
-            routes: [tabs],
-          },
-          navigation,
-          children,
-        }) => (
+        layout={({ state, navigation, children }) => (
           <View className="flex-1 flex-row bg-page">
-            {role && isWide && tabs && (
+            {role && isWide && (
               <SideBar
-                destinations={destinationsFor(
-                  role,
-                  true,
-                  getFocusedRouteNameFromRoute(tabs) ?? HOME,
-                  (screen) => navigation.navigate('Tabs', { screen, merge: true }, { pop: true }),
+                destinations={destinationsFor(role, true, currentTab(state.routes), (screen) =>
+                  navigation.navigate('Tabs', { screen, merge: true }, { pop: true }),
                 )}
               />
             )}

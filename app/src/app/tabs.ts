@@ -1,4 +1,5 @@
 import type { Role } from '@porchlight/domain';
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { IconName } from '../components/common';
 import type { TabParams } from '../hooks/navigation';
 import type { Destination } from '../layouts';
@@ -16,6 +17,8 @@ const TABS: Record<TabName, { idle: IconName; active: IconName; onPhoneUnder?: T
   Profile: { idle: 'person-outline', active: 'person' },
 };
 
+export const HOME: TabName = 'Assignments';
+
 const TAB_NAMES = Object.keys(TABS) as TabName[];
 
 /** The pages that this role may open, tabs apart from the rest. */
@@ -27,6 +30,13 @@ export function pagesFor(role: Role | undefined) {
     tabs: TAB_NAMES.flatMap((tab) => allowed.filter(([name]) => name === tab)),
     stack: allowed.filter(([name]) => !(name in TABS)),
   };
+}
+
+/** The tab whose path the top page is under, or else the one that it was opened from. */
+export function currentTab([tabs = {}, ...pages]: Partial<Route<string>>[]): string {
+  const section = PAGES[pages.at(-1)?.name ?? '']?.path.split('/')[0];
+  const owner = TAB_NAMES.find((tab) => PAGES[tab]?.path === section);
+  return owner ?? getFocusedRouteNameFromRoute(tabs) ?? HOME;
 }
 
 export function destinationsFor(
