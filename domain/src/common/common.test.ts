@@ -10,6 +10,7 @@ import {
   foldText,
   householdKey,
   instantAt,
+  searchWords,
   wallTimeIn,
 } from '.';
 
@@ -46,6 +47,11 @@ test('a wall time comes back unchanged, through daylight-saving changes too', ()
 
 test('search text loses case, accents and punctuation', () => {
   expect(foldText('  Đặng O’Neil-PEÑA, 100%_ ')).toBe('dang oneil pena 100');
+});
+
+test('a search for punctuation alone is not an empty search', () => {
+  expect(searchWords('  ')).toEqual([]);
+  expect(searchWords('%')).toEqual(['?']);
 });
 
 test('two spellings of a home are one household, and two units are not', () => {

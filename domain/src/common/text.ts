@@ -11,9 +11,11 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** The words of a search. They hold no punctuation, so none is a wildcard in SQL. */
+/** The words of a search. None holds a character that is a wildcard in SQL. */
 export function searchWords(query = ''): string[] {
-  return foldText(query).split(' ').filter(Boolean);
+  const words = foldText(query).split(' ').filter(Boolean);
+  // Punctuation alone finds nobody rather than everybody: no folded text holds a "?".
+  return words.length === 0 && query.trim() !== '' ? ['?'] : words;
 }
 
 export function compareText(a: string, b: string): number {
