@@ -40,6 +40,7 @@ test('acceptance 7: three visits make three pins, and legs that add up', async (
 
   await expect(pins(page)).toHaveText(['1', '2', '3']);
   await expect(shown(page, 'Total approx. 2.5 mi · 8 min')).toBeVisible();
+  await expect(page.getByTestId('drag-handle')).toHaveCount(3);
   const legs = (await stopCards(page).allInnerTexts()).map(milesIn);
   expect(legs.reduce((sum, leg) => sum + leg)).toBeCloseTo(2.5);
 

@@ -36,8 +36,11 @@ export interface Trip {
   approximate: boolean;
 }
 
-export type MileageTotals = Pick<Trip, 'miles' | 'doors' | 'approximate'> & { days: number };
-export type AdvocateMileage = MileageTotals & { id: string; name: string };
+export interface AdvocateMileage extends Pick<Trip, 'miles' | 'doors' | 'approximate'> {
+  id: string;
+  name: string;
+  days: number;
+}
 
 export const monthField = Joi.string()
   .pattern(/^2\d{3}-(0[1-9]|1[0-2])$/)
@@ -122,20 +125,14 @@ export function tripsIn(month: Month, routes: Iterable<Route>, timeZone: string)
     .sort(compareTrips);
 }
 
-export function mileageTotals(trips: Trip[]): MileageTotals {
-  return {
+export function mileageByAdvocate(all: Trip[]): AdvocateMileage[] {
+  return [...groupBy(all, ({ advocateId }) => advocateId)].map(([id, trips]) => ({
+    id,
+    name: trips[0].advocateName,
     miles: sumMiles(trips),
     doors: trips.reduce((total, { doors }) => total + doors, 0),
     days: unique(trips.map(({ date }) => date)).length,
     approximate: trips.some(({ approximate }) => approximate),
-  };
-}
-
-export function mileageByAdvocate(trips: Trip[]): AdvocateMileage[] {
-  return [...groupBy(trips, ({ advocateId }) => advocateId)].map(([id, own]) => ({
-    id,
-    name: own[0].advocateName,
-    ...mileageTotals(own),
   }));
 }
 

@@ -1,9 +1,12 @@
 import { sharedPoint, type Route } from '@porchlight/domain';
 import clsx from 'clsx';
-import { useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../common';
 import { RouteMap } from '../map/RouteMap';
+
+// Fifty pins take a while to draw, and a tap elsewhere should not wait for them.
+const SteadyMap = memo(RouteMap);
 
 interface MapBesideListProps {
   route: Route;
@@ -16,6 +19,7 @@ interface MapBesideListProps {
 export function MapBesideList({ children, ...map }: MapBesideListProps) {
   const { width, height } = useWindowDimensions();
   const isBeside = width > height;
+  const drawn = useDeferredValue(map.route);
   const [enlarged, setEnlarged] = useState(false);
   const phoneHeight = enlarged
     ? 'h-[70%]'
@@ -26,7 +30,7 @@ export function MapBesideList({ children, ...map }: MapBesideListProps) {
     <View className={clsx('flex-1', isBeside && 'flex-row-reverse')}>
       {(isBeside || sharedPoint(map.route.stops)) && (
         <View className={isBeside ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
-          <RouteMap {...map} className="flex-1" />
+          <SteadyMap {...map} route={drawn} className="flex-1" />
           {!isBeside && (
             <View className="absolute left-6 top-2 rounded-full border border-line bg-card">
               <IconButton

@@ -1,7 +1,7 @@
 import { lazy, Suspense, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
+import { holds, type DoorActions, type DoorRow } from '../../hooks/routes/useDoors';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { DoorCard, type RouteMode } from './DoorCard';
 import { keyOfRow, ROW_GAP, StopRows, type StopRowsProps } from './StopRows';
@@ -15,8 +15,8 @@ const DraggableStopRows = lazy(() =>
 );
 
 export interface StopListHandle {
-  /** Without a row, to the top. */
-  scrollTo: (row?: DoorRow) => void;
+  /** With null, to the top. */
+  scrollTo: (assignmentId: string | null) => void;
 }
 
 interface StopListProps {
@@ -41,10 +41,9 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
 
   // Rows are placed by animation, so their heights are known and their positions are not.
   useImperativeHandle(ref, () => ({
-    scrollTo(row) {
-      const above = row
-        ? [HEADER, ...latest.rows.slice(0, latest.rows.indexOf(row)).map(keyOfRow)]
-        : [];
+    scrollTo(assignmentId) {
+      const index = rows.findIndex((row) => holds(row, assignmentId));
+      const above = index < 0 ? [] : [HEADER, ...rows.slice(0, index).map(keyOfRow)];
       const y = above.reduce((sum, key) => sum + (heights.current.get(key) ?? 0) + ROW_GAP, 0);
       scroller?.scrollTo({ y: Math.max(0, y - 2 * ROW_GAP), animated });
     },

@@ -18,6 +18,9 @@ export interface DoorRow {
   drive: Drive;
 }
 
+export const holds = ({ door }: DoorRow, id: string | null) =>
+  door.some(({ assignmentId }) => assignmentId === id);
+
 export interface DoorActions {
   select: (door: Door) => void;
   openMenu: (door: Door) => void;
@@ -44,8 +47,7 @@ export function useDoors({ route, visits }: RouteDetail, arrive: DoorActions['ar
       })),
     [route, visits],
   );
-  const rowWith = (id: string | null) =>
-    rows.find(({ door }) => door.some(({ assignmentId }) => assignmentId === id));
+  const selected = rows.find((row) => holds(row, selectedId));
 
   const actions = useMemo(
     (): DoorActions => ({
@@ -64,5 +66,5 @@ export function useDoors({ route, visits }: RouteDetail, arrive: DoorActions['ar
     }),
     [edit, arrive],
   );
-  return { rows, rowWith, selectedId, select, sheet, setSheet, actions };
+  return { rows, selected, selectedId, select, sheet, setSheet, actions };
 }

@@ -1,5 +1,5 @@
 import { isUnfinished, type Door, type Route } from '@porchlight/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Banner, InlineEmpty } from '../../../components/common';
 import { AddStopsSheet } from '../../../components/routes/AddStopsSheet';
 import type { RouteMode } from '../../../components/routes/DoorCard';
@@ -41,7 +41,7 @@ export function RouteScreen({
   onDeleted,
 }: RouteScreenProps) {
   const optimizer = useOptimizer({ route, visits });
-  const { rows, rowWith, selectedId, select, sheet, setSheet, actions } = useDoors(
+  const { rows, selected, selectedId, select, sheet, setSheet, actions } = useDoors(
     { route, visits },
     onArrive,
   );
@@ -49,15 +49,17 @@ export function RouteScreen({
   const list = useRef<StopListHandle>(null);
 
   const mode = modeOf(route, readOnly);
-  const selected = rowWith(selectedId);
   const next = rows.find(({ door }) => mode === 'driving' && door[0].state === 'pending');
   const nextId = next?.door[0].assignmentId;
-  useEffect(() => list.current?.scrollTo(), [nextId]);
+  useEffect(() => list.current?.scrollTo(null), [nextId]);
 
-  function findStop(id: string) {
-    select(id);
-    list.current?.scrollTo(rowWith(id));
-  }
+  const findStop = useCallback(
+    (id: string) => {
+      select(id);
+      list.current?.scrollTo(id);
+    },
+    [select],
+  );
 
   return (
     <DetailPage
