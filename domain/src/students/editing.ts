@@ -18,7 +18,9 @@ function placedPin({ lat, lng }: StudentChanges): Pin | undefined {
 function settledPin(student: Student, changes: StudentChanges): Pin | undefined {
   const { lat, lng, pinPlaced } = student;
   const { address = student.address } = changes;
-  const moved = householdKey(address) !== householdKey(student.address);
+  const [home, newHome] = [householdKey(student.address), householdKey(address)];
+  // Adding the city or ZIP code is no reason to throw a placed pin away.
+  const moved = newHome !== home && !(pinPlaced && newHome.startsWith(`${home} `));
   // A whole record sent back with a new address still carries the old home's pin.
   const carriedOver = moved && changes.lat === lat && changes.lng === lng;
   if (changes.lat !== undefined && !carriedOver) return placedPin(changes);

@@ -95,7 +95,7 @@ onBothStores('students', (server) => {
     expect(student).toMatchObject({ ...PINS['9 Oak Ave'], pinPlaced: false });
     for (const [changes, pin] of [
       [placed, { ...placed, pinPlaced: true }],
-      [{ address: '9 oak avenue' }, { ...placed, pinPlaced: true }],
+      [{ address: '9 oak avenue, Salem' }, { ...placed, pinPlaced: true }],
       [
         { ...placed, address: '4 Elm Rd' },
         { ...PINS['4 Elm Rd'], pinPlaced: false },

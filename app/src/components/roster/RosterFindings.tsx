@@ -5,8 +5,6 @@ import { shareFile } from '../../platform/shareFile';
 import { LongGroup } from '../assignments/LongGroup';
 import { Banner, Button, Section, StatCard } from '../common';
 
-const figure = (count: number) => count.toLocaleString('en-US');
-
 const fieldLabel = (name: string) =>
   name === 'contacts' ? 'Other contacts' : ROSTER_FIELDS[name as RosterField].label;
 
@@ -17,40 +15,27 @@ const downloadProblems = (problems: Problem[]) =>
     bytes: csvFile([['line', 'cause'], ...problems.map(({ line, message }) => [line, message])]),
   });
 
-function Counts({ summary: { counts, problems } }: { summary: RosterSummary }) {
+const COUNT_LOOKS = {
+  new: { caption: 'New', icon: 'person-add-outline', tone: 'success' },
+  changed: { caption: 'Changed', icon: 'create-outline', tone: 'accent' },
+  unchanged: { caption: 'Unchanged', icon: 'checkmark', tone: 'muted' },
+  problems: { caption: 'Problems', icon: 'alert-circle-outline', tone: 'danger' },
+} as const;
+
+type Counted = keyof typeof COUNT_LOOKS;
+
+function CountRow({ names, counts }: { names: Counted[]; counts: Record<Counted, number> }) {
   return (
-    <View className="gap-3">
-      <View className="flex-row gap-3">
+    <View className="flex-row gap-3">
+      {names.map((name) => (
         <StatCard
-          icon="person-add-outline"
-          tone="success"
-          caption="New"
-          figure={figure(counts.new)}
+          key={name}
+          {...COUNT_LOOKS[name]}
+          {...(counts[name] === 0 && { tone: 'muted' })}
+          figure={counts[name].toLocaleString('en-US')}
           className="flex-1"
         />
-        <StatCard
-          icon="create-outline"
-          caption="Changed"
-          figure={figure(counts.changed)}
-          className="flex-1"
-        />
-      </View>
-      <View className="flex-row gap-3">
-        <StatCard
-          icon="checkmark"
-          tone="muted"
-          caption="Unchanged"
-          figure={figure(counts.unchanged)}
-          className="flex-1"
-        />
-        <StatCard
-          icon="alert-circle-outline"
-          tone={problems.length > 0 ? 'danger' : 'muted'}
-          caption="Problems"
-          figure={figure(problems.length)}
-          className="flex-1"
-        />
-      </View>
+      ))}
     </View>
   );
 }
@@ -64,9 +49,13 @@ export function RosterFindings({
   otherPeople?: number;
 }) {
   const { changedFields, zerosRestored, problems } = summary;
+  const counts = { ...summary.counts, problems: problems.length };
   return (
     <>
-      <Counts summary={summary} />
+      <View className="gap-3">
+        <CountRow names={['new', 'changed']} counts={counts} />
+        <CountRow names={['unchanged', 'problems']} counts={counts} />
+      </View>
       {zerosRestored > 0 && (
         <Banner
           tone="accent"

@@ -23,7 +23,7 @@ function MenuChip<Value>({
         onPress={() => setOpen(true)}
         className={clsx(
           'min-h-11 max-w-full flex-row items-center gap-1 rounded-[14px] border py-2 pl-4 pr-3',
-          isSet ? 'border-accent-solid bg-accent-solid' : 'border-line bg-card',
+          isSet ? 'border-accent-solid bg-accent-solid' : 'border-line bg-fill',
         )}
       >
         <Text

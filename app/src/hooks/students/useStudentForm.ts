@@ -67,7 +67,9 @@ export function useEditStudentForm(student: Student, onSaved: () => void): Stude
   const { students } = useClient().services;
   const [base, setBase] = useState(student);
 
-  async function save(valid: StudentInput) {
+  const form = useStudentForm(student, save, onSaved);
+
+  async function save(valid: StudentInput): Promise<Student> {
     const mine = Object.fromEntries(
       changedFields(base, valid).map((name) => [name, Reflect.get(valid, name)]),
     );
@@ -83,6 +85,5 @@ export function useEditStudentForm(student: Student, onSaved: () => void): Stude
       );
     }
   }
-  const form = useStudentForm(student, save, onSaved);
   return form;
 }

@@ -77,7 +77,7 @@ function NoStudents({ search, list, onImport }: StudentsScreenProps) {
 }
 
 export function StudentsScreen(props: StudentsScreenProps) {
-  const { search, list, ticking, onOpen, onNew, onImport, onAssign } = props;
+  const { list, ticking, onOpen, onNew, onImport, onAssign } = props;
   const offlineReason = useOfflineReason();
   const importing = {
     icon: 'cloud-upload-outline',
