@@ -1,10 +1,16 @@
 import type { Role } from '@porchlight/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColorScheme } from 'nativewind';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
+import { Platform, View } from 'react-native';
 import { useSession } from '../hooks/useClient';
 import { useIsWide } from '../hooks/useIsWide';
 import { BottomBar, SideBar } from '../layouts';
@@ -15,13 +21,25 @@ import { currentTab, destinationsFor, HOME, pagesFor } from './tabs';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+// A covered page does no work. In a browser it also has no size, and a list that measured its
+// rows then would draw every one of them.
+function WhileOnTop({ children }: { children: ReactNode }) {
+  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
+}
+
+// A phone keeps the page in view while the next slides over it, and `freezeOnBlur` waits for that.
+const screenLayout = Platform.select({
+  web: ({ children }: { children: ReactNode }) => <WhileOnTop>{children}</WhileOnTop>,
+});
+
 function Tabs() {
   const { role } = useSession().user;
   const isWide = useIsWide();
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={screenLayout}
       tabBar={({ state, navigation }) =>
         !isWide && (
           <BottomBar
@@ -64,7 +82,8 @@ export function Navigator({ role }: { role: Role | undefined }) {
       }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}
+        screenLayout={screenLayout}
         // Outside the stack, so that the side bar stays while a detail page is open.
         layout={({ state, navigation, children }) => (
           <View className="flex-1 flex-row bg-page">

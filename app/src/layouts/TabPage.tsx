@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton, Text } from '../components/common';
 import { useAttentionCount } from '../hooks/attention/useAttentionCount';
@@ -28,7 +28,7 @@ interface TabHeaderProps {
   actions?: ReactNode;
 }
 
-export function TabHeader({ lead, title, actions }: TabHeaderProps) {
+export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHeaderProps) {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
       <View className="flex-1">
@@ -43,7 +43,7 @@ export function TabHeader({ lead, title, actions }: TabHeaderProps) {
       <Bell />
     </View>
   );
-}
+});
 
 /** A tab's page. Its content scrolls by itself, in a List or a PageScroll. */
 export function TabPage({ children, ...header }: TabHeaderProps & { children: ReactNode }) {

@@ -35,6 +35,7 @@ option {
   outline: none;
 }
 
+:is(input, textarea)[dir]:placeholder-shown,
 :is(input, textarea)[dir]::placeholder {
   color: var(--muted);
 }

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TINT_CLASSES, usePalette, type ColorName, type Tone } from '../../theme';
 
@@ -12,9 +13,9 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 20, color = 'muted' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
-}
+});
 
 const TILE_SHAPES = {
   tile: { className: 'h-[42px] w-[42px] rounded-xl', iconSize: 20 },

@@ -1,5 +1,6 @@
 import { STATUS_LABELS, type AssignmentStatus } from '@porchlight/domain';
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useQueue } from '../../hooks/useClient';
 import { TINT_CLASSES, type Tone } from '../../theme';
@@ -12,7 +13,7 @@ interface PillProps {
   icon?: IconName;
 }
 
-export function Pill({ label, tone = 'muted', icon }: PillProps) {
+export const Pill = memo(function Pill({ label, tone = 'muted', icon }: PillProps) {
   return (
     <View
       className={clsx(
@@ -26,7 +27,7 @@ export function Pill({ label, tone = 'muted', icon }: PillProps) {
       </Text>
     </View>
   );
-}
+});
 
 const STATUS_TONES: Record<AssignmentStatus, Tone> = {
   assigned: 'accent',
@@ -35,9 +36,9 @@ const STATUS_TONES: Record<AssignmentStatus, Tone> = {
   pending_closed: 'warning',
 };
 
-export function StatusPill({ status }: { status: AssignmentStatus }) {
+export const StatusPill = memo(function StatusPill({ status }: { status: AssignmentStatus }) {
   return <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
-}
+});
 
 /** Shows only while a queued change names this assignment or route. */
 export function WaitingPill({ recordId }: { recordId: string }) {
