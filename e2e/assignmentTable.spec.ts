@@ -71,6 +71,25 @@ test('the table sorts, selects, opens and closes by keyboard', async ({ page, di
   await expect(button(page, /^Sam Ñandú/)).toBeFocused();
 });
 
+test('scrolling loads the next page, and opening a row there keeps its place', async ({
+  page,
+  district,
+}) => {
+  const { id, ...again } = await district.assign();
+  await ok(district.coordinator.post('/assignments/bulk', { assignments: Array(60).fill(again) }));
+  await district.assign({ student: { lastName: 'Zeller' } });
+  await signIn(page, district.coordinator);
+  await tableRows(page).first().hover();
+  const last = button(page, /^Sam Zeller/);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await last.click();
+  await expect(page.getByRole('group', { name: 'Open assignment' })).toContainText('Sam Zeller');
+  await expect(last).toBeInViewport();
+});
+
 test('a selection is reassigned, rescheduled and closed, with a result for each record', async ({
   page,
   district,

@@ -17,7 +17,7 @@ import type {
 import type Joi from 'joi';
 import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
-import { cursorReader, pageOf } from '../http/paging';
+import { cursorReader, encodeCursor } from '../http/paging';
 
 const anyText = field.text(8000).trim(false).allow('');
 
@@ -46,8 +46,10 @@ export async function listAssignments(
   async function readPage() {
     const ids = await db.queries.browsing.ids(filters, today, window);
     const found = byId(await findAssignments(db, { id: { in: ids } }));
-    const inOrder = ids.flatMap((id) => found.get(id) ?? []);
-    return pageOf(inOrder, limit, (assignment) => listPosition(assignment, sort));
+    // One may have been deleted between the two reads, so it is the ids that say if more follow.
+    const items = ids.flatMap((id) => found.get(id) ?? []).slice(0, limit);
+    const last = ids.length > limit && items.at(-1);
+    return { items, nextCursor: last ? encodeCursor(listPosition(last, sort)) : null };
   }
   const [page, counts] = await Promise.all([
     readPage(),

@@ -29,11 +29,14 @@ function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>
     onFromFile: () => navigation.navigate('BulkAssign'),
     disabledBecause: useOfflineReason(),
   };
-  const routeLink = {
-    route,
-    onPress: () =>
-      route ? navigation.navigate('Route', { id: route.id }) : navigation.navigate('Routes'),
-  };
+  const routeLink = useMemo(
+    () => ({
+      route,
+      onPress: () =>
+        route ? navigation.navigate('Route', { id: route.id }) : navigation.navigate('Routes'),
+    }),
+    [route, navigation],
+  );
   const screen = {
     greeting: `Hello, ${user.name.split(' ')[0]}`,
     ...{ list, listView, selection, onOpen },

@@ -1,6 +1,6 @@
 import { formatDate, gradeLabel, type AssignmentFilters } from '@porchlight/domain';
 import { View } from 'react-native';
-import type { ListView, SheetFilter } from '../../hooks/assignments/useListView';
+import type { ListSettings, SheetFilter } from '../../hooks/assignments/useListView';
 import { useAdvocates } from '../../hooks/team/useAdvocates';
 import { Button, Icon, Text, Touchable } from '../common';
 
@@ -37,17 +37,17 @@ function AdvocateChip({ id, onRemove }: { id?: string; onRemove: () => void }) {
 }
 
 /** Says what the Filters sheet is hiding, and takes each filter off with a tap. */
-export function ActiveFilters({ listView }: { listView: ListView }) {
-  const { view, sheetFilters, change, clear } = listView;
+export function ActiveFilters({ settings }: { settings: ListSettings }) {
+  const { chosen, sheetFilters, change, clear } = settings;
   if (sheetFilters.length === 0) return null;
   return (
     <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
       {sheetFilters.map((name) => {
         const remove = () => change({ [name]: undefined });
         return name === 'advocateId' ? (
-          <AdvocateChip key={name} id={view.advocateId} onRemove={remove} />
+          <AdvocateChip key={name} id={chosen.advocateId} onRemove={remove} />
         ) : (
-          <FilterChip key={name} label={LABELS[name](view)} onRemove={remove} />
+          <FilterChip key={name} label={LABELS[name](chosen)} onRemove={remove} />
         );
       })}
       <Button small look="link" label="Clear all" onPress={clear} />

@@ -42,11 +42,15 @@ export const AssignmentCard = memo(function AssignmentCard({
       <Text variant="secondary" color="muted">
         {[gradeLabel(grade), school].filter(Boolean).join(' · ')}
       </Text>
-      <View className="mt-1 flex-row flex-wrap gap-1.5">
+      <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
         <StatusPill status={status} />
         <AssignmentMarks assignment={assignment} today={today} />
         {withType && <Pill label={TYPE_LABELS[type]} />}
-        {isCoordinator && <Pill label={advocateName} icon="person" />}
+        {isCoordinator && (
+          <Text variant="caption" color="muted">
+            {advocateName}
+          </Text>
+        )}
       </View>
     </DatedCard>
   );

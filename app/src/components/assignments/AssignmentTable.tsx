@@ -1,15 +1,16 @@
 import { SORT_LABELS, type AssignmentDetail, type AssignmentSort } from '@porchlight/domain';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, RefreshControl, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, RefreshControl, useWindowDimensions, View } from 'react-native';
 import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
-import type { ListView } from '../../hooks/assignments/useListView';
+import { useIsScrolled } from '../../hooks/assignments/useIsScrolled';
+import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import type { Selection } from '../../hooks/assignments/useSelection';
 import { useSession } from '../../hooks/useClient';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToday } from '../../hooks/useToday';
 import { Icon, Text, Touchable } from '../common';
-import { cellStyle, columnsFor, STUDENT_COLUMN } from './tableColumns';
+import { cellStyle, columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
 
 interface AssignmentTableProps {
@@ -26,35 +27,39 @@ interface AssignmentTableProps {
 const TICK_WIDTH = 36;
 const EDGES_WIDTH = 14;
 
-function SortHeader({
-  sort,
-  listView,
-  style,
-}: {
+// A new search then refills the rows on the screen, which is far quicker than replacing them.
+const byPlace = (_: unknown, index: number) => String(index);
+
+interface SortHeaderProps {
   sort: AssignmentSort;
-  listView: ListView;
-  style: ViewStyle;
-}) {
-  const { view, change } = listView;
-  const isSorted = view.sort === sort;
-  const direction = view.descending ? 'descending' : 'ascending';
+  size: ColumnSize;
+  settings: ListSettings;
+}
+
+const SortHeader = memo(function SortHeader({
+  sort,
+  size,
+  settings: { chosen, change },
+}: SortHeaderProps) {
+  const isSorted = chosen.sort === sort;
+  const direction = chosen.descending ? 'descending' : 'ascending';
   return (
-    <View role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={style}>
+    <View role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={cellStyle(size)}>
       <Touchable
         aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
-        onPress={() => change({ sort, descending: (isSorted && !view.descending) || undefined })}
+        onPress={() => change({ sort, descending: (isSorted && !chosen.descending) || undefined })}
         className="min-h-11 flex-row items-center gap-1"
       >
         <Text variant="badge" color={isSorted ? 'accent' : 'muted'} className="shrink">
           {SORT_LABELS[sort]}
         </Text>
         {isSorted && (
-          <Icon name={view.descending ? 'arrow-down' : 'arrow-up'} size={14} color="accent" />
+          <Icon name={chosen.descending ? 'arrow-down' : 'arrow-up'} size={14} color="accent" />
         )}
       </Touchable>
     </View>
   );
-}
+});
 
 export function AssignmentTable({
   list,
@@ -72,6 +77,7 @@ export function AssignmentTable({
   const room =
     (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useWindowDimensions().fontScale;
   const columns = useMemo(() => columnsFor(room, isCoordinator), [room, isCoordinator]);
+  const { isScrolled, onScroll } = useIsScrolled();
   const rows = useRef<FlatList>(null);
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [listView.view]);
 
@@ -87,17 +93,25 @@ export function AssignmentTable({
             onPress={selection.toggleListed}
           />
         )}
-        <SortHeader sort="student" listView={listView} style={cellStyle(STUDENT_COLUMN)} />
-        {columns.map(({ sort, ...size }) => (
-          <SortHeader key={sort} sort={sort} listView={listView} style={cellStyle(size)} />
+        <SortHeader sort="student" size={STUDENT_COLUMN} settings={listView.settings} />
+        {columns.map((column) => (
+          <SortHeader
+            key={column.sort}
+            sort={column.sort}
+            size={column}
+            settings={listView.settings}
+          />
         ))}
       </View>
       {/* Not a FlashList: it reuses rows out of order, and Tab would follow that order. */}
       <FlatList
         ref={rows}
         data={list.items}
-        windowSize={3}
-        initialNumToRender={14}
+        keyExtractor={byPlace}
+        windowSize={isScrolled ? 5 : 1.5}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={10}
+        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
         onEndReached={list.loadMore}

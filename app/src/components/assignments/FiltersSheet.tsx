@@ -1,7 +1,7 @@
 import { assignmentFiltersSchema, refuse } from '@porchlight/domain';
 import type { AssignmentFilters } from '@porchlight/domain';
 import { View } from 'react-native';
-import { NO_SHEET_FILTERS, type ListView } from '../../hooks/assignments/useListView';
+import { NO_SHEET_FILTERS, type ListSettings } from '../../hooks/assignments/useListView';
 import { useSession } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, DateField, SelectField, SwitchRow } from '../common';
@@ -13,11 +13,17 @@ const schema = assignmentFiltersSchema.fork(['school', 'grade', 'advocateId'], (
   picked.empty(null),
 );
 
-export function FiltersSheet({ listView, onClose }: { listView: ListView; onClose: () => void }) {
+export function FiltersSheet({
+  settings,
+  onClose,
+}: {
+  settings: ListSettings;
+  onClose: () => void;
+}) {
   const { district, isCoordinator } = useSession();
-  const { view, change, clear } = listView;
-  const { school = null, grade = null, advocateId = null, dueFrom = '', dueTo = '' } = view;
-  const { overdue = false, followUpDue = false, studentId } = view;
+  const { chosen, change, clear } = settings;
+  const { school = null, grade = null, advocateId = null, dueFrom = '', dueTo = '' } = chosen;
+  const { overdue = false, followUpDue = false, studentId } = chosen;
 
   function apply({ overdue, followUpDue, ...filters }: AssignmentFilters) {
     if (filters.dueFrom && filters.dueTo && filters.dueTo < filters.dueFrom) {

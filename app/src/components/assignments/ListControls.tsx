@@ -1,31 +1,50 @@
 import type { AssignmentType } from '@porchlight/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
-import type { ListView } from '../../hooks/assignments/useListView';
+import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
 import { IconButton, optionsOf, SearchField, Segments } from '../common';
 import { FiltersSheet } from './FiltersSheet';
 import { YearPicker } from './YearPicker';
 
 const TYPES = optionsOf<AssignmentType>({ home_visit: 'Home Visits', phone_call: 'Phone Calls' });
 
+const TypeAndYear = memo(function TypeAndYear({ settings }: { settings: ListSettings }) {
+  return (
+    <View className="shrink grow basis-80 flex-row flex-wrap gap-2">
+      <View className="shrink grow basis-52">
+        <Segments
+          label="Type"
+          options={TYPES}
+          value={settings.chosen.type}
+          onChange={(type) => settings.change({ type })}
+        />
+      </View>
+      <YearPicker settings={settings} />
+    </View>
+  );
+});
+
+const FiltersButton = memo(function FiltersButton({ settings }: { settings: ListSettings }) {
+  const [isOpen, setOpen] = useState(false);
+  const inForce = settings.sheetFilters.length;
+  return (
+    <>
+      <IconButton
+        icon="options-outline"
+        label={inForce > 0 ? `Filters, ${inForce} on` : 'Filters'}
+        count={inForce}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <FiltersSheet settings={settings} onClose={() => setOpen(false)} />}
+    </>
+  );
+});
+
 /** Type, year, search and Filters: two rows on a phone, one where there is room. */
-export function ListControls({ listView }: { listView: ListView }) {
-  const { view, sheetFilters, change, search } = listView;
-  const [isFiltering, setFiltering] = useState(false);
-  const inForce = sheetFilters.length;
+export function ListControls({ listView: { view, settings, search } }: { listView: ListView }) {
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <View className="shrink grow basis-80 flex-row flex-wrap gap-2">
-        <View className="shrink grow basis-52">
-          <Segments
-            label="Type"
-            options={TYPES}
-            value={view.type}
-            onChange={(type) => change({ type })}
-          />
-        </View>
-        <YearPicker listView={listView} />
-      </View>
+      <TypeAndYear settings={settings} />
       <View className="shrink grow-[4] basis-64 flex-row items-center gap-2">
         <View className="flex-1">
           <SearchField
@@ -35,14 +54,8 @@ export function ListControls({ listView }: { listView: ListView }) {
             onChange={search}
           />
         </View>
-        <IconButton
-          icon="options-outline"
-          label={inForce > 0 ? `Filters, ${inForce} on` : 'Filters'}
-          count={inForce}
-          onPress={() => setFiltering(true)}
-        />
+        <FiltersButton settings={settings} />
       </View>
-      {isFiltering && <FiltersSheet listView={listView} onClose={() => setFiltering(false)} />}
     </View>
   );
 }

@@ -12,7 +12,8 @@ interface ListEmptyProps {
 const WORK = { home_visit: 'home visits', phone_call: 'phone calls', [ALL]: 'visits and calls' };
 
 export function ListEmpty({ list, listView, onAssignFromFile }: ListEmptyProps) {
-  const { view, isFiltered, change, clear } = listView;
+  const { view } = listView;
+  const { sheetFilters, change, clear } = listView.settings;
   if (!list.items) return <NotLoaded error={list.error} onRetry={list.refresh} />;
   if (list.summary?.isEmpty) {
     return (
@@ -32,6 +33,7 @@ export function ListEmpty({ list, listView, onAssignFromFile }: ListEmptyProps) 
       />
     );
   }
+  const isFiltered = sheetFilters.length > 0 || Boolean(view.q || view.status);
   const lookEverywhere = () => change({ year: ALL, type: ALL });
   return (
     <EmptyState

@@ -10,7 +10,13 @@ interface ListNoticesProps {
 }
 
 /** On July 1 the list turns to a new year, and June's open work must not vanish with the old. */
-function OtherYearsBanner({ list, listView: { view, change } }: ListNoticesProps) {
+function OtherYearsBanner({
+  list,
+  listView: {
+    view,
+    settings: { change },
+  },
+}: ListNoticesProps) {
   const others = Object.entries(list.summary?.openByYear ?? {}).filter(
     ([year]) => year !== view.year,
   );

@@ -1,7 +1,8 @@
 import { countOf, pendingStops, type Route, type WorkSummary } from '@porchlight/domain';
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { ALL, NO_SHEET_FILTERS, type ListView } from '../../hooks/assignments/useListView';
+import { ALL, NO_SHEET_FILTERS, type ListSettings } from '../../hooks/assignments/useListView';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Icon, ProgressBar, Text, Touchable } from '../common';
 
@@ -13,7 +14,7 @@ export interface RouteLink {
 
 interface TodayStripProps {
   summary?: WorkSummary;
-  listView: ListView;
+  settings: ListSettings;
   /** Only advocates have routes of their own. */
   routeLink?: RouteLink;
   className?: string;
@@ -67,9 +68,14 @@ function RouteTile({ route, onPress }: RouteLink) {
 }
 
 /** What needs doing today, from every year and of both types. Each tile leads to its list. */
-export function TodayStrip({ summary, listView, routeLink, className }: TodayStripProps) {
+export const TodayStrip = memo(function TodayStrip({
+  summary,
+  settings,
+  routeLink,
+  className,
+}: TodayStripProps) {
   if (!summary || summary.isEmpty) return null;
-  const { view, change, clear } = listView;
+  const { chosen, change, clear } = settings;
   const everything = { ...NO_SHEET_FILTERS, status: undefined, year: ALL, type: ALL } as const;
   return (
     <View
@@ -81,7 +87,7 @@ export function TodayStrip({ summary, listView, routeLink, className }: TodayStr
       {DUE_WORK.map(({ filter, label, icon, ...work }) => {
         const count = summary[work.count];
         const tone: Tone = count > 0 ? work.tone : 'muted';
-        const isShown = Boolean(view[filter] && !view.year && !view.type);
+        const isShown = Boolean(chosen[filter] && !chosen.year && !chosen.type);
         return (
           <Touchable
             key={filter}
@@ -108,4 +114,4 @@ export function TodayStrip({ summary, listView, routeLink, className }: TodayStr
       })}
     </View>
   );
-}
+});

@@ -1,23 +1,27 @@
 import { unique } from '@porchlight/domain';
 import { useState } from 'react';
-import { ALL, type ListView } from '../../hooks/assignments/useListView';
+import { ALL, type ListSettings } from '../../hooks/assignments/useListView';
 import { useSession } from '../../hooks/useClient';
 import { Icon, Text, Touchable } from '../common';
 import { OptionSheet } from '../modals';
 
-export function YearPicker({ listView: { view, currentYear, change } }: { listView: ListView }) {
+export function YearPicker({
+  settings: { chosen, currentYear, change },
+}: {
+  settings: ListSettings;
+}) {
   const { district } = useSession();
   const [isOpen, setOpen] = useState(false);
   const years = unique([...district.years, currentYear])
     .sort()
     .reverse();
-  const shown = view.year ?? 'All years';
+  const shown = chosen.year ?? 'All years';
   return (
     <>
       <Touchable
         aria-label={`Academic year, ${shown}`}
         onPress={() => setOpen(true)}
-        className="min-h-11 flex-row items-center gap-1 rounded-xl border border-line bg-card pl-3 pr-2"
+        className="min-h-11 flex-row items-center gap-1 rounded-xl border border-line bg-fill pl-3 pr-2"
       >
         <Text variant="label">{shown}</Text>
         <Icon name="chevron-down" size={16} />
@@ -29,7 +33,7 @@ export function YearPicker({ listView: { view, currentYear, change } }: { listVi
             ...years.map((year) => ({ value: year, label: year })),
             { value: ALL, label: 'All years' },
           ]}
-          value={view.year ?? ALL}
+          value={chosen.year ?? ALL}
           onChange={(year) => change({ year })}
           onClose={() => setOpen(false)}
         />

@@ -84,11 +84,9 @@ function useServerList(view: AssignmentView, enabled: boolean) {
   });
   // A record that changes between two pages can be on both.
   const items = useMemo(() => paged && [...byId(paged).values()], [paged]);
-  // The first sync starts the device's records afresh, so they are handed over again after it.
-  const hasSynced = useQueue((queue) => queue.cursor !== '');
   useEffect(() => {
     if (items?.length && !isStale) client.keepListed(items);
-  }, [client, items, isStale, hasSynced]);
+  }, [client, items, isStale]);
   const list: AssignmentList = {
     items,
     counts: firstPage?.counts,

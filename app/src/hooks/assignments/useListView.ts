@@ -3,6 +3,7 @@
 import { academicYearOf, assignmentViewSchema, check, validate } from '@porchlight/domain';
 import type { AssignmentView } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { AssignmentsParams } from '../navigation';
 import { useToday } from '../useToday';
 
@@ -25,12 +26,17 @@ export type SheetFilter = keyof typeof NO_SHEET_FILTERS;
 function viewOf(params: AssignmentsParams, currentYear: string): AssignmentView {
   const { year = currentYear, type = 'home_visit', sort = 'status' } = params;
   const asked = { ...params, sort, year: year === ALL ? '' : year, type: type === ALL ? '' : type };
-  const wrong = check(assignmentViewSchema, asked).fields ?? {};
-  const sound = Object.entries(asked).filter(([name]) => !(name in wrong));
+  const checked = check(assignmentViewSchema, asked);
+  if (!checked.fields) return checked.value;
+  const sound = Object.entries(asked).filter(([name]) => !(name in checked.fields));
   return validate(assignmentViewSchema, Object.fromEntries(sound));
 }
 
-const keyOf = (view: AssignmentView) => JSON.stringify(view, Object.keys(view).sort());
+const settingsIn = ({ q, status, ...settings }: AssignmentView) => settings;
+const keyOf = (view: AssignmentView) => JSON.stringify(view, Object.keys(settingsIn(view)).sort());
+
+/** The same object for as long as its fields are the same. */
+const useSteady = <Value>(value: Value) => useShallow((latest: Value) => latest)(value);
 
 export function useListView(
   params: AssignmentsParams | undefined,
@@ -41,26 +47,39 @@ export function useListView(
   // A link from another page brings its own filters, which an earlier search must not narrow.
   const [search, setSearch] = useState({ text: '', under: '' });
   const q = search.under === keyOf(linked) ? search.text : '';
-  const view = useMemo(() => ({ ...linked, q }), [linked, q]);
+  const chosen = useSteady(settingsIn(linked));
 
-  function change(changes: AssignmentsParams, text = q) {
-    setSearch({ text, under: keyOf(viewOf({ ...params, ...changes }, currentYear)) });
-    setParams(changes);
-  }
-  const sheetFilters = (Object.keys(NO_SHEET_FILTERS) as SheetFilter[]).filter(
-    (name) => view[name] !== undefined && view[name] !== false,
-  );
-  const unfiltered = { ...NO_SHEET_FILTERS, status: undefined, year: view.year, type: view.type };
+  const settings = useMemo(() => {
+    /** The search text stays unless `text` replaces it. */
+    function change(changes: AssignmentsParams, text?: string) {
+      const { year = ALL, type = ALL } = chosen;
+      const under = keyOf(viewOf({ ...chosen, year, type, ...changes }, currentYear));
+      setSearch((last) => ({
+        under,
+        text: text ?? (last.under === keyOf(chosen) ? last.text : ''),
+      }));
+      setParams(changes);
+    }
+    const { year, type } = chosen;
+    return {
+      chosen,
+      currentYear,
+      /** The names of those in force. */
+      sheetFilters: (Object.keys(NO_SHEET_FILTERS) as SheetFilter[]).filter(
+        (name) => chosen[name] !== undefined && chosen[name] !== false,
+      ),
+      change,
+      clear: () => change({ ...NO_SHEET_FILTERS, status: undefined, year, type }, ''),
+    };
+  }, [chosen, currentYear, setParams]);
+
   return {
-    view,
-    currentYear,
-    /** The names of those in force. */
-    sheetFilters,
-    isFiltered: sheetFilters.length > 0 || q !== '' || view.status !== undefined,
-    change,
+    view: useSteady({ ...linked, q }),
+    /** All but the search and the status, so that a keystroke or a chip redraws little else. */
+    settings,
     search: (text: string) => setSearch({ text, under: keyOf(linked) }),
-    clear: () => change(unfiltered, ''),
   };
 }
 
 export type ListView = ReturnType<typeof useListView>;
+export type ListSettings = ListView['settings'];

@@ -11,12 +11,13 @@ import { SelectionBar } from '../../../components/assignments/SelectionBar';
 import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
 import { AddButton, List } from '../../../components/common';
+import { useIsScrolled } from '../../../hooks/assignments/useIsScrolled';
 import { PageFrame, TabHeader } from '../../../layouts';
 import type { ListScreenProps } from './listScreenProps';
 
 /** It scrolls away with the list, to leave a phone's screen to the cards. */
 function Header({ greeting, list, listView, selection, routeLink, assigning }: ListScreenProps) {
-  const { view, change } = listView;
+  const { view, settings } = listView;
   return (
     <View className="gap-2 pb-3">
       <View className="-mx-4 -mb-2">
@@ -36,17 +37,13 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
       </View>
       <TodayStrip
         summary={list.summary}
-        listView={listView}
+        settings={settings}
         routeLink={routeLink}
         className="mb-1.5"
       />
       <ListControls listView={listView} />
-      <StatusChips
-        counts={list.counts}
-        value={view.status}
-        onChange={(status) => change({ status })}
-      />
-      <ActiveFilters listView={listView} />
+      <StatusChips counts={list.counts} listView={listView} />
+      <ActiveFilters settings={settings} />
       <ListNotices list={list} listView={listView} />
     </View>
   );
@@ -54,6 +51,7 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
 
 export function AssignmentCardsScreen(props: ListScreenProps) {
   const { list, listView, selection, assigning, onOpen } = props;
+  const { isScrolled, onScroll } = useIsScrolled();
   const ticked = selection.isActive ? selection.ids : undefined;
   const onPress = selection.isActive ? selection.toggle : onOpen;
   const withType = !listView.view.type;
@@ -77,6 +75,8 @@ export function AssignmentCardsScreen(props: ListScreenProps) {
         ListEmptyComponent={
           <ListEmpty list={list} listView={listView} onAssignFromFile={assigning?.onFromFile} />
         }
+        drawDistance={isScrolled ? 250 : 50}
+        onScroll={onScroll}
         onRefresh={list.refresh}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}

@@ -36,7 +36,7 @@ function Header({
   assigning,
   width,
 }: ListScreenProps & { width: number }) {
-  const { view, change } = listView;
+  const { view, settings } = listView;
   const actions = assigning && (
     <>
       <ListMenu
@@ -61,18 +61,17 @@ function Header({
         <View className="flex-row flex-wrap gap-x-4 gap-y-2">
           <StatusChips
             counts={list.counts}
-            value={view.status}
-            onChange={(status) => change({ status })}
+            listView={listView}
             className="shrink grow-[3] basis-80"
           />
           <TodayStrip
             summary={list.summary}
-            listView={listView}
+            settings={settings}
             routeLink={routeLink}
             className="shrink grow"
           />
         </View>
-        <ActiveFilters listView={listView} />
+        <ActiveFilters settings={settings} />
         <ListNotices list={list} listView={listView} />
       </View>
     </>
