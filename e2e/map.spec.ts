@@ -2,6 +2,7 @@ import { freePort, ok, signInAt, spawnServer } from '@porchlight/dev/testing';
 import { routerPids } from '@porchlight/dev/testing/routers';
 import { townAddresses, writeTown } from '@porchlight/dev/town/index';
 import { haversineMeters } from '@porchlight/domain';
+import mapColors from '../app/src/platform/map/mapColors.json' with { type: 'json' };
 import { expectAccessible } from './accessibility';
 import { test as base, button, expect, input, shown, signIn } from './fixtures';
 import { openRoute, pins, routeOnServer } from './routePage';
@@ -31,20 +32,36 @@ async function addRoute(district) {
   return route;
 }
 
+async function pixelsColored(page, color: string) {
+  const screenshot = (await page.screenshot()).toString('base64');
+  return page.evaluate(
+    async ([png, wanted]) => {
+      const image = await createImageBitmap(
+        new Blob([Uint8Array.from(atob(png), (byte) => byte.charCodeAt(0))]),
+      );
+      const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+      canvas.drawImage(image, 0, 0);
+      canvas.fillStyle = wanted;
+      canvas.fillRect(0, 0, 1, 1);
+      const pixels = new Uint32Array(
+        canvas.getImageData(0, 0, image.width, image.height).data.buffer,
+      );
+      return pixels.filter((pixel) => pixel === pixels[0]).length;
+    },
+    [screenshot, color],
+  );
+}
+
 test('acceptance 7: pins lie on the district’s own streets, and move with them', async ({
   page,
   district,
 }) => {
   const route = await addRoute(district);
   await page.setViewportSize(TABLET);
-  const tile = page
-    .context()
-    .waitForEvent('response', {
-      predicate: (reply) => reply.url().includes('/geo/tile') && reply.ok(),
-      timeout: 0,
-    });
   await openRoute(page, district.advocate, route);
-  await tile;
+  await expect
+    .poll(() => pixelsColored(page, mapColors.light.water), { timeout: 60_000 })
+    .toBeGreaterThan(1000);
   await expect(shown(page, CREDIT)).toBeVisible();
   await expect(pins(page)).toHaveText(['1', '2–3', '4']);
 

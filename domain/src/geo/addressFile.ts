@@ -47,8 +47,8 @@ function usableColumns(header: Row | undefined): AddressColumns {
 
 function degreesIn(row: Row, column: Column | undefined): number {
   const text = valueIn(row, column);
-  const degrees = Number(text.replace(',', '.').replace(/^[−–]/, '-'));
-  if (Number.isNaN(degrees)) throw new RowFault(`${quoted(text)} is not a coordinate.`);
+  const degrees = Number(text.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-'));
+  if (!Number.isFinite(degrees)) throw new RowFault(`${quoted(text)} is not a coordinate.`);
   if (degrees === 0) throw new RowFault('The coordinates are missing.');
   return degrees;
 }
@@ -85,7 +85,7 @@ function addressIn(row: Row, columns: AddressColumns): AddressPoint {
   return {
     number,
     street,
-    unit: text('unit'),
+    unit: text('unit').replace(/^(\d+)\.0$/, '$1'),
     city: text('city'),
     state: text('state'),
     zip,

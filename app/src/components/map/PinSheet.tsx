@@ -7,7 +7,7 @@ import {
 } from '@porchlight/domain';
 import type { Point } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useTileSource } from '../../hooks/map/useTileSource';
 import { useServices } from '../../hooks/useClient';
 import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
@@ -92,12 +92,18 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
         lines={NO_LINES}
         tiles={tiles}
         onPick={(point) => setPin(roundPoint(point))}
-        className="h-80"
+        className="h-[304px]"
       />
-      <Text role="status" variant="secondary" color="muted">
-        {pin && `The pin is at ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}. `}
-        {frame.length > 0 && HOW_TO}
-      </Text>
+      <View>
+        <Text role="status" variant="secondary">
+          {pin ? `The pin is at ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'No pin yet'}
+        </Text>
+        {frame.length > 0 && (
+          <Text variant="caption" color="muted">
+            {HOW_TO}
+          </Text>
+        )}
+      </View>
     </Sheet>
   );
 }

@@ -46,7 +46,8 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
 
   const center = (): Point => ({ lat: map.getCenter().lat, lng: map.getCenter().lng });
   map.on('move', (event) => {
-    if ('asked' in event) return;
+    // A new map also moves by itself, to its default view.
+    if ('asked' in event || !shown.camera) return;
     shown.camera = { center: center(), zoom: map.getZoom() };
     onMove(shown.camera);
   });
@@ -67,7 +68,11 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
   window.addEventListener('online', retryTiles);
 
   const canvas = map.getCanvas();
-  Object.assign(canvas.style, { cursor: isPicking ? 'crosshair' : 'grab', outlineOffset: '-3px' });
+  Object.assign(canvas.style, {
+    cursor: isPicking ? 'crosshair' : 'grab',
+    outlineOffset: '-2px',
+    borderRadius: '15px',
+  });
   canvas.addEventListener('keydown', ({ key }) => key === 'Enter' && onPress(center()));
 
   return {

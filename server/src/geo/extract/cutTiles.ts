@@ -2,8 +2,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import { flatten, groupBy, TILE_ZOOMS, type Point } from '@porchlight/domain';
+import { fromGeojsonVt, type Feature } from '@maplibre/vt-pbf';
+import { flatten, groupBy, inChunks, TILE_ZOOMS, type FlatPoint } from '@porchlight/domain';
 import geojsonvt from 'geojson-vt';
 import { tileFile, type Tile } from '../maps';
 import { drawingsOf, isRoad, type Drawing } from './drawings';
@@ -17,25 +17,64 @@ const CUTTING = {
   tolerance: 6,
   buffer: 128,
 };
-/** How far a building is taken to reach from its middle, as a share of a closest tile. */
-const BUILDING_REACH = 0.1;
+/** In widths of a closest tile. */
+const REACH = { road: 0.5, house: 0.05 };
 
-type Layers = Parameters<typeof fromGeojsonVt>[0];
+/** Houses far outnumber all else and need no simplifying, so they go straight into their tiles. */
+interface PlannedTile extends Tile {
+  /** Each is x, y, x, y… in the tile's own units. */
+  outlines: number[][];
+  numbers: [x: number, y: number, name: string][];
+}
 
-const tileKey = ({ z, x, y }: Tile) => `${z}/${x}/${y}`;
+/** Counted in closest tiles from the north-west of the world. */
+function onGrid([lng = 0, lat = 0]: number[]): FlatPoint {
+  const { x, y } = flatten({ lat, lng });
+  return { x: x * 2 ** TILE_ZOOMS.max, y: y * 2 ** TILE_ZOOMS.max };
+}
 
-/** The closest tiles that lie within `reach` tiles of a point. */
-function tilesAround(point: Point, reach: number): Tile[] {
-  const z = TILE_ZOOMS.max;
-  const span = (middle: number) => {
-    const [first, last] = [
-      Math.floor(middle * 2 ** z - reach),
-      Math.floor(middle * 2 ** z + reach),
-    ];
-    return Array.from({ length: last - first + 1 }, (_, step) => first + step);
-  };
-  const flat = flatten(point);
-  return span(flat.x).flatMap((x) => span(flat.y).map((y) => ({ z, x, y })));
+const inUnitsOf = (tile: Tile, { x, y }: FlatPoint): [number, number] => [
+  Math.round((x - tile.x) * EXTENT),
+  Math.round((y - tile.y) * EXTENT),
+];
+
+class TilePlan {
+  readonly tiles = new Map<number, PlannedTile>();
+
+  /** Plans the closest tiles within reach of a place, and the wider ones that hold them. */
+  around({ x, y }: FlatPoint, reach: number): PlannedTile[] {
+    const found = [];
+    for (let column = Math.floor(x - reach); column <= x + reach; column++) {
+      for (let row = Math.floor(y - reach); row <= y + reach; row++) {
+        found.push(this.include(TILE_ZOOMS.max, column, row));
+      }
+    }
+    return found;
+  }
+
+  addHouse({ tags, geometry, middle }: Shape): void {
+    const { building = 'no', 'addr:housenumber': number } = tags;
+    const polygons =
+      building !== 'no' && geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
+    if (!number && polygons.length === 0) return;
+    const place = onGrid([middle.lng, middle.lat]);
+    for (const tile of this.around(place, REACH.house)) {
+      if (number) tile.numbers.push([...inUnitsOf(tile, place), number]);
+      for (const [outline = []] of polygons) {
+        tile.outlines.push(outline.flatMap((corner) => inUnitsOf(tile, onGrid(corner))));
+      }
+    }
+  }
+
+  private include(z: number, x: number, y: number): PlannedTile {
+    const key = 4 ** z + y * 2 ** z + x;
+    const known = this.tiles.get(key);
+    if (known) return known;
+    if (z > TILE_ZOOMS.min) this.include(z - 1, x >> 1, y >> 1);
+    const tile = { z, x, y, outlines: [], numbers: [] };
+    this.tiles.set(key, tile);
+    return tile;
+  }
 }
 
 function cuttersFor(drawings: Drawing[]) {
@@ -47,55 +86,48 @@ function cuttersFor(drawings: Drawing[]) {
   });
 }
 
-/** Houses far outnumber all else, so they wait as text beside their tiles until those are cut. */
-function sortOut(shapes: Iterable<Shape>) {
-  const landscape: Drawing[] = [];
-  const tiles = new Map<string, Tile & { houses: string[] }>();
-
-  function include(tile: Tile) {
-    const known = tiles.get(tileKey(tile));
-    if (known) return known;
-    if (tile.z > TILE_ZOOMS.min) include({ z: tile.z - 1, x: tile.x >> 1, y: tile.y >> 1 });
-    const added = { ...tile, houses: [] as string[] };
-    tiles.set(tileKey(tile), added);
-    return added;
+function encodeTile(
+  { z, x, y, outlines, numbers }: PlannedTile,
+  cutters: ReturnType<typeof cuttersFor>,
+) {
+  const layers: Record<string, { features: Feature[] }> = {};
+  function add(layer: string, features: Feature[] = []) {
+    if (features.length > 0)
+      layers[layer] = { features: features.concat(layers[layer]?.features ?? []) };
   }
-
-  for (const shape of shapes) {
-    if (shape.geometry.type === 'LineString' && isRoad(shape)) {
-      const crossed = shape.geometry.coordinates.flatMap(([lng = 0, lat = 0]) =>
-        tilesAround({ lat, lng }, 0.5),
-      );
-      crossed.forEach(include);
-    }
-    for (const drawing of drawingsOf(shape)) {
-      if (drawing.layer === 'buildings' || drawing.layer === 'numbers') {
-        const house = JSON.stringify(drawing);
-        for (const tile of tilesAround(shape.middle, BUILDING_REACH))
-          include(tile).houses.push(house);
-      } else {
-        landscape.push(drawing);
-      }
-    }
+  add(
+    'buildings',
+    outlines.map((units) => ({
+      type: 3,
+      tags: {},
+      geometry: [inChunks(units, 2) as [number, number][]],
+    })),
+  );
+  add(
+    'numbers',
+    numbers.map(([east, south, name]) => ({ type: 1, tags: { name }, geometry: [[east, south]] })),
+  );
+  for (const { layer, minZoom, index } of cutters) {
+    if (minZoom <= z) add(layer, index.getTile(z, x, y)?.features as Feature[] | undefined);
   }
-  return { landscape: cuttersFor(landscape), tiles: tiles.values() };
+  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT }));
 }
 
 /** Cuts the tiles near a road or a house. Where there is none, a map enlarges a wider tile. */
 export async function cutTiles(shapes: Iterable<Shape>, folder: string): Promise<void> {
-  const { landscape, tiles } = sortOut(shapes);
-  for (const { houses, ...tile } of tiles) {
-    const layers: Layers = {};
-    const cutters = [...landscape, ...cuttersFor(houses.map((house) => JSON.parse(house)))];
-    for (const { layer, index } of cutters.filter(({ minZoom }) => minZoom <= tile.z)) {
-      const { features = [] } = (index.getTile(tile.z, tile.x, tile.y) ?? {}) as Partial<
-        Layers[string]
-      >;
-      if (features.length > 0)
-        layers[layer] = { features: features.concat(layers[layer]?.features ?? []) };
+  const plan = new TilePlan();
+  const drawings: Drawing[] = [];
+  for (const shape of shapes) {
+    if (shape.geometry.type === 'LineString' && isRoad(shape)) {
+      for (const corner of shape.geometry.coordinates) plan.around(onGrid(corner), REACH.road);
     }
+    plan.addHouse(shape);
+    drawings.push(...drawingsOf(shape));
+  }
+  const cutters = cuttersFor(drawings.splice(0));
+  for (const tile of plan.tiles.values()) {
     const file = tileFile(folder, tile);
     await mkdir(dirname(file), { recursive: true });
-    await writeFile(file, gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT })));
+    await writeFile(file, encodeTile(tile, cutters));
   }
 }

@@ -1,11 +1,10 @@
-// What the street map shows of each thing, in which layer, and from which zoom.
-import { TILE_ZOOMS } from '@porchlight/domain';
+// What the street map shows besides houses, in which layer, and from which zoom.
 import type { Feature, Geometry } from 'geojson';
 import type { Tags } from './elements';
 import type { Shape } from './readExtract';
 
 export interface Drawing {
-  layer: 'roads' | 'water' | 'streams' | 'grounds' | 'buildings' | 'places' | 'numbers';
+  layer: 'roads' | 'water' | 'streams' | 'grounds' | 'places';
   minZoom: number;
   feature: Feature;
 }
@@ -23,7 +22,6 @@ const RULES: Record<Shape['geometry']['type'], Rule[]> = {
     ['waterway', /^(stream|canal)$/, 'streams', 'water', 12],
   ],
   MultiPolygon: [
-    ['building', /^(?!no$)/, 'buildings', 'building', 14],
     ['natural', /^(water|bay)$/, 'water', 'water', 6],
     ['waterway', /^riverbank$/, 'water', 'water', 6],
     ['landuse', /^reservoir$/, 'water', 'water', 6],
@@ -53,13 +51,12 @@ export function drawingsOf({ tags, geometry, middle }: Shape): Drawing[] {
   const draw = (layer: Drawing['layer'], minZoom: number, shape: Geometry, properties = {}) =>
     drawings.push({ layer, minZoom, feature: { type: 'Feature', geometry: shape, properties } });
 
-  const { name = '', 'addr:housenumber': number } = tags;
-  if (number) draw('numbers', TILE_ZOOMS.max, spot, { name: number });
+  const { name = '' } = tags;
   const rule = ruleFor(tags, RULES[geometry.type]);
   if (!rule) return drawings;
 
   const [, , layer, kind, minZoom] = rule;
-  draw(layer, minZoom, geometry, layer === 'buildings' ? {} : { kind, name });
+  draw(layer, minZoom, geometry, { kind, name });
   if (name && (layer === 'water' || layer === 'grounds')) {
     draw('places', AREA_NAME_ZOOM, spot, { kind, name });
   }

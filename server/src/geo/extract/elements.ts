@@ -27,7 +27,7 @@ export interface Extract {
 }
 
 /** What an import can hold in Node's default memory. */
-const MAX_MEGABYTES = { 'osm.pbf': 100, osm: 1500 };
+const MAX_MEGABYTES = { 'osm.pbf': 60, osm: 600 };
 
 export async function identifyExtract(file: string): Promise<Extract> {
   const start = await text(createReadStream(file, { end: 2047 }));
