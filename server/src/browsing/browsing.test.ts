@@ -60,6 +60,7 @@ onBothStores('the list of assignments', (server) => {
     ['q=dao', 'Đào'],
     ['q=a-77', 'José'],
     ['q=j_s%z9', ''],
+    ['q=%25', ''],
     ['q=kim&grade=0', ''],
     ['sort=dueDate&descending=true', 'Lee Kim Đào José'],
     ['sort=status', 'José Đào Lee Kim'],
