@@ -28,7 +28,9 @@ export interface NamedTally extends Tally {
   name: string;
 }
 
-export interface WeekTally extends DateRange, AttemptTally {}
+export interface WeekTally extends DateRange {
+  contacts: number;
+}
 
 export interface AnswerTime {
   /** Absent for all days together, which a small district fills long before any one day. */

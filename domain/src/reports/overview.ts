@@ -15,11 +15,14 @@ export type ReferralSum = Grouped<'all' | 'advocate' | 'school', ReferralTally>;
 export type AttemptSum = Grouped<'advocate' | 'school' | 'reason', AttemptTally>;
 export type SlotSum = AttemptTally & { method: AssignmentType; slot: TimeSlot };
 
-export interface OverviewSums {
-  referrals: ReferralSum[];
-  attempts: AttemptSum[];
-  doors: number;
+export interface AttemptSums {
+  groups: AttemptSum[];
   slots: SlotSum[];
+  doors: number;
+}
+
+export interface OverviewSums extends AttemptSums {
+  referrals: ReferralSum[];
   lastYearSlots: SlotSum[];
   answerSlots: SlotSum[];
   staff: Pick<User, 'id' | 'name'>[];
@@ -53,7 +56,8 @@ function forEachKey<Key extends string, Value>(
 }
 
 function weekTally(sums: SlotSum[], { from, to }: DateRange) {
-  return { from, to, ...addUp(sums.filter(({ slot }) => slot.date >= from && slot.date <= to)) };
+  const { contacts } = addUp(sums.filter(({ slot }) => slot.date >= from && slot.date <= to));
+  return { from, to, contacts };
 }
 
 function answerTimes(sums: SlotSum[]): AnswerTime[] {
@@ -77,7 +81,7 @@ function tableBy(
       all.filter((sum) => sum.by === by),
       ({ key }) => key ?? '',
     );
-  const [referrals, attempts] = [byKey(sums.referrals), byKey(sums.attempts)];
+  const [referrals, attempts] = [byKey(sums.referrals), byKey(sums.groups)];
   return unique([...referrals.keys(), ...attempts.keys()])
     .map((id) => ({
       id,
@@ -101,7 +105,7 @@ export function overviewOf({ from, to }: DateRange, sums: OverviewSums): Overvie
     reasons: forEachKey(
       ABSENCE_REASON_LABELS,
       (reason) =>
-        sums.attempts.find(({ by, key }) => by === 'reason' && key === reason)?.contacts ?? 0,
+        sums.groups.find(({ by, key }) => by === 'reason' && key === reason)?.contacts ?? 0,
     ),
     weeks: weeksOf({ from, to }).map((week) => ({
       ...weekTally(sums.slots, week),

@@ -9,12 +9,29 @@ import {
 } from '@porchlight/domain';
 import type { AssignmentLine, AttemptLine, CaseLine, CsvCell, Instant } from '@porchlight/domain';
 
+/** Gives YYYY-MM-DD HH:mm in the district. */
+type Clock = (at: Instant) => string;
+
 /** Each heading, and how to fill its cell. */
-export type Columns<Line> = Record<string, (line: Line, timeZone: string) => CsvCell>;
+export type Columns<Line> = Record<string, (line: Line, clock: Clock) => CsvCell>;
+
+const QUARTER_HOUR = 15;
+
+/** Intl is slow, and zones move in quarter hours, so it is asked once for each of those. */
+export function wallClock(timeZone: string): Clock {
+  const quarters = new Map<number, string>();
+  return (at) => {
+    const minutes = Math.floor(Date.parse(at) / 60_000);
+    const past = minutes % QUARTER_HOUR;
+    const quarter = minutes - past;
+    const shown = quarters.get(quarter) ?? wallTimeIn(timeZone, quarter * 60_000).replace('T', ' ');
+    quarters.set(quarter, shown);
+    return shown.slice(0, -2) + String(Number(shown.slice(-2)) + past).padStart(2, '0');
+  };
+}
 
 const yesOrNo = (value: boolean) => (value ? 'Yes' : 'No');
-const dateOf = (at: Instant | null, zone: string) => at && wallTimeIn(zone, at).slice(0, 10);
-const timeOf = (at: Instant, zone: string) => wallTimeIn(zone, at).replace('T', ' ');
+const dateOf = (at: Instant | null, clock: Clock) => at && clock(at).slice(0, 10);
 
 // There is no address: a route import would take it for a stop's own, and lose the student's pin.
 const CASE_COLUMNS: Columns<CaseLine> = {
@@ -26,16 +43,16 @@ const CASE_COLUMNS: Columns<CaseLine> = {
   academic_year: (line) => line.academicYear,
   type: (line) => TYPE_LABELS[line.type],
   status: (line) => STATUS_LABELS[line.status],
-  first_contact_date: (line, zone) => dateOf(line.firstContactAt, zone),
+  first_contact_date: (line, clock) => dateOf(line.firstContactAt, clock),
 };
 
 export const ASSIGNMENT_COLUMNS: Columns<AssignmentLine> = {
   ...CASE_COLUMNS,
   advocate: (line) => line.advocateName,
-  referral_date: (line, zone) => dateOf(line.createdAt, zone),
+  referral_date: (line, clock) => dateOf(line.createdAt, clock),
   due_date: (line) => line.dueDate,
   attempts: (line) => line.attemptCount,
-  last_attempt_date: (line, zone) => dateOf(line.lastAttemptAt, zone),
+  last_attempt_date: (line, clock) => dateOf(line.lastAttemptAt, clock),
   follow_up_date: (line) => line.followUpDate,
   referral_reason: (line) => line.referralReason,
   close_note: (line) => line.closeNote,
@@ -44,7 +61,7 @@ export const ASSIGNMENT_COLUMNS: Columns<AssignmentLine> = {
 
 export const ATTEMPT_COLUMNS: Columns<AttemptLine> = {
   ...CASE_COLUMNS,
-  date: (line, zone) => dateOf(happenedAt(line), zone),
+  date: (line, clock) => dateOf(happenedAt(line), clock),
   method: (line) => TYPE_LABELS[methodOf(line, line.type)],
   made_by: (line) => line.createdByName,
   contact_made: (line) => yesOrNo(line.contactMade),
@@ -54,8 +71,8 @@ export const ATTEMPT_COLUMNS: Columns<AttemptLine> = {
   notes: (line) => line.notes,
   follow_up: (line) => yesOrNo(line.followUp),
   follow_up_date: (line) => line.followUpDate,
-  reported_time: (line, zone) => timeOf(line.at, zone),
-  received_time: (line, zone) => timeOf(line.receivedAt, zone),
+  reported_time: (line, clock) => clock(line.at),
+  received_time: (line, clock) => clock(line.receivedAt),
   clock_suspect: (line) => yesOrNo(line.clockSuspect),
   corrections: (line) => line.corrections,
   visit_id: (line) => line.assignmentId,

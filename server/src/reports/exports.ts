@@ -2,19 +2,19 @@
 // memory nor a database connection while a slow phone downloads.
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { csvFile, csvLines, inChunks, unique } from '@porchlight/domain';
+import { csvFile, csvLines, unique } from '@porchlight/domain';
 import type { AttemptFilters, CaseLine, ReferralFilters } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
 import type { Db } from '../store/types';
 import { write } from '../writing/write';
-import { ASSIGNMENT_COLUMNS, ATTEMPT_COLUMNS, type Columns } from './exportColumns';
-import type { KeyWindow } from './queries/records';
-import { select, type Selection } from './selection';
+import { ASSIGNMENT_COLUMNS, ATTEMPT_COLUMNS, wallClock, type Columns } from './exportColumns';
+import { select } from './selection';
 import type { ReportQueries } from './store';
 
-// Finding keys can cost a scan, so many are found at once. Lines are far larger, so few are held.
-const KEYS_AT_ONCE = 20_000;
 const LINES_AT_ONCE = 500;
+const ID_LENGTH = 36;
+// The database reads the next pieces while this one is written.
+const READING_AHEAD = { concurrency: 2 };
 
 interface ExportKind<Line> {
   unit: 'assignment' | 'attempt';
@@ -22,14 +22,11 @@ interface ExportKind<Line> {
   read: (queries: ReportQueries, ids: string[]) => Promise<Line[]>;
 }
 
-async function* idsInChunks(queries: ReportQueries, selection: Selection) {
-  let after: KeyWindow['after'];
-  do {
-    const keys = await queries.keys(selection, { after, limit: KEYS_AT_ONCE });
-    for (const chunk of inChunks(keys, LINES_AT_ONCE)) yield chunk.map(({ id }) => id);
-    const last = keys[KEYS_AT_ONCE - 1];
-    after = last && [last.position, last.id];
-  } while (after);
+function* idsInChunks(packed: string) {
+  const step = LINES_AT_ONCE * ID_LENGTH;
+  for (let start = 0; start < packed.length; start += step) {
+    yield packed.slice(start, start + step).match(new RegExp(`.{${ID_LENGTH}}`, 'g')) ?? [];
+  }
 }
 
 /** Notes each student once, before their first line leaves. */
@@ -52,18 +49,24 @@ function exporter<Line extends CaseLine>({ unit, columns, read }: ExportKind<Lin
     const { id: districtId, timeZone } = caller.district;
     const db = context.store.scoped(caller.scope);
     const selection = select(context, caller, { ...filters, unit });
+    const clock = wallClock(timeZone);
     const exportId = randomUUID();
     const disclose = disclosureLog(db, districtId, exportId);
     await write(context, caller, async ({ audit }) =>
       audit({ action: `export.${unit}s`, recordId: exportId }),
     );
 
+    const packedIds = await db.queries.reports.packedIds(selection);
+
     async function* pieces() {
       yield csvFile([Object.keys(columns)]);
-      for await (const ids of idsInChunks(db.queries.reports, selection)) {
-        const lines = await read(db.queries.reports, ids);
+      const chunks: AsyncIterable<Line[]> = Readable.from(idsInChunks(packedIds)).map(
+        (ids) => read(db.queries.reports, ids),
+        READING_AHEAD,
+      );
+      for await (const lines of chunks) {
         await disclose(lines);
-        yield csvLines(lines.map((line) => cells.map((cell) => cell(line, timeZone))));
+        yield csvLines(lines.map((line) => cells.map((cell) => cell(line, clock))));
       }
     }
     return Readable.from(pieces(), { objectMode: false });

@@ -11,7 +11,8 @@ type Edit = (text: string) => string;
 
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const SHORTEST_TELLING_NUMBER = 4;
-const sentencesOf = new Intl.Segmenter('en', { granularity: 'sentence' });
+// Intl.Segmenter starts a sentence only at a capital, which hurried notes often lack.
+const SENTENCE = /[^.!?\n]*[.!?\s]*/g;
 
 // These are a name only when they have a capital.
 const EVERYDAY_WORDS = new Set(
@@ -41,11 +42,11 @@ export function leavingOut(others: Named[], student: Named): Edit {
   return (text) => {
     let kept = '';
     let isInGap = false;
-    for (const { segment } of sentencesOf.segment(text)) {
-      const words = segment.match(WORD) ?? [];
+    for (const [sentence] of text.matchAll(SENTENCE)) {
+      const words = sentence.match(WORD) ?? [];
       const isAboutOther: boolean =
-        segment.includes(ERASED_NAME) || words.some(isOther) || (isInGap && !words.some(isOwn));
-      if (!isAboutOther) kept += segment;
+        sentence.includes(ERASED_NAME) || words.some(isOther) || (isInGap && !words.some(isOwn));
+      if (!isAboutOther) kept += sentence;
       else if (!isInGap) kept += `${LEFT_OUT} `;
       isInGap = isAboutOther;
     }

@@ -14,27 +14,30 @@ export async function readOverview(
   const counted = countedBy({ ...filters, advocateId }, todayFor(context, caller));
   const period = { from: counted.attempts.from, to: counted.attempts.to };
   const db = context.store.scoped(scope);
-  const { reports } = db.queries;
 
-  const slotSums = (within: DistrictScope, attempts: AttemptFilters & DateRange) =>
+  const attemptSums = (within: DistrictScope, attempts: AttemptFilters & DateRange) =>
     context.store
       .scoped(within)
-      .queries.reports.slotSums(
+      .queries.reports.attemptSums(
         select(context, caller, { ...attempts, unit: 'attempt' }),
         timeSlots(attempts, caller.district.timeZone),
       );
 
-  const [referrals, attempts, doors, staff, slots, lastYearSlots, districtSlots] =
-    await Promise.all([
-      reports.referralSums(select(context, caller, { ...counted.referrals, unit: 'assignment' })),
-      reports.attemptSums(select(context, caller, { ...counted.attempts, unit: 'attempt' })),
-      reports.count(select(context, caller, { ...counted.attempts, unit: 'door' })),
-      db.users.find({}),
-      slotSums(scope, counted.attempts),
-      slotSums(scope, { ...counted.attempts, ...yearEarlier(period) }),
-      // One advocate's attempts are too few to show when families answer, so they get everyone's.
-      scope.advocateId ? slotSums({ districtId }, period) : null,
-    ]);
-  const sums = { referrals, attempts, doors, staff, slots, lastYearSlots };
-  return overviewOf(period, { ...sums, answerSlots: districtSlots ?? slots });
+  const [attempts, referrals, lastYear, everyone, staff] = await Promise.all([
+    attemptSums(scope, counted.attempts),
+    db.queries.reports.referralSums(
+      select(context, caller, { ...counted.referrals, unit: 'assignment' }),
+    ),
+    attemptSums(scope, { ...counted.attempts, ...yearEarlier(period), contactMade: true }),
+    // One advocate's attempts are too few to show when families answer, so they get everyone's.
+    scope.advocateId ? attemptSums({ districtId }, period) : null,
+    db.users.find({}),
+  ]);
+  return overviewOf(period, {
+    ...attempts,
+    referrals,
+    staff,
+    lastYearSlots: lastYear.slots,
+    answerSlots: (everyone ?? attempts).slots,
+  });
 }

@@ -13,6 +13,7 @@ function caseLine(assignment: AssignmentDetail): CaseLine {
   return { ...student, id, assignmentId: id, type, academicYear, status, firstContactAt };
 }
 
+/** Newest first. */
 async function keysOf(tables: Tables, selection: Selection): Promise<RecordKey[]> {
   const { unit } = selection;
   const lines = countsAttempts(unit)
@@ -26,7 +27,7 @@ async function keysOf(tables: Tables, selection: Selection): Promise<RecordKey[]
         key: unit === 'student' ? row.studentId : row.id,
         position: row.dueDate,
       }));
-  lines.sort((a, b) => compareText(b.position, a.position));
+  lines.sort((a, b) => compareText(b.position, a.position) || compareText(b.key, a.key));
   return [...groupBy(lines, ({ key }) => key)].map(([id, group]) => ({
     id,
     position: group[0].position,
@@ -37,13 +38,16 @@ async function keysOf(tables: Tables, selection: Selection): Promise<RecordKey[]
 export const recordQueries = (tables: Tables): RecordQueries => ({
   count: async (selection) => (await keysOf(tables, selection)).length,
 
-  async keys(selection, { newestFirst, after, limit }) {
-    const compare = (a: string, b: string) => (newestFirst ? compareText(b, a) : compareText(a, b));
-    return (await keysOf(tables, selection))
-      .filter(({ position, id }) => !after || compare(position + id, after.join('')) > 0)
-      .sort((a, b) => compare(a.position + a.id, b.position + b.id))
-      .slice(0, limit);
-  },
+  keys: async (selection, { after, limit }) =>
+    (await keysOf(tables, selection))
+      .filter(({ position, id }) => !after || position + id < after.join(''))
+      .slice(0, limit),
+
+  packedIds: async (selection) =>
+    (await keysOf(tables, selection))
+      .map(({ id }) => id)
+      .reverse()
+      .join(''),
 
   async assignmentLines(ids) {
     const assignments = byId(await findAssignments(tables, { id: { in: ids } }));

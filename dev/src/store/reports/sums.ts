@@ -51,26 +51,28 @@ export const sumQueries = (tables: Tables): SumQueries => ({
       (rows) => referralTally(rows, selection.today),
     ),
 
-  attemptSums: async (selection) =>
-    sumsBy(
-      await selectedAttempts(tables, selection),
-      {
-        advocate: (row) => row.createdBy,
-        school: (row) => row.school,
-        reason: (row) => row.absenceReason,
-      },
-      attemptTally,
-    ),
-
-  async slotSums(selection, slots) {
+  async attemptSums(selection, slots) {
     const attempts = (await selectedAttempts(tables, selection)).map((attempt) => ({
       ...attempt,
       slot: slots.find(holds(attempt)) as TimeSlot,
     }));
-    const groups = groupBy(attempts, ({ method, slot }) => method + slot.starts);
-    return [...groups.values()].map((group) => {
-      const [{ method, slot }] = group;
-      return { method, slot, ...attemptTally(group) };
-    });
+    const visits = attempts.filter(({ method }) => method === 'home_visit');
+    const bySlot = groupBy(attempts, ({ method, slot }) => method + slot.starts);
+    return {
+      doors: unique(visits.map(({ id, doorId }) => doorId ?? id)).length,
+      groups: sumsBy(
+        attempts,
+        {
+          advocate: (row) => row.createdBy,
+          school: (row) => row.school,
+          reason: (row) => row.absenceReason,
+        },
+        attemptTally,
+      ),
+      slots: [...bySlot.values()].map((group) => {
+        const [{ method, slot }] = group;
+        return { method, slot, ...attemptTally(group) };
+      }),
+    };
   },
 });

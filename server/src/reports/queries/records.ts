@@ -13,15 +13,17 @@ export interface RecordKey {
   lineIds: string[];
 }
 
-export interface KeyWindow {
-  newestFirst?: boolean;
+interface KeyWindow {
   after?: [position: string, id: string];
   limit: number;
 }
 
 export interface RecordQueries {
   count(selection: Selection): Promise<number>;
+  /** Newest first. */
   keys(selection: Selection, window: KeyWindow): Promise<RecordKey[]>;
+  /** Every id, oldest first, end to end: a third of the memory that rows would take. */
+  packedIds(selection: Selection): Promise<string>;
   /** Both keep the order of `ids`, and leave out what has since left the caller's scope. */
   assignmentLines(ids: string[]): Promise<AssignmentLine[]>;
   attemptLines(ids: string[]): Promise<AttemptLine[]>;
@@ -58,15 +60,21 @@ export function recordQueries(db: Sql, scope: Scope): RecordQueries {
       return (await query.execute(db)).rows[0]?.count ?? 0;
     },
 
-    async keys(selection, { newestFirst, after, limit }) {
-      const [direction, beyond] = newestFirst ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
+    async keys(selection, { after, limit }) {
       const { rows } = await sql<RecordKey>`
         select * from ${keysOf(selection)}
-        ${after ? sql`where (position, id) ${beyond} (${sql.join(after)})` : sql``}
-        order by position ${direction}, id ${direction}
+        ${after ? sql`where (position, id) < (${sql.join(after)})` : sql``}
+        order by position desc, id desc
         limit ${limit}
       `.execute(db);
       return rows;
+    },
+
+    async packedIds(selection) {
+      const { rows } = await sql<{ ids: string | null }>`
+        select string_agg(id::text, '' order by position, id) as ids from ${keysOf(selection)}
+      `.execute(db);
+      return rows[0]?.ids ?? '';
     },
 
     async assignmentLines(ids) {

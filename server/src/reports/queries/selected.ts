@@ -12,9 +12,11 @@ export const METHOD = sql`case when attempts."byPhone" then 'phone_call' else as
 
 function within(spans: Span[]) {
   const ranges = `{${spans.map(({ starts, ends }) => `[${starts},${ends})`)}}`;
-  // The outer bounds are for the index, which cannot search by a multirange.
+  const [starts, ends] = [spans[0]?.starts, spans.at(-1)?.ends];
+  // The index cannot search by a multirange, so it gets the outer bounds. The last attempt's time
+  // keeps earlier years' assignments out of the join.
   return sql`
-    ${HAPPENED_AT} >= ${spans[0]?.starts} and ${HAPPENED_AT} < ${spans.at(-1)?.ends}
+    ${HAPPENED_AT} >= ${starts} and ${HAPPENED_AT} < ${ends} and "lastAttemptAt" >= ${starts}
     ${spans.length > 1 ? sql`and ${HAPPENED_AT} <@ ${ranges}::tstzmultirange` : sql``}`;
 }
 

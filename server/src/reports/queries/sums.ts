@@ -1,5 +1,5 @@
-import type { AttemptSum, ReferralSum, SlotSum, TimeSlot } from '@porchlight/domain';
-import { sql } from 'kysely';
+import type { AttemptSum, AttemptSums, ReferralSum, SlotSum, TimeSlot } from '@porchlight/domain';
+import { sql, type RawBuilder } from 'kysely';
 import type { Sql } from '../../store/postgresTable';
 import type { Scope } from '../../store/types';
 import type { Selection } from '../selection';
@@ -7,14 +7,25 @@ import { HAPPENED_AT, METHOD, selected } from './selected';
 
 export interface SumQueries {
   referralSums(selection: Selection): Promise<ReferralSum[]>;
-  attemptSums(selection: Selection): Promise<AttemptSum[]>;
   /** The slots must cover the selection, in order and without gaps. */
-  slotSums(selection: Selection, slots: TimeSlot[]): Promise<SlotSum[]>;
+  attemptSums(selection: Selection, slots: TimeSlot[]): Promise<AttemptSums>;
 }
 
-const ATTEMPT_TALLY = sql`count(*) as attempts, count(*) filter (where "contactMade") as contacts`;
+type AttemptSumRow =
+  | AttemptSum
+  | (Omit<SlotSum, 'slot'> & { by: 'slot'; slot: number })
+  | (Pick<SlotSum, 'method'> & { by: 'door'; doors: number });
+
 const IF_REACHED = sql`filter (where "firstContactAt" is not null)`;
 const DAYS_WAITED = sql`greatest(0, date_part('epoch', "firstContactAt" - "createdAt") / 86400)`;
+
+/** With the default 4 MB a large district's year is sorted on disk, and takes twice as long. */
+function withRoomToHash<Row>(db: Sql, query: RawBuilder<Row>): Promise<Row[]> {
+  return db.transaction().execute(async (transaction) => {
+    await sql`set local work_mem = '48MB'; set local jit = off`.execute(transaction);
+    return (await query.execute(transaction)).rows;
+  });
+}
 
 export const sumQueries = (db: Sql, scope: Scope): SumQueries => ({
   async referralSums(selection) {
@@ -35,28 +46,39 @@ export const sumQueries = (db: Sql, scope: Scope): SumQueries => ({
     return rows;
   },
 
-  async attemptSums(selection) {
-    const { rows } = await sql<AttemptSum>`
-      select
-        case 0 when grouping("createdBy") then 'advocate' when grouping(school) then 'school'
-          else 'reason' end as by,
-        coalesce("createdBy"::text, school, "absenceReason") as key,
-        ${ATTEMPT_TALLY}
-      ${selected(scope, selection)}
-      group by grouping sets ("createdBy", school, "absenceReason")
-    `.execute(db);
-    return rows;
-  },
-
-  async slotSums(selection, slots) {
+  // The join is the costly part, so every sum is taken in one pass over it. The outer query only
+  // folds the row of each shared door into one.
+  async attemptSums(selection, slots) {
     const starts = slots.map((slot) => slot.starts);
-    const { rows } = await sql<Omit<SlotSum, 'slot'> & { position: number }>`
-      select ${METHOD} as method,
-        width_bucket(${HAPPENED_AT}, ${starts}::timestamptz[]) - 1 as position,
-        ${ATTEMPT_TALLY}
-      ${selected(scope, selection)}
-      group by method, position
-    `.execute(db);
-    return rows.map(({ position, ...sum }) => ({ ...sum, slot: slots[position] as TimeSlot }));
+    const query = sql<AttemptSumRow>`
+      with counted as (
+        select "createdBy", school, "absenceReason", "contactMade", "doorId", ${METHOD} as method,
+          width_bucket(${HAPPENED_AT}, ${starts}::timestamptz[]) - 1 as slot
+        ${selected(scope, selection)}
+      ), sums as (
+        select
+          case 0 when grouping("createdBy") then 'advocate' when grouping(school) then 'school'
+            when grouping("absenceReason") then 'reason' when grouping(slot) then 'slot'
+            else 'door' end as by,
+          coalesce("createdBy"::text, school, "absenceReason") as key, method, slot,
+          count(*)::int as attempts,
+          count(*) filter (where "contactMade")::int as contacts,
+          case when "doorId" is null then count(*)::int else 1 end as doors
+        from counted
+        group by grouping sets
+          ("createdBy", school, "absenceReason", (method, slot), (method, "doorId"))
+      )
+      select by, key, method, slot,
+        sum(attempts) as attempts, sum(contacts) as contacts, sum(doors) as doors
+      from sums group by by, key, method, slot
+    `;
+
+    const sums: AttemptSums = { groups: [], slots: [], doors: 0 };
+    for (const row of await withRoomToHash(db, query)) {
+      if (row.by === 'slot') sums.slots.push({ ...row, slot: slots[row.slot] as TimeSlot });
+      else if (row.by !== 'door') sums.groups.push(row);
+      else if (row.method === 'home_visit') sums.doors = row.doors;
+    }
+    return sums;
   },
 });
