@@ -9,7 +9,7 @@ export class MemoryStorage implements DeviceStorage {
   readonly entries = new Map<string, string>();
   /** In characters, as a browser counts. */
   capacity = Infinity;
-  beforeWrite = (_key: string): unknown => undefined;
+  beforeWrite: (key: string) => unknown = () => undefined;
 
   get size() {
     return [...this.entries].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
