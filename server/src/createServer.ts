@@ -13,6 +13,8 @@ import { runJobs } from './runJobs';
 
 // The largest body, over a weak signal.
 const REQUEST_TIMEOUT_MS = 120_000;
+// A smaller reply fits in a connection's first packets as it is.
+const COMPRESS_FROM_BYTES = 8192;
 
 export interface ServerParts extends Omit<OutsideParts, 'reportFault'> {
   /** The folder of the web build, when this server is to serve it. */
@@ -37,7 +39,11 @@ export async function createServer({ webRoot, logTo, ...parts }: ServerParts) {
 
   server.setErrorHandler(answerError);
   await protectBrowsers(server, parts.settings.publicUrl);
-  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    threshold: COMPRESS_FROM_BYTES,
+  });
   await server.register((api) => serveApi(api, context), { prefix: '/api' });
   if (webRoot) await serveWebApp(server, webRoot);
   else server.setNotFoundHandler(() => Promise.reject(refuse.notFound('page')));

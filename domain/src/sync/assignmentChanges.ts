@@ -5,7 +5,7 @@ import { assertUnfinished, isUnfinished, stopFor, updateStop } from '../routes';
 import type { Student } from '../students';
 import type { ChangePayloads } from './types';
 import { heldAssignment, ownRoute, putAssignment, putRoute } from './workingSet';
-import type { ChangeContext, ChangeHandlers } from './workingSet';
+import type { ChangeContext, ChangeHandlers, WorkingSet } from './workingSet';
 
 /** Marks the stop that the outcome was recorded at. No problem with a route refuses an outcome. */
 function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): void {
@@ -25,10 +25,9 @@ function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): 
   );
 }
 
-function putStudent(context: ChangeContext, student: Student): void {
-  for (const assignment of context.assignments.values()) {
-    if (assignment.studentId === student.id)
-      putAssignment(context, withStudent(assignment, student));
+export function putStudent(work: WorkingSet, student: Student): void {
+  for (const assignment of work.assignments.values()) {
+    if (assignment.studentId === student.id) putAssignment(work, withStudent(assignment, student));
   }
 }
 

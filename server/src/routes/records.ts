@@ -8,6 +8,7 @@ import {
 } from '@porchlight/domain';
 import { advocateNames } from '../assignments/load';
 import type { Ordering, Tables, Where } from '../store/types';
+import type { RemovalRow } from '../sync/rows';
 import type { AnyWriting } from '../writing/write';
 import type { RouteRow } from './rows';
 
@@ -65,15 +66,17 @@ export async function saveRoutes({ db, stamp }: AnyWriting, routes: Route[]): Pr
 
 export async function deleteRoutes({ db, stamp }: AnyWriting, routes: Route[]): Promise<void> {
   await db.routes.remove({ id: { in: routes.map(({ id }) => id) } });
-  await db.removals.save(
-    routes.map(({ districtId, advocateId, id }) => ({
-      districtId,
-      advocateId,
-      id,
-      kind: 'routes',
-      departure: 'deleted',
-      studentId: null,
-      stamp,
-    })),
-  );
+  await db.removals.save(routes.map((route) => removalOfRoute(route, stamp)));
+}
+
+export function removalOfRoute({ districtId, advocateId, id }: Route, stamp: number): RemovalRow {
+  return {
+    districtId,
+    advocateId,
+    id,
+    kind: 'routes',
+    departure: 'deleted',
+    studentId: null,
+    stamp,
+  };
 }

@@ -18,10 +18,10 @@ import type {
   NewChange,
 } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
-import { write } from '../writing/write';
-import { loadBatchRecords, saveBatchRecords } from './batchRecords';
-import { judge, type Hearing } from './judge';
+import type { Hearing } from './hearing';
+import { judge } from './judge';
 import type { ReceiptRow } from './rows';
+import { hear, type Petition } from './sitting';
 
 type Verdict = Pick<ReceiptRow, 'status' | 'error' | 'routeId' | 'version'>;
 
@@ -49,48 +49,24 @@ async function locateStops(context: Context, districtId: string, changes: Change
   return (address: string) => points[addresses.indexOf(address)] ?? null;
 }
 
-async function hear<Result>(
-  context: Context,
-  caller: Caller,
-  changes: Change[],
-  decide: (hearing: Hearing) => Promise<Result>,
-): Promise<Result> {
-  const locate = await locateStops(context, caller.district.id, changes);
-  const { result, routeIds } = await write(context, caller, async (writing) => {
-    const records = await loadBatchRecords(writing, changes);
-    const { user, now, timeZone } = writing;
-    const work: ChangeContext = {
-      assignments: new Map(records.assignments),
-      routes: new Map(records.routes),
-      user,
-      now,
-      timeZone,
-      locate,
-      departureOf: (id) => {
-        const removal = records.removals.get(id);
-        return removal?.kind === 'assignments' ? removal.departure : null;
-      },
-      queued: false,
-      isCurrent: ({ version }, route) => version === route.version,
-    };
-    const hearing: Hearing = { writing, records, work, changedLateNotes: new Map() };
-    const result = await decide(hearing);
-    await writing.db.lateNotes.save([...hearing.changedLateNotes.values()]);
-    return { result, routeIds: await saveBatchRecords(writing, records, work) };
-  });
-  await context.geo.addRoadLegs(caller.district.id, routeIds);
-  return result;
+async function submit<Result>(context: Context, petition: Omit<Petition<Result>, 'locate'>) {
+  const { districtId } = petition.user;
+  const locate = await locateStops(context, districtId, petition.changes);
+  const ruling = await hear(context, { ...petition, locate });
+  await context.geo.addRoadLegs(districtId, ruling.routeIds);
+  return ruling;
 }
 
 export async function applyNow(context: Context, caller: Caller, asked: NewChange[]) {
   const changes = asked.map((change) => ({ ...change, id: randomUUID() }));
-  const refusal = await hear(context, caller, changes, async (hearing) => {
+  function decide(hearing: Hearing) {
     const refusal = orRefusal(() => changes.forEach((change) => judge(hearing, change)));
     // Throwing here rolls back, and a late note must outlast the refusal that made it.
     if (refusal && hearing.changedLateNotes.size === 0) throw refusal;
     return refusal;
-  });
-  if (refusal) throw refusal;
+  }
+  const { result } = await submit(context, { user: caller.user, changes, receiptIds: [], decide });
+  if (result) throw result;
 }
 
 function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
@@ -114,8 +90,8 @@ export async function applyQueued(
   context: Context,
   caller: Caller,
   { changes, sentAt }: BatchRequest,
-): Promise<{ results: ChangeResult[]; assignmentIds: string[] }> {
-  if (changes.length === 0) return { results: [], assignmentIds: [] };
+) {
+  if (changes.length === 0) return { results: [], district: caller.district, assignmentIds: [] };
   const checked = changes.map((raw) => ({
     id: raw.id,
     change: orRefusal(() => validateChange(raw)),
@@ -124,10 +100,11 @@ export async function applyQueued(
   const earlierIds = valid.flatMap(({ payload }) => ('after' in payload && payload.after) || []);
   const owner = { districtId: caller.district.id, userId: caller.user.id };
 
-  const results = await hear(context, caller, valid, async (hearing) => {
-    const { db, now } = hearing.writing;
-    const ids = [...changes.map(({ id }) => id), ...earlierIds];
-    const receipts = byId(await db.receipts.find({ userId: owner.userId, id: { in: ids } }));
+  const receiptIds = [...changes.map(({ id }) => id), ...earlierIds];
+
+  function decide(hearing: Hearing): ChangeResult[] {
+    const { now } = hearing.work;
+    const { receipts } = hearing.records;
     Object.assign(hearing.work, {
       queued: true,
       clockIsOff: !(Math.abs(Date.parse(sentAt ?? now) - Date.parse(now)) <= CLOCK_TOLERANCE_MS),
@@ -137,18 +114,22 @@ export async function applyQueued(
       },
     } satisfies Partial<ChangeContext>);
 
-    const issued: ReceiptRow[] = [];
-    const results = checked.map(({ id, change }) => {
+    return checked.map(({ id, change }) => {
       const receipt = receipts.get(id) ?? { ...owner, id, ...verdictOn(hearing, change) };
-      if (!receipts.has(id)) issued.push(receipt);
+      if (!receipts.has(id)) hearing.issued.push(receipt);
       receipts.set(id, receipt);
       return { id, status: receipt.status, ...(receipt.error && { error: receipt.error }) };
     });
-    await db.receipts.save(issued);
-    return results;
+  }
+  const { result, district } = await submit(context, {
+    user: caller.user,
+    changes: valid,
+    receiptIds,
+    decide,
   });
   return {
-    results,
+    results: result,
+    district,
     assignmentIds: valid.flatMap((change) => recordsNamedBy(change).assignmentIds),
   };
 }

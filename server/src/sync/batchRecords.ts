@@ -1,13 +1,16 @@
-// A batch reads all that it needs up front and writes what changed at the end, so its cost in
-// queries does not grow with its length.
+// A sitting reads all that it needs up front and writes what changed at the end, so its cost in
+// queries does not grow with the number of changes.
 import { byId, recordsNamedBy, unique } from '@porchlight/domain';
 import type { Change, WorkingSet } from '@porchlight/domain';
 import { findAssignments } from '../assignments/load';
 import { storeAssignments } from '../assignments/save';
+import type { LateNoteRow } from '../review/rows';
 import { deleteRoutes, saveRoutes, toRoutes } from '../routes/records';
 import type { Tables } from '../store/types';
 import { saveStudents } from '../students/save';
-import type { Writing } from '../writing/write';
+import type { AnyWriting } from '../writing/write';
+import type { ReceiptRow } from './rows';
+import type { Petition } from './sitting';
 
 export type BatchRecords = Awaited<ReturnType<typeof loadBatchRecords>>;
 
@@ -32,27 +35,34 @@ async function pastStudents(
   return wasFor;
 }
 
-export async function loadBatchRecords({ visible, db, user }: Writing, changes: Change[]) {
+export async function loadBatchRecords(
+  db: Tables,
+  petitions: Pick<Petition, 'user' | 'changes' | 'receiptIds'>[],
+) {
+  const changes = petitions.flatMap((petition) => petition.changes);
   const named = changes.map(recordsNamedBy);
   const assignmentIds = unique(named.flatMap((records) => records.assignmentIds));
-  const assignments = byId(await findAssignments(visible, { id: { in: assignmentIds } }));
+  const assignments = byId(await findAssignments(db, { id: { in: assignmentIds } }));
 
   const holding = byId(
-    await visible.routes.find({
+    await db.routes.find({
       assignmentIds: { overlaps: assignmentIds },
       state: { not: 'completed' },
     }),
   );
   const routeIds = unique(named.flatMap(({ routeId }) => routeId ?? []));
-  // Across the district, since a new route must not take the id of another advocate's.
   const others = await db.routes.find({ id: { in: routeIds.filter((id) => !holding.has(id)) } });
-  const own = others.filter(({ advocateId }) => advocateId === user.id);
-  const routes = byId(await toRoutes(db, [...holding.values(), ...own]));
+  const routes = byId(await toRoutes(db, [...holding.values(), ...others]));
 
-  const missingIds = [...assignmentIds, ...routeIds].filter(
-    (id) => !assignments.has(id) && !routes.has(id),
+  const users = { in: petitions.map(({ user }) => user.id) };
+  const unheldIds = petitions.flatMap((petition) =>
+    petition.changes
+      .map(recordsNamedBy)
+      .flatMap((records) => records.assignmentIds.concat(records.routeId ?? []))
+      .filter((id) => (assignments.get(id) ?? routes.get(id))?.advocateId !== petition.user.id),
   );
-  const removals = await db.removals.find({ advocateId: user.id, id: { in: missingIds } });
+  const removals = await db.removals.find({ advocateId: users, id: { in: unheldIds } });
+  const receiptIds = petitions.flatMap((petition) => petition.receiptIds);
 
   const outcomes = changes.filter((change) => change.entity === 'attempt');
   const attemptIds = [
@@ -62,20 +72,25 @@ export async function loadBatchRecords({ visible, db, user }: Writing, changes: 
   return {
     assignments,
     routes,
-    foreignRouteIds: new Set(others.map(({ id }) => id).filter((id) => !routes.has(id))),
-    removals: byId(removals),
+    removals,
+    receipts: await db.receipts.find({ userId: users, id: { in: receiptIds } }),
     wasFor: await pastStudents(db, [...assignments.values(), ...removals], outcomes),
     attempts: byId(await db.attempts.find({ id: { in: attemptIds } })),
     lateNotes: byId(await db.lateNotes.find({ id: { in: attemptIds } })),
+    issued: [] as ReceiptRow[],
+    changedLateNotes: new Map<string, LateNoteRow>(),
   };
 }
 
 /** Stores the difference. Returns the routes that changed, for `addRoadLegs`. */
 export async function saveBatchRecords(
-  writing: Writing,
+  writing: AnyWriting,
   before: WorkingSet,
-  after: WorkingSet,
+  after: BatchRecords,
 ): Promise<string[]> {
+  await writing.db.receipts.save(after.issued);
+  await writing.db.lateNotes.save([...after.changedLateNotes.values()]);
+
   const updates = [...after.assignments.values()]
     .map((assignment) => ({ before: before.assignments.get(assignment.id), after: assignment }))
     .filter((update) => update.before !== update.after);

@@ -8,18 +8,9 @@ import {
   refuse,
   revisedAttempt,
 } from '@porchlight/domain';
-import type { Attempt, Change, ChangeContext, PlacedAttempt } from '@porchlight/domain';
-import type { LateNoteRow } from '../review/rows';
-import type { Writing } from '../writing/write';
-import type { BatchRecords } from './batchRecords';
+import type { Attempt, Change, PlacedAttempt } from '@porchlight/domain';
 import { auditOfChange } from './changeAudit';
-
-export interface Hearing {
-  writing: Writing;
-  records: BatchRecords;
-  work: ChangeContext;
-  changedLateNotes: Map<string, LateNoteRow>;
-}
+import type { Hearing } from './hearing';
 
 const lateNoteWith = ({ records, changedLateNotes }: Hearing, id: string) =>
   changedLateNotes.get(id) ?? records.lateNotes.get(id);
@@ -28,7 +19,7 @@ const hasEverSaid = ({ notes, revisions }: Attempt, text: string) =>
   notes === text || revisions.some(({ before }) => before.notes === text);
 
 /** A repeat that changes nothing leaves no second entry in the audit log. */
-function applyAndAudit({ work, writing }: Hearing, change: Change): void {
+function applyAndAudit({ work, entries }: Hearing, change: Change): void {
   const { routeId, assignmentIds } = recordsNamedBy(change);
   const named = () => [
     routeId && work.routes.get(routeId),
@@ -37,13 +28,13 @@ function applyAndAudit({ work, writing }: Hearing, change: Change): void {
   const before = named();
   applyChange(work, change);
   if (named().some((record, index) => record !== before[index])) {
-    writing.audit(auditOfChange(work, change));
+    entries.push(auditOfChange(work, change));
   }
 }
 
 /** Keeps a refused outcome for a coordinator, and returns the refusal that its author should get. */
 function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Refusal {
-  const { writing, records, work, changedLateNotes } = hearing;
+  const { entries, records, work, changedLateNotes } = hearing;
   const { id, assignmentId } = input;
   const held = records.assignments.get(assignmentId) ?? records.removals.get(assignmentId);
   if (!held?.studentId) {
@@ -55,21 +46,21 @@ function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Ref
     return refuse.conflict('wrong_student', 'This assignment is for a different student.');
   }
   changedLateNotes.set(id, {
-    districtId: writing.district.id,
+    districtId: work.user.districtId,
     id,
     assignmentId,
     studentId,
     attempt: newAttempt(input, work),
     cause: refusal.code,
     state: 'waiting',
-    receivedAt: writing.now,
+    receivedAt: work.now,
   });
-  writing.audit({ action: 'lateNote.receive', recordId: assignmentId, studentId });
+  entries.push({ action: 'lateNote.receive', recordId: assignmentId, studentId });
   return refusal;
 }
 
 function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
-  const { writing, records, work, changedLateNotes } = hearing;
+  const { records, work, changedLateNotes } = hearing;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
   const recorded = records.attempts.get(input.id);
   const lateNote = lateNoteWith(hearing, input.id);
@@ -91,13 +82,13 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
     const isLate = error instanceof Refusal && error.status === 409 && !lateNote;
     throw isLate ? setAside(hearing, input, error) : error;
   }
-  records.attempts.set(input.id, { ...newAttempt(input, work), districtId: writing.district.id });
+  records.attempts.set(input.id, { ...newAttempt(input, work), districtId: work.user.districtId });
   if (lateNote) changedLateNotes.set(input.id, { ...lateNote, state: 'filed' });
 }
 
 /** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
 function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
-  const { writing, records, work, changedLateNotes } = hearing;
+  const { entries, records, work, changedLateNotes } = hearing;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
   const note = lateNoteWith(hearing, input.attemptId);
   const attempt = records.attempts.get(input.attemptId) ?? note?.attempt;
@@ -108,7 +99,7 @@ function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
   if (note.attempt.voided) throw refuse.conflict('voided', 'This attempt was voided.');
   changedLateNotes.set(note.id, { ...note, attempt: revisedAttempt(note.attempt, input, work) });
   const { assignmentId: recordId, studentId } = note;
-  writing.audit({ ...auditOfChange(work, change), recordId, studentId });
+  entries.push({ ...auditOfChange(work, change), recordId, studentId });
 }
 
 /** Applies the change to the hearing's working set, or throws a Refusal. */

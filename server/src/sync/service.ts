@@ -31,11 +31,9 @@ export async function push(
   if (batch.unlessReset && batch.since && !(await knownCursor(db, caller.district, batch.since))) {
     return { results: [], ...(await pull(context, caller, batch)) };
   }
-  const { results, assignmentIds } = await applyQueued(context, caller, batch);
+  const { results, district, assignmentIds } = await applyQueued(context, caller, batch);
   await noteSync(context, caller);
   if (batch.since === undefined) return { results };
-  // Read again, so that the page reaches the changes just made.
-  const district = (await db.districts.first({})) ?? caller.district;
   const page = await readFeed(context, { ...caller, district }, batch);
   if (batch.records !== false) return { results, ...page };
   return {

@@ -3,7 +3,7 @@ import type { Instant } from '@porchlight/domain';
 import type { AuditRow } from './rows';
 
 export type AuditEntry = Pick<AuditRow, 'action'> &
-  Partial<Pick<AuditRow, 'recordId' | 'studentId' | 'fields' | 'status'>>;
+  Partial<Pick<AuditRow, 'actorId' | 'recordId' | 'studentId' | 'fields' | 'status'>>;
 
 export function auditRow(
   districtId: string,

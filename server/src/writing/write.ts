@@ -67,7 +67,7 @@ export function write<Author extends User | null, Result>(
       await db.districts.save([district]);
       await db.cursorTokens.save([{ districtId, id: token, counter, at: now }]);
       await db.audit.save(
-        entries.map((entry) => auditRow(districtId, user?.id ?? null, now, entry)),
+        entries.map((entry) => auditRow(districtId, entry.actorId ?? user?.id ?? null, now, entry)),
       );
       return result;
     });
