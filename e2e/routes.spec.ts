@@ -82,6 +82,7 @@ test('acceptance 9: a route completes once both its stops are done', async ({ pa
   });
   await openRoute(page, district.advocate, route);
   await nextStop(page).getByRole('button', { name: 'Arrived – mark done' }).click();
+  await expect(button(page, 'Save')).toBeVisible();
   await button(page, 'Back').click();
   await expect(nextStop(page)).toContainText('Ana');
 

@@ -39,7 +39,10 @@ export function DoorBadge({ door }: { door: Door }) {
         BADGE_CLASSES[state],
       )}
     >
-      <Text variant="label" color={state === 'skipped' ? 'muted' : 'on-solid'}>
+      <Text
+        variant={door.length > 1 ? 'badge' : 'label'}
+        color={state === 'skipped' ? 'muted' : 'on-solid'}
+      >
         {doorNumber(door)}
       </Text>
     </View>
