@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Linking } from 'react-native';
@@ -12,7 +12,7 @@ configure({ asyncUtilTimeout: 30_000 });
 jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
 beforeEach(() => AsyncStorage.clear());
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function connectTo(address) {
@@ -42,6 +42,7 @@ test('an address where something else answers is not kept', async () => {
   await once(other.listen(0, '127.0.0.1').unref(), 'listening');
   render(<App />);
   await connectTo(`http://127.0.0.1:${other.address().port}`);
+  await screen.findByRole('button', { name: 'Connect', busy: false });
   expect(await screen.findByText(/No Porchlight server answered/)).toBeOnTheScreen();
   expect(await AsyncStorage.getItem('serverAddress')).toBeNull();
   other.close();

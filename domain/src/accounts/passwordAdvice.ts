@@ -14,7 +14,7 @@ export function passwordAdvice(password: string): { label: string; met: boolean 
     { label: `At least ${MIN_PASSWORD_LENGTH} characters`, met: longEnough },
     { label: 'Not just numbers or repeats', met: varied },
     {
-      label: `Best: ${ENCOURAGED_LENGTH} or more, such as a few unrelated words`,
+      label: `Best: ${ENCOURAGED_LENGTH} or more, like a few words`,
       met: varied && password.length >= ENCOURAGED_LENGTH,
     },
   ];

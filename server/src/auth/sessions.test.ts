@@ -117,7 +117,7 @@ onBothStores('sessions', (server) => {
       server.nobody.post('/auth/login', { email, password }, { 'user-agent': 'okhttp/4.12.0' }),
     );
     const { items, nextCursor } = await ok(advocate.get('/auth/sessions?limit=1'));
-    expect(items).toMatchObject([{ name: 'Porchlight on Android', current: false }]);
+    expect(items).toMatchObject([{ name: 'Android app', current: false }]);
     expect(await ok(advocate.get(`/auth/sessions?cursor=${nextCursor}`))).toMatchObject({
       items: [{ current: true }],
       nextCursor: null,

@@ -6,8 +6,8 @@ import type { Source } from './guessing';
 
 // The phone app's requests carry only the name of the system's HTTP library.
 const PHONE_APPS: [RegExp, string][] = [
-  [/^okhttp\//, 'Porchlight on Android'],
-  [/ CFNetwork\//, 'Porchlight on iPhone or iPad'],
+  [/^okhttp\//, 'Android app'],
+  [/ CFNetwork\//, 'iPhone or iPad app'],
 ];
 const LONGEST_USER_AGENT = 300;
 

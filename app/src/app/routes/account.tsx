@@ -118,7 +118,7 @@ function Team({ navigation }: PageProps<'Team'>) {
 
 export const accountPages: Pages = {
   // It answers to every URL and leaves it as it is, so a link still opens after signing in.
-  SignIn: { component: SignIn, title: 'Sign in', path: '*', access: 'signedOut' },
+  SignIn: { component: SignIn, title: 'Sign in', path: '', alias: ['*'], access: 'signedOut' },
   ResetPassword: {
     component: ResetPassword,
     title: 'Choose a password',

@@ -10,15 +10,12 @@ interface MemberCardProps {
 
 export function MemberCard({ member, isSelf, onPress }: MemberCardProps) {
   const when = useWhen();
-  const { name, email, role, active, invited, openCount, overdueCount, lastSyncAt } = member;
+  const { name, role, active, invited, openCount, overdueCount, lastSyncAt } = member;
   const inTheField = role === 'advocate' && active && !invited;
+  const title = isSelf ? `${ROLE_LABELS[role]} (you)` : ROLE_LABELS[role];
   const lastSync = lastSyncAt ? `Synced ${when(lastSyncAt)}` : 'Not synced yet';
   return (
-    <PersonCard
-      name={name}
-      detail={`${ROLE_LABELS[role]}${isSelf ? ' (you)' : ''}\n${inTheField ? lastSync : email}`}
-      onPress={onPress}
-    >
+    <PersonCard name={name} detail={inTheField ? `${title}\n${lastSync}` : title} onPress={onPress}>
       {(inTheField || invited || !active || openCount > 0) && (
         <>
           {!active && <Pill label="Deactivated" />}

@@ -36,7 +36,7 @@ export function CodeStepScreen({
 
   const lead = invited
     ? `It is in the invitation sent to ${email}.`
-    : `If ${email} has an account, we have sent it a ${CODE_LENGTH}-digit code.`;
+    : `If ${email} has an account, we have sent it a code.`;
   return (
     <AuthPage title="Enter your code" lead={lead} onBack={onBack}>
       <Banner message={form.failure} />

@@ -19,7 +19,7 @@ function DeviceRow({ device, onEnd }: { device: SignedInDevice; onEnd?: () => vo
     <GroupRow
       icon={/Android|iOS|iPhone/.test(name) ? 'phone-portrait-outline' : 'laptop-outline'}
       label={name}
-      detail={`Active ${current ? 'now' : when(lastActiveAt)}\nSigned in ${when(signedInAt)}`}
+      detail={`Active ${current ? 'now' : when(lastActiveAt)}\nAdded ${when(signedInAt)}`}
       trailing={
         onEnd && <IconButton icon="log-out-outline" label={`Sign out ${name}`} onPress={onEnd} />
       }
