@@ -8,10 +8,12 @@ import type { Caller, Context } from '../context';
 import type { Db } from '../store/types';
 import { write } from '../writing/write';
 import { ASSIGNMENT_COLUMNS, ATTEMPT_COLUMNS, wallClock, type Columns } from './exportColumns';
+import type { DisclosureRow } from './rows';
 import { select } from './selection';
 import type { ReportQueries } from './store';
 
-const LINES_AT_ONCE = 500;
+// More would be little faster, and would outlive the young heap.
+const LINES_AT_ONCE = 128;
 const ID_LENGTH = 36;
 // The database reads the next pieces while this one is written.
 const READING_AHEAD = { concurrency: 2 };
@@ -22,6 +24,11 @@ interface ExportKind<Line> {
   read: (queries: ReportQueries, ids: string[]) => Promise<Line[]>;
 }
 
+interface Piece {
+  studentIds: string[];
+  bytes: Buffer;
+}
+
 function* idsInChunks(packed: string) {
   const step = LINES_AT_ONCE * ID_LENGTH;
   for (let start = 0; start < packed.length; start += step) {
@@ -30,46 +37,50 @@ function* idsInChunks(packed: string) {
 }
 
 /** Notes each student once, before their first line leaves. */
-function disclosureLog(db: Db, districtId: string, exportId: string) {
+async function* disclosed(
+  pieces: AsyncIterable<Piece>,
+  db: Db,
+  of: Pick<DisclosureRow, 'districtId' | 'exportId'>,
+) {
   const noted = new Set<string>();
-  return async (lines: CaseLine[]) => {
-    const studentIds = unique(lines.map((line) => line.studentId)).filter((id) => !noted.has(id));
+  for await (const piece of pieces) {
+    const studentIds = piece.studentIds.filter((id) => !noted.has(id));
     const studentCount = studentIds.length;
-    if (studentCount === 0) return;
     for (const id of studentIds) noted.add(id);
-    await db.disclosures.save([
-      { districtId, id: randomUUID(), exportId, studentIds, studentCount },
-    ]);
-  };
+    if (studentCount > 0) {
+      await db.disclosures.save([{ ...of, id: randomUUID(), studentIds, studentCount }]);
+    }
+    yield piece.bytes;
+  }
 }
 
 function exporter<Line extends CaseLine>({ unit, columns, read }: ExportKind<Line>) {
   const cells = Object.values(columns);
   return async (context: Context, caller: Caller, filters: ReferralFilters | AttemptFilters) => {
-    const { id: districtId, timeZone } = caller.district;
     const db = context.store.scoped(caller.scope);
-    const selection = select(context, caller, { ...filters, unit });
-    const clock = wallClock(timeZone);
+    const { reports } = db.queries;
+    const clock = wallClock(caller.district.timeZone);
+    const packedIds = await reports.packedIds(select(context, caller, { ...filters, unit }));
     const exportId = randomUUID();
-    const disclose = disclosureLog(db, districtId, exportId);
     await write(context, caller, async ({ audit }) =>
       audit({ action: `export.${unit}s`, recordId: exportId }),
     );
 
-    const packedIds = await db.queries.reports.packedIds(selection);
-
-    async function* pieces() {
-      yield csvFile([Object.keys(columns)]);
-      const chunks: AsyncIterable<Line[]> = Readable.from(idsInChunks(packedIds)).map(
-        (ids) => read(db.queries.reports, ids),
-        READING_AHEAD,
-      );
-      for await (const lines of chunks) {
-        await disclose(lines);
-        yield csvLines(lines.map((line) => cells.map((cell) => cell(line, clock))));
-      }
+    async function pieceFor(ids: string[]): Promise<Piece> {
+      // Left in the driver's array, used rows pile up until a full garbage collection.
+      const lines = (await read(reports, ids)).splice(0);
+      const rows = lines.map((line) => cells.map((cell) => cell(line, clock)));
+      return {
+        studentIds: unique(lines.map((line) => line.studentId)),
+        bytes: Buffer.from(csvLines(rows)),
+      };
     }
-    return Readable.from(pieces(), { objectMode: false });
+    async function* file() {
+      yield csvFile([Object.keys(columns)]);
+      const pieces = Readable.from(idsInChunks(packedIds)).map(pieceFor, READING_AHEAD);
+      yield* disclosed(pieces, db, { districtId: caller.district.id, exportId });
+    }
+    return Readable.from(file(), { objectMode: false });
   };
 }
 
