@@ -64,6 +64,8 @@ export function serveEndpoint(api: FastifyInstance, context: Context, served: En
     method,
     url,
     bodyLimit,
+    // A HEAD request would run, and audit, a whole export that nobody receives.
+    exposeHeadRoute: access === 'public',
     config: { access, status, rateLimit: rateLimitFor(method, url, access === 'public') },
     schema: { summary, ...(query && { querystring: query }), ...(body && { body }) },
     // Before the body is read, so that a stranger costs nothing and learns nothing from a 422.
