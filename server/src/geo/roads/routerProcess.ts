@@ -19,7 +19,7 @@ function startProcess(mapFolder: string, onEnd: (couldStart: boolean) => void) {
   const child = fork(entry, [mapFolder], {
     cwd: dirname(entry),
     execArgv: ENTRY.execArgv,
-    env: { UV_THREADPOOL_SIZE: String(ROUTER_THREADS) },
+    env: { ...process.env, UV_THREADPOOL_SIZE: String(ROUTER_THREADS) },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const waiting = new Map<number, (reply: Reply) => void>();
