@@ -52,7 +52,7 @@ test('closing warns of an outstanding follow-up, and can make it a new assignmen
   await expectAccessible(page);
   await button(page, 'Close assignment').click();
   await expect(input(page, 'Due date')).toHaveValue('2041-03-05');
-  await button(page, /^(Create assignment|Assign|Save)$/).click();
+  await button(page, 'Save').click();
 
   const work = async () =>
     (await ok(coordinator.get(`/assignments?studentId=${visit.studentId}`))).items;

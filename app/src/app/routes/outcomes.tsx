@@ -43,11 +43,12 @@ const AssignmentPage = ({ route }: PageProps<'Assignment'>) => (
 );
 
 function OutcomeEditor({ subject, isLate }: { subject: OutcomeSubject; isLate: boolean }) {
-  const { goBack } = useNavigation();
+  const { goBack, isFocused } = useNavigation();
   const online = useOnline();
   const form = useOutcomeForm(subject, () => {
     toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.');
-    goBack();
+    // The confirmation gets a frame of its own, ahead of the slower work of drawing the last page.
+    requestAnimationFrame(() => setTimeout(() => isFocused() && goBack()));
   });
   return <OutcomeScreen subject={subject} form={form} isLate={isLate} />;
 }
