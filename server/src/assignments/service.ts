@@ -35,7 +35,10 @@ function asActiveAdvocate(user: User | undefined): User {
 export const getActiveAdvocate = async (db: Tables, id: string) =>
   asActiveAdvocate(await db.users.first({ id }));
 
-export function auditOfAssignment(verb: string, { id, studentId, status }: Assignment): AuditEntry {
+export function auditOfAssignment(
+  verb: 'create' | 'update' | 'close' | 'reopen' | 'delete',
+  { id, studentId, status }: Assignment,
+): AuditEntry {
   return { action: `assignment.${verb}`, recordId: id, studentId, status };
 }
 

@@ -1,5 +1,5 @@
 import { UUID_PATTERN } from '@porchlight/domain';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useAssignmentList } from '../../hooks/assignments/useAssignmentList';
 import { useListView } from '../../hooks/assignments/useListView';
 import { useSelection } from '../../hooks/assignments/useSelection';

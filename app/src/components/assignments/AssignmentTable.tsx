@@ -28,7 +28,7 @@ const TICK_WIDTH = 36;
 const EDGES_WIDTH = 14;
 
 // A new search then refills the rows on the screen, which is far quicker than replacing them.
-const byPlace = (_: unknown, index: number) => String(index);
+const byPlace = (_: AssignmentDetail, index: number) => String(index);
 
 interface SortHeaderProps {
   sort: AssignmentSort;

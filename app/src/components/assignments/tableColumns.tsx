@@ -9,7 +9,7 @@ export interface CellProps {
   timeZone: string;
 }
 
-interface ColumnSize {
+export interface ColumnSize {
   /** The least that it needs. */
   width: number;
   /** Its share of the spare room. */

@@ -77,6 +77,7 @@ export function useEditAssignmentForm(opened: AssignmentDetail, onSaved: () => v
   const refresh = useRefreshServerData();
   const [base, setBase] = useState(opened);
   const [superseded, setSuperseded] = useState<AssignmentDetail>();
+  const form: AssignmentForm = useFields(fieldsOf(opened), opened.student, save);
 
   function carryOnFrom(latest: AssignmentDetail, typed: Partial<Fields>) {
     form.set({ ...fieldsOf(latest), ...typed });
@@ -96,6 +97,5 @@ export function useEditAssignmentForm(opened: AssignmentDetail, onSaved: () => v
     }
     refresh();
   }
-  const form: AssignmentForm = useFields(fieldsOf(opened), opened.student, save);
   return { form, conflict: superseded && { before: superseded, latest: base } };
 }
