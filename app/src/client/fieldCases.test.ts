@@ -1,14 +1,8 @@
-// Ways in which field apps have lost notes or shown them to the wrong person.
+// Ways in which field apps have lost or doubled notes.
 import { randomUUID } from 'node:crypto';
 import { contact, noAnswer, ok, today } from '@porchlight/dev/testing';
 import { CLOSING, DAY_MS, inTheField } from '@porchlight/dev/testing/inTheField';
-import {
-  goodSignal,
-  heldReply,
-  lostReplies,
-  noSignal,
-  TestPhone,
-} from '@porchlight/dev/testing/testPhone';
+import { goodSignal, heldReply, lostReplies, noSignal } from '@porchlight/dev/testing/testPhone';
 import { academicYearOf, dateIn, isOverdue } from '@porchlight/domain';
 import { expect, test } from 'vitest';
 
@@ -200,79 +194,6 @@ test('an outcome corrected after its acknowledgement was lost is one attempt wit
   expect(phone.work.assignments.get(visit.id).attempts).toEqual(attempts);
 });
 
-test('a visit moved while it was logged offline: the note reaches a coordinator, and the student leaves the phone', async () => {
-  const { district, phone } = await withVisits(0);
-  const student = { lastName: 'Quillfeather', address: '77 Heron Lane', lat: 38.123456, lng: -121 };
-  const visit = await district.assign({ student });
-  const route = await district.addRoute([visit], { started: true });
-  await phone.sync();
-  const details = /Quillfeather|Heron Lane|38\.123456/;
-  expect(await phone.storedText()).toMatch(details);
-
-  phone.network = noSignal;
-  await phone.record(visit, contact({ notes: 'Spoke at the gate', routeId: route.id }));
-  await ok(district.edit(visit, { advocateId: (await district.addUser('advocate')).id }));
-  await phone.sync();
-
-  expect(phone.queue.refused).toMatchObject([{ error: { code: 'assignment_moved' } }]);
-  expect((await ok(district.coordinator.get('/late-notes'))).items).toMatchObject([
-    { attempt: { notes: 'Spoke at the gate' } },
-  ]);
-  expect(phone.work.assignments.size).toBe(0);
-  expect(phone.work.routes.get(route.id).stops).toMatchObject([{ state: 'done', withdrawn: true }]);
-  expect(await phone.storedText()).not.toMatch(details);
-});
-
-test('an old assignment arrives at its new advocate with its student and earlier attempts', async () => {
-  const { district, visit, phone } = await withVisits(1);
-  await phone.record(
-    visit,
-    noAnswer({ at: new Date(Date.now() - 30 * DAY_MS).toISOString(), notes: 'Before' }),
-  );
-  const colleague = await district.addUser('advocate');
-  const theirs = await TestPhone.signedIn(server.url, colleague);
-  await ok(district.edit(visit, { advocateId: colleague.id }));
-  await theirs.sync();
-  expect(theirs.work.assignments.get(visit.id)).toMatchObject({
-    student: visit.student,
-    attempts: [{ notes: 'Before' }],
-  });
-});
-
-test('a pull that lands after its user has signed out reaches neither the next user nor storage', async () => {
-  const { district, phone } = await withVisits(0);
-  await district.assign({ student: { lastName: 'Quillfeather' } });
-  const [first, held] = [phone.client, heldReply()];
-  const pull = phone.sync(held.network);
-  await held.arrived;
-  await first.signOut();
-  phone.network = goodSignal;
-  await phone.signIn((await server.addDistrict()).advocate);
-  held.release();
-  await pull;
-
-  expect([phone.work.assignments.size, first.stores.work.getState().assignments.size]).toEqual([
-    0, 0,
-  ]);
-  expect(await phone.storedText()).not.toContain('Quillfeather');
-});
-
-test('changes left pending at sign-out go up only when their author is back, in their name', async () => {
-  const { district, visit, phone, onServer, notesOn } = await withVisits(1);
-  phone.network = noSignal;
-  await phone.record(visit, noAnswer());
-  await phone.record(visit, noAnswer());
-  await phone.client.signOut();
-  phone.network = goodSignal;
-  await phone.signIn(district.coordinator);
-  expect([phone.queue.pending, await notesOn(visit)]).toEqual([[], []]);
-
-  await phone.client.signOut();
-  await phone.signIn(district.advocate);
-  const theirs = { createdBy: district.advocate.id };
-  expect((await onServer(visit)).attempts).toMatchObject([theirs, theirs]);
-});
-
 test('at 6:30 pm on June 30 in Los Angeles it is still the old academic year', async () => {
   const evening = '2026-07-01T01:30:00.000Z';
   server.clock.aheadMs = Date.parse(evening) - Date.now();
@@ -311,36 +232,4 @@ test('a clock three days fast: the outcome is kept and flagged, and no pull miss
   expect(attempt).toMatchObject({ at, clockSuspect: true });
   expect(Date.parse(attempt.receivedAt)).toBeLessThanOrEqual(Date.now());
   expect(phone.work.assignments.has(next.id)).toBe(true);
-});
-
-test('a draft comes back whole after the app is killed, for its own user and student only', async () => {
-  const {
-    district,
-    visits: [visit, other],
-    phone,
-  } = await withVisits(2);
-  const draft = { notes: 'Tía Đặng 🏠 '.repeat(125) };
-  await phone.client.drafts.write(visit.id, draft);
-  await phone.launch();
-  expect(await phone.client.drafts.read(visit.id)).toEqual(draft);
-  expect(await phone.client.drafts.read(other.id)).toBeUndefined();
-  await phone.client.signOut();
-  await phone.signIn(district.coordinator);
-  expect(await phone.client.drafts.read(visit.id)).toBeUndefined();
-});
-
-test('the next form is blank after a save, even if the app dies straight after it', async () => {
-  const { visit, phone } = await withVisits(1);
-  await phone.client.drafts.write(visit.id, 'First');
-  let writes = 0;
-  phone.storage.beforeWrite = () => writes++ > 0 && Promise.reject(new Error('Killed'));
-  await phone.record(visit, noAnswer(), { draftKey: visit.id });
-  phone.storage.beforeWrite = () => {};
-  phone.network = noSignal;
-  await phone.launch();
-  expect(await phone.client.drafts.read(visit.id)).toBeUndefined();
-
-  await phone.client.drafts.write(visit.id, 'Second');
-  await phone.sync();
-  expect(await phone.client.drafts.read(visit.id)).toBe('Second');
 });

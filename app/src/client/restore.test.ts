@@ -9,7 +9,8 @@ import { noSignal } from '@porchlight/dev/testing/testPhone';
 import { byId } from '@porchlight/domain';
 import { expect, onTestFinished, test } from 'vitest';
 
-const { server, withVisits } = inTheField();
+// The server stays up, so its jobs would log a fault while the database is empty.
+const { server, withVisits } = inTheField({ logTo: undefined });
 
 const run = promisify(execFile);
 
@@ -30,8 +31,10 @@ async function backUp() {
   onTestFinished(folder.remove);
   const [file, database] = [join(folder.path, 'porchlight.dump'), `--dbname=${server.databaseUrl}`];
   await run('pg_dump', ['--format=custom', `--file=${file}`, database]);
-  return () =>
-    run('pg_restore', ['--clean', '--if-exists', '--single-transaction', database, file]);
+  return async () => {
+    await runSql(server.databaseUrl, 'drop schema public cascade; create schema public');
+    await run('pg_restore', ['--no-owner', '--exit-on-error', database, file]);
+  };
 }
 
 test('a restored backup has every record, and a phone gives back what came after it', async () => {

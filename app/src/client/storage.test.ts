@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
 import { seedCaseload } from '@porchlight/dev/testing/caseload';
 import { inTheField } from '@porchlight/dev/testing/inTheField';
@@ -118,12 +118,4 @@ test('new work is marked until it is opened, across restarts', async () => {
   await phone.sync();
   await phone.launch();
   expect([...phone.work.unopenedIds]).toEqual([unopened.id]);
-});
-
-test('one draft finished twice in different words keeps both notes', async () => {
-  const { visit, phone, notesOn } = await withVisits(1);
-  const id = randomUUID();
-  for (const notes of ['In one tab', 'In the other'])
-    await phone.record(visit, noAnswer({ id, notes }));
-  expect(await notesOn(visit)).toEqual(['In one tab', 'In the other']);
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceCrypto } from './crypto';
 import type { Device } from './device.types';
+import { gzip } from './gzip';
 import { secrets } from './secrets';
 import { createTabs } from './tabs';
 
@@ -8,6 +9,7 @@ export const device: Device = {
   storage: AsyncStorage,
   secrets,
   crypto: deviceCrypto,
+  gzip,
   tabs: createTabs(),
   clock: {
     now: () => Date.now(),

@@ -24,6 +24,11 @@ export interface DeviceCrypto {
   cipherFor(name: string): Promise<Cipher>;
 }
 
+export interface Gzip {
+  pack(text: string): Promise<Uint8Array>;
+  unpack(bytes: Uint8Array): Promise<string>;
+}
+
 export interface Clock {
   now(): number;
   /** Returns a function that cancels. */
@@ -43,6 +48,7 @@ export interface Device {
   /** Null in a browser, whose refresh token is an HttpOnly cookie. */
   secrets: Secrets | null;
   crypto: DeviceCrypto;
+  gzip: Gzip;
   clock: Clock;
   tabs: Tabs;
 }

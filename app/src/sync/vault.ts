@@ -1,13 +1,9 @@
 // One user's entries for one server. Each is JSON, gzipped, encrypted and written as base64.
 import { fromByteArray, toByteArray } from 'base64-js';
-import { gunzipSync, gzipSync, strFromU8, strToU8 } from 'fflate';
 import type { Cipher, Device, DeviceStorage } from '../platform/device.types';
 
 /** Entries under this name are copies of what the server has. */
 export const CACHE = 'cache/';
-
-// This runs on the thread that draws, so speed counts for more than the last few bytes.
-const COMPRESSION = { level: 3 } as const;
 
 /** As browsers, Android and iOS word it. AsyncStorage gives no error codes. */
 export const isStorageFull = (error: unknown) => /quota|full|space/i.test(String(error));
@@ -58,7 +54,7 @@ export class Vault {
   }
 
   async write(name: string, value: unknown): Promise<void> {
-    const packed = gzipSync(strToU8(JSON.stringify(value)), COMPRESSION);
+    const packed = await this.device.gzip.pack(JSON.stringify(value));
     const text = fromByteArray(await this.cipher.seal(packed));
     await this.device.storage.setItem(this.keyOf(name), text);
     if (this.remembered.has(name)) this.remembered.set(name, { text, value });
@@ -82,7 +78,7 @@ export class Vault {
   private async decode<Value>(text: string | null): Promise<Value | undefined> {
     if (text === null) return undefined;
     try {
-      return JSON.parse(strFromU8(gunzipSync(await this.cipher.open(toByteArray(text)))));
+      return JSON.parse(await this.device.gzip.unpack(await this.cipher.open(toByteArray(text))));
     } catch {
       return undefined;
     }

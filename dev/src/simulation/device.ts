@@ -1,5 +1,6 @@
 import { createClient, type Client, type ClientParts } from '@porchlight/app/client';
 import type { DeviceStorage, Tabs } from '@porchlight/app/platform/device.types';
+import { gzip } from '@porchlight/app/platform/gzip';
 import { createTabs } from '@porchlight/app/platform/tabs';
 import type { UserRow } from '@porchlight/server/team/rows';
 import axios from 'axios';
@@ -71,6 +72,7 @@ export class Device {
       storage: this.unreliable(this.storage, launch),
       secrets: { get: getItem, set: setItem, remove: removeItem },
       crypto: { ...testCrypto, newId: this.world.dice.id },
+      gzip,
       clock: this.clock,
       tabs,
       adapter: this.adapter,

@@ -7,9 +7,9 @@ export const DAY_MS = 24 * 60 * 60_000;
 export const CLOSING = { status: 'pending_closed', closeNote: 'The family has moved away.' };
 
 /** A server on PostgreSQL for one file of tests that drive the app's client. */
-export function inTheField() {
+export function inTheField(parts = {}) {
   const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer('postgres')));
+  beforeAll(async () => void Object.assign(server, await startTestServer('postgres', parts)));
   afterEach(() => void (server.clock.aheadMs = 0));
   afterAll(() => server.stop?.());
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createClient, type Client, type SaveOptions } from '@porchlight/app/client';
+import { gzip } from '@porchlight/app/platform/gzip';
 import { createTabs } from '@porchlight/app/platform/tabs';
 import { Vault } from '@porchlight/app/sync/vault';
 import type { Credentials } from '@porchlight/domain';
@@ -58,6 +59,7 @@ export class TestPhone {
       tabs,
       secrets: { get: keychain.getItem, set: keychain.setItem, remove: keychain.removeItem },
       crypto: testCrypto,
+      gzip,
       adapter: async (config) => ({
         config,
         ...(await this.network(() => overHttp({ ...config, proxy: false }), config)),
@@ -109,7 +111,7 @@ export class TestPhone {
   }
 
   private sealedEntries() {
-    const device = { storage: this.storage, crypto: testCrypto };
+    const device = { storage: this.storage, crypto: testCrypto, gzip };
     const found = [...this.storage.entries.keys()].map((key) =>
       /^((?:[^/]*\/){3})(.*)@(.*)$/.exec(key),
     );
