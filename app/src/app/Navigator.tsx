@@ -8,7 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColorScheme } from 'nativewind';
-import { useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, View } from 'react-native';
 import { useSession } from '../hooks/useClient';
@@ -24,7 +24,11 @@ const Tab = createBottomTabNavigator();
 // A covered page does no work. In a browser it also has no size, and a list that measured its
 // rows then would draw every one of them.
 function WhileOnTop({ children }: { children: ReactNode }) {
-  return <Freeze freeze={!useIsFocused()}>{children}</Freeze>;
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- one last render lets its sheets close
+  useLayoutEffect(() => setWasFocused(isFocused), [isFocused]);
+  return <Freeze freeze={!isFocused && !wasFocused}>{children}</Freeze>;
 }
 
 // A phone keeps the page in view while the next slides over it, and `freezeOnBlur` waits for that.
