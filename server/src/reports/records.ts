@@ -20,7 +20,7 @@ export async function listRecords(
   const selection = select(context, caller, filters);
 
   const [keys, total] = await Promise.all([
-    reports.keys(selection, { newestFirst: true, after, limit: limit + 1 }),
+    reports.keys(selection, { after, limit: limit + 1 }),
     after ? undefined : reports.count(selection),
   ]);
   const { items, nextCursor } = pageOf(keys, limit, ({ position, id }) => [position, id]);

@@ -13,8 +13,17 @@ import {
   studentName,
   TYPE_LABELS,
 } from '@porchlight/domain';
-import type { AssignmentDetail, AssignmentType, Attempt, District } from '@porchlight/domain';
-import type { Instant, Outcome, Revision, StatusChange, Student } from '@porchlight/domain';
+import type {
+  AssignmentDetail,
+  AssignmentType,
+  Attempt,
+  District,
+  Instant,
+  Outcome,
+  Revision,
+  StatusChange,
+  Student,
+} from '@porchlight/domain';
 import type { Paragraph } from './pdf';
 
 export interface History {
