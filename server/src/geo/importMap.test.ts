@@ -1,4 +1,4 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ok, type TestDistrict } from '@porchlight/dev/testing';
 import { onBothStores } from '@porchlight/dev/testing/onBothStores';
@@ -127,6 +127,12 @@ onBothStores('importing a map', (server) => {
     expect(await get('/geo/map')).toEqual({ map });
     expect(await readdir(inDataDir('maps', district.id))).toEqual([map.id]);
     expect(await geocode(HOME.address)).not.toBeNull();
+  });
+
+  test('a file over the limit is refused unread', async () => {
+    const file = await writeTown(inDataDir('huge'));
+    await truncate(file, 601e6);
+    await expect(importMap(server.context, district.id, file)).rejects.toThrow(/limit of 600 MB/);
   });
 
   test('a running server picks up a new map, and imported addresses outlive the old', async () => {

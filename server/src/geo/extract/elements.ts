@@ -26,7 +26,7 @@ export interface Extract {
   format: 'osm.pbf' | 'osm';
 }
 
-/** What an import can hold in Node's default memory. */
+/** An import holds the whole extract in memory. */
 const MAX_MEGABYTES = { 'osm.pbf': 60, osm: 600 };
 
 export async function identifyExtract(file: string): Promise<Extract> {
