@@ -30,11 +30,11 @@ export function Donut({ slices, size }: DonutProps) {
   );
 }
 
-/** The smallest step, of one significant digit, that reaches the highest value in two. */
+/** The smallest round step that reaches the highest value in two. */
 function axisStep(values: number[]): number {
   const half = Math.max(2, ...values) / 2;
-  const magnitude = 10 ** Math.floor(Math.log10(half));
-  return Math.ceil(half / magnitude) * magnitude;
+  const unit = Math.ceil(10 ** Math.floor(Math.log10(half)) / 2);
+  return Math.ceil(half / unit) * unit;
 }
 
 export function Trend({ current, earlier, width, height, axisWidth }: TrendProps) {
