@@ -18,12 +18,19 @@ export async function runSql(connectionString: string, statement: string, values
 }
 
 /** A database of our own on the server at DATABASE_URL, so that real data is never touched. */
-export async function ownDatabase(name: string) {
+export async function ownDatabase(name: string, template = 'template0') {
   const quoted = pg.escapeIdentifier(name);
   const found = await runSql(serverUrl(), 'select from pg_database where datname = $1', [name]);
   if (found.length === 0)
-    await runSql(serverUrl(), `create database ${quoted} encoding 'UTF8' template template0`);
+    await runSql(
+      serverUrl(),
+      `create database ${quoted} encoding 'UTF8' template ${pg.escapeIdentifier(template)}`,
+    );
   const url = new URL(serverUrl());
   url.pathname = name;
-  return { url: url.href, existed: found.length > 0, drop: () => runSql(serverUrl(), `drop database ${quoted} with (force)`) };
+  return {
+    url: url.href,
+    existed: found.length > 0,
+    drop: () => runSql(serverUrl(), `drop database ${quoted} with (force)`),
+  };
 }
