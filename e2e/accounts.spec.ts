@@ -64,6 +64,8 @@ test('signing out is confirmed, ends the session, and the next person starts at 
   await button(page, /^Appearance/).click();
   await choose(page, 'Dark');
   await expect(page.locator('html')).toHaveClass(/dark/);
+  await button(page, /^Appearance/).click();
+  await choose(page, 'Automatic');
 
   await button(page, 'Sign out').click();
   await expectAccessible(page);
