@@ -17,15 +17,17 @@ if (!Object.values(values).every((value) => /^[1-9]\d*$/.test(value))) {
 const [first, total] = [Number(values.first), Number(values.schedules)];
 
 const server = await startSimulatedServer();
-process.once('SIGINT', () => void server.stop().finally(() => process.exit(130)));
+const interruption = new AbortController();
+process.once('SIGINT', () => interruption.abort());
+const seeds = { first, total, stop: interruption.signal };
 let shown = 0;
-const { failures, tally } = await simulate(server, { first, total }, (done, soFar) => {
+const { done, failures, tally } = await simulate(server, seeds, (finished, soFar) => {
   for (const failure of soFar.slice(shown)) console.error(failure);
   shown = soFar.length;
-  if (done % REPORT_EVERY === 0) console.log(`${done} of ${total}`);
+  if (finished % REPORT_EVERY === 0) console.log(`${finished} of ${total}`);
 });
 await server.stop();
 
 console.table(Object.fromEntries(Object.entries(tally).sort()));
-console.log(`${total} schedules from seed ${first}: ${failures.length} failures.`);
+console.log(`${done} schedules from seed ${first}: ${failures.length} failures.`);
 process.exitCode = failures.length > 0 ? 1 : 0;

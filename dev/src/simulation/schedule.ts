@@ -108,7 +108,7 @@ async function runSchedule(server: SimulatedServer, seed: number): Promise<World
 /** Runs the schedules of `total` seeds, each in a district of its own. */
 export async function simulate(
   server: SimulatedServer,
-  { first, total }: { first: number; total: number },
+  { first, total, stop }: { first: number; total: number; stop?: AbortSignal },
   onProgress?: (done: number, failures: string[]) => void,
 ) {
   const failures: string[] = [];
@@ -117,6 +117,7 @@ export async function simulate(
   let done = 0;
   async function takeSeeds() {
     for (const seed of seeds) {
+      if (stop?.aborted) return;
       const world = await runSchedule(server, seed).catch((error: Error) => ({
         problems: [error.stack],
         tally: {},
@@ -129,5 +130,5 @@ export async function simulate(
     }
   }
   await Promise.all(Array.from({ length: SCHEDULES_AT_ONCE }, takeSeeds));
-  return { failures, tally };
+  return { done, failures, tally };
 }

@@ -126,8 +126,8 @@ onBothStores('queued changes', (server) => {
     expect(await verdicts(advocate, outcomeOn(visit, { routeId: randomUUID() }))).toEqual([201]);
   });
 
-  test('a correction follows its attempt into the late notes', async () => {
-    const { district, advocate, visit } = await withVisit();
+  test('a correction follows its attempt into the late notes, and out again at a re-entry', async () => {
+    const { district, advocate, visit, history } = await withVisit();
     await ok(district.edit(visit, CLOSING));
     const late = outcomeOn(visit);
     const correction = change('revision', {
@@ -138,6 +138,11 @@ onBothStores('queued changes', (server) => {
     });
     expect(await verdicts(advocate, late, correction)).toEqual(['assignment_closed', 201]);
     expect(await lateNotes(district)).toMatchObject([{ attempt: { notes: 'At the gate' } }]);
+
+    await ok(district.edit(visit, { status: 'assigned' }));
+    await send(advocate, outcomeOn(visit, { id: late.id, notes: 'On the porch' }));
+    const revisions = ['At the door', 'At the gate'].map((notes) => ({ before: { notes } }));
+    expect(await history()).toMatchObject([{ notes: 'On the porch', revisions }]);
   });
 
   test('a late note exists once, whether it is re-entered or filed, and added words are not dropped', async () => {

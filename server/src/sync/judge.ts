@@ -3,12 +3,13 @@
 import {
   applyChange,
   newAttempt,
+  outcomeOf,
   recordsNamedBy,
   Refusal,
   refuse,
   revisedAttempt,
 } from '@porchlight/domain';
-import type { Attempt, Change, PlacedAttempt } from '@porchlight/domain';
+import type { Attempt, Change, ChangeContext, PlacedAttempt } from '@porchlight/domain';
 import { auditOfChange } from './changeAudit';
 import type { Hearing } from './hearing';
 
@@ -59,6 +60,26 @@ function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Ref
   return refusal;
 }
 
+/** A re-entry has the last word, but what its late note was corrected to stays in the history. */
+function keepCorrections(work: ChangeContext, reentry: Change<'attempt'>, note: Attempt): void {
+  const assignment = work.assignments.get(reentry.payload.assignmentId);
+  if (!assignment || note.revisions.length === 0) return;
+  const { user, now, timeZone } = work;
+  const revisions = note.revisions.concat({
+    id: reentry.id,
+    at: now,
+    by: user.id,
+    byName: user.name,
+    reason: 'Re-entered',
+    voided: false,
+    before: outcomeOf(note, timeZone),
+  });
+  const attempts = assignment.attempts.map((one) =>
+    one.id === note.id ? { ...one, revisions } : one,
+  );
+  work.assignments.set(assignment.id, { ...assignment, attempts });
+}
+
 function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
   const { records, work, changedLateNotes } = hearing;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
@@ -83,7 +104,9 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
     throw isLate ? setAside(hearing, input, error) : error;
   }
   records.attempts.set(input.id, { ...newAttempt(input, work), districtId: work.user.districtId });
-  if (lateNote) changedLateNotes.set(input.id, { ...lateNote, state: 'filed' });
+  if (!lateNote) return;
+  changedLateNotes.set(input.id, { ...lateNote, state: 'filed' });
+  keepCorrections(work, change, lateNote.attempt);
 }
 
 /** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
