@@ -1,6 +1,7 @@
 import { refuse, Refusal, UUID_PATTERN, type AssignmentDetail } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { Client } from '../../client';
 import { useClient, useQueue, useSession, useWork } from '../useClient';
 
 const NOT_FOUND = refuse.notFound('assignment');
