@@ -2,7 +2,6 @@
 // and a receipt; a single call succeeds or fails whole.
 import { randomUUID } from 'node:crypto';
 import {
-  byId,
   CLOCK_TOLERANCE_MS,
   recordsNamedBy,
   Refusal,
