@@ -2,14 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { ok, today } from '@porchlight/dev/testing';
 import { addDays } from '@porchlight/domain';
 import { expectAccessible } from './accessibility';
-import { button, choose, expect, openTab, shown, signIn, test } from './fixtures';
+import { button, choose, expect, input, openTab, shown, signIn, test } from './fixtures';
 import { recordContact, recordNoAnswer } from './outcomeForm';
 import {
   chooseForStop,
   expectOrder,
   milesNorth,
   nextStop,
+  openRoute,
   pins,
+  routeOnServer,
   standAt,
   stopCard,
   visitAt,
@@ -143,4 +145,22 @@ test('a day from planning to mileage, half of it offline, with three taps at a d
       'completed 1',
     ]);
   });
+});
+
+test('a stop takes the time entered, and is done by an outcome from the assignment’s page too', async ({
+  page,
+  district,
+}) => {
+  const [ana, ben] = await visitsAt(district, { Ana: 1, Ben: 2 });
+  const route = await district.addRoute([ana, ben], { started: true });
+  await openRoute(page, district.advocate, route);
+  await nextStop(page).getByRole('button', { name: 'Arrived' }).click();
+  await input(page, 'Attempt date and time').fill('2025-03-12T10:00');
+  await recordNoAnswer(page);
+  await chooseForStop(page, 'Ben', 'Open the assignment');
+  await button(page, 'Complete').click();
+  await recordNoAnswer(page);
+  await expect
+    .poll(() => routeOnServer(district, route))
+    .toMatchObject({ stops: [{ arrivedAt: '2025-03-12T17:00:00.000Z' }, { state: 'done' }] });
 });

@@ -1,8 +1,18 @@
-import { applyChange, byId, straightTable, toCreateRoute, visitIdsOf } from '../src';
+import {
+  applyChange,
+  approximateHops,
+  byId,
+  haversineMeters,
+  measureRoute,
+  straightTable,
+  toCreateRoute,
+  visitIdsOf,
+} from '../src';
 
 export const TODAY = '2025-03-12';
 export const ZONE = 'America/Los_Angeles';
 const DEGREES_A_MILE = 0.014473;
+const NO_ANSWER = { contactMade: false, result: 'no_answer', notes: '', followUp: false };
 
 export const milesNorth = (miles) =>
   miles === null ? { lat: null, lng: null } : { lat: 38 + miles * DEGREES_A_MILE, lng: -121 };
@@ -11,6 +21,21 @@ export const asTheCrowFlies = async (points) => ({
   approximate: true,
 });
 export const stopsFor = (ids) => [...ids].map((assignmentId) => ({ assignmentId }));
+
+/** Every road is twice as long as the straight line. */
+export function onRoads(route) {
+  const roadOf = ({ from, to }) => ({
+    meters: 2 * Math.round(haversineMeters(from, to)),
+    seconds: 60,
+    approximate: false,
+    polyline: 'shape',
+  });
+  return measureRoute(
+    route,
+    route,
+    new Map(approximateHops(route).map((hop) => [hop.key, roadOf(hop)])),
+  );
+}
 
 /** An open home visit, that many miles up one straight road. */
 export function visit(id, miles, { student = {}, ...fields } = {}) {
@@ -73,13 +98,17 @@ export function sampleDay(all, onRoute = all.map(({ id }) => id)) {
     start: () => day.change('routeState', { state: 'in_progress' }),
     skip: (assignmentId) => day.change('stop', { assignmentId, state: 'skipped' }),
     /** Each id is one letter; several arrive together. */
-    arrive(
-      ids,
-      arrivedAt = new Date(Date.parse(`${TODAY}T17:00Z`) + ++minute * 60_000).toISOString(),
-    ) {
-      for (const assignmentId of ids)
-        day.change('stop', { assignmentId, state: 'done', arrivedAt });
+    arrive(ids, at = new Date(Date.parse(`${TODAY}T17:00Z`) + ++minute * 60_000).toISOString()) {
+      const doorId = ids.length > 1 ? ids : undefined;
+      for (const assignmentId of ids) {
+        day.change('attempt', { ...NO_ANSWER, id: assignmentId + at, assignmentId, at, doorId });
+      }
       return day;
+    },
+    /** Corrects or voids the visit's first attempt. */
+    revise(assignmentId, changes) {
+      const [{ id: attemptId }] = context.assignments.get(assignmentId).attempts;
+      return day.change('revision', { assignmentId, attemptId, reason: 'A slip', ...changes });
     },
   };
   return day.save(

@@ -40,6 +40,11 @@ describe('siblings', () => {
     expect(siblingsAtDoor(visitTo({ address: '' }), [visitTo({ address: '' })])).toEqual([]);
   });
 
+  test('include a completed visit while its follow-up is outstanding', () => {
+    const due = withOutcome(ana, reached({ followUp: true }));
+    expect(siblingsAtDoor(sam, [due])).toEqual([due]);
+  });
+
   test('follow a stop’s own address', () => {
     const route = routeThrough([sam], { [sam.id]: neighbor.student.address });
     expect(siblingsAtDoor(sam, [ana, neighbor], route)).toEqual([neighbor]);
@@ -117,6 +122,10 @@ test('a draft keeps its time through a restart, and takes that of a later visit'
   const draft = entryWith({ notes: 'Half a thought' });
   expect(resumedEntry(blank(), draft, hour(18))).toEqual(draft);
   expect(resumedEntry(blank(), draft, hour(41))).toEqual({ ...draft, at: hour(41) });
+});
+
+test('a form opened at the wrong door and left without notes does not date the real visit', () => {
+  expect(resumedEntry(blank(), entryWith({ result: 'no_answer' }), hour(18)).at).toBe(hour(18));
 });
 
 test('a draft from a call loses its result at a door, and keeps its words', () => {

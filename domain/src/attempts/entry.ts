@@ -68,13 +68,17 @@ export function blankEntry(
   };
 }
 
-/** The draft, for the children who are at the door now, and at the time of any new arrival. */
+/**
+ * The draft, for the children who are at the door now. It takes the time of a new arrival, unless
+ * the advocate is only coming back to finish their notes.
+ */
 export function resumedEntry(
   blank: Unfinished<OutcomeEntry>,
   draft: Unfinished<OutcomeEntry>,
   arrivedAt?: Instant,
 ): Unfinished<OutcomeEntry> {
-  const isNewVisit = arrivedAt && Date.parse(arrivedAt) - Date.parse(draft.at) > SAME_VISIT_MS;
+  const isNewVisit =
+    arrivedAt && (!draft.notes || Date.parse(arrivedAt) - Date.parse(draft.at) > SAME_VISIT_MS);
   const byPhone = blank.byPhone || (draft.byPhone && !arrivedAt);
   return {
     ...blank,
@@ -91,7 +95,7 @@ export function resumedEntry(
   };
 }
 
-export interface Occasion extends Pick<AttemptInput, 'routeId' | 'arrivedAt' | 'doorId'> {
+export interface Occasion extends Pick<AttemptInput, 'routeId' | 'doorId'> {
   attemptId: string;
   now: Instant;
 }

@@ -18,7 +18,10 @@ const reported = {
   at: field.instant().label('Attempt date and time'),
   contactMade: Joi.boolean().label('Contact made'),
   personContacted: field.text(120).label('Person contacted'),
-  absenceReason: field.oneOf(Object.keys(ABSENCE_REASON_LABELS)).label('Absence reason'),
+  absenceReason: field
+    .oneOf(Object.keys(ABSENCE_REASON_LABELS))
+    .replace(' ', '_')
+    .label('Absence reason'),
   result: field.oneOf(Object.keys(NO_CONTACT_RESULT_LABELS)).label('Result'),
   notes: field.text(MAX_NOTES_LENGTH).trim(false).label('Notes'),
   followUp: Joi.boolean().label('Follow-up needed'),
@@ -42,7 +45,7 @@ export const outcomeSchema = Joi.object<Outcome>({
 });
 
 export const attemptSchema = outcomeSchema.append<AttemptInput>({
-  id: field.id(),
+  id: field.id().empty(null),
   studentId: field.id(),
   doorId: field.id().empty(null),
   byPhone: Joi.boolean(),
@@ -54,7 +57,7 @@ const reasonField = field.text(500).label('Reason').required();
 
 export const revisionSchema = Joi.object<RevisionInput>({
   ...reported,
-  id: field.id(),
+  id: field.id().empty(null),
   reason: reasonField,
   voided: Joi.boolean(),
 }).fork(['personContacted', 'absenceReason', 'result', 'notes', 'followUpDate'], (schema) =>

@@ -1,4 +1,4 @@
-import { isOpenVisit, type AssignmentWithStudent } from '../assignments';
+import { isClosed, isOpen, type AssignmentWithStudent } from '../assignments';
 import { compareText, householdKey } from '../common';
 import { stopFor, type Route } from '../routes';
 
@@ -7,8 +7,8 @@ export function doorAddress({ id, student }: AssignmentWithStudent, route?: Rout
   return (route && stopFor(route, id)?.address) ?? student.address;
 }
 
-/** The other open visits behind the same door, by first name. */
-export function siblingsAtDoor<Visit extends AssignmentWithStudent>(
+/** The advocate's other work behind the same door that is not closed, by first name. */
+export function othersAtDoor<Visit extends AssignmentWithStudent>(
   visit: Visit,
   caseload: Iterable<Visit>,
   route?: Route,
@@ -21,6 +21,17 @@ export function siblingsAtDoor<Visit extends AssignmentWithStudent>(
     address.includes(houseNumber) && householdKey(address) === door;
   return [...caseload]
     .filter((other) => other.id !== visit.id && other.advocateId === visit.advocateId)
-    .filter((other) => isOpenVisit(other) && isAtDoor(doorAddress(other, route)))
+    .filter((other) => !isClosed(other) && isAtDoor(doorAddress(other, route)))
     .sort((a, b) => compareText(a.student.firstName, b.student.firstName));
+}
+
+/** Those of them that one form can cover: visits that are open, or have a follow-up outstanding. */
+export function siblingsAtDoor<Visit extends AssignmentWithStudent>(
+  visit: Visit,
+  caseload: Iterable<Visit>,
+  route?: Route,
+): Visit[] {
+  return othersAtDoor(visit, caseload, route).filter(
+    (other) => other.type === 'home_visit' && (isOpen(other) || other.followUpDate !== null),
+  );
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { asTheCrowFlies, milesNorth, sampleDay, stopsFor, visit } from '../../test/sampleDay';
+import { barredContacts, calleesOf } from '../attempts';
 import {
   doorsOf,
   householdVisit,
@@ -102,10 +103,11 @@ test('"Go here next" comes straight after what is finished', () => {
 
 const tomorrow = { id: 'rest', name: 'The rest', date: '2025-03-13' };
 
-test('the rest of a day moves with its own addresses and its start point', () => {
+test('the rest of a day moves with its own addresses, their pins and its start point', () => {
   const day = sampleDay(street(), 'abdf').change('routeDetails', { start: milesNorth(0) });
   day
     .save(toReaddress(day.route, ['f'], '9 Far Road', day.visits))
+    .change('pin', { assignmentId: 'f', address: '9 Far Road', ...milesNorth(7) })
     .start()
     .arrive('a')
     .skip('d');
@@ -118,7 +120,7 @@ test('the rest of a day moves with its own addresses and its start point', () =>
     start: milesNorth(0),
     stops: [
       { assignmentId: 'b', address: null },
-      { assignmentId: 'f', address: '9 Far Road' },
+      { assignmentId: 'f', address: '9 Far Road', ...milesNorth(7) },
     ],
   });
   expect([...plannedVisits(day.context.routes.values()).keys()]).toEqual(['b', 'f']);
@@ -140,6 +142,28 @@ test('a warning or a pin on one sibling holds for the door', () => {
   ];
   expect(householdVisit(siblings)).toMatchObject({
     id: 'a',
-    student: { safetyNote, contacts: [barred], ...milesNorth(2) },
+    student: { safetyNote, ...milesNorth(2) },
+  });
+  expect(barredContacts(householdVisit(siblings).student)).toEqual([barred]);
+});
+
+test('a door has every sibling’s guardian, and the pin that somebody placed', () => {
+  const { student } = householdVisit([
+    visit('a', 1, { student: { guardianName: 'Pat', guardianPhone: '' } }),
+    visit('b', 2, {
+      student: { guardianName: 'Kim', guardianPhone: '202-555-0111', pinPlaced: true },
+    }),
+  ]);
+  expect(student).toMatchObject(milesNorth(2));
+  expect(calleesOf(student)).toMatchObject([{ name: 'Kim' }]);
+});
+
+test('a child whom the visit is not for adds their warnings, and none of their contacts', () => {
+  const barred = { name: 'Lee Example', doNotContact: true };
+  const safetyNote = { text: 'Dog in the yard', date: '2025-01-05' };
+  const other = visit('b', 1, { student: { safetyNote, contacts: [barred, { name: 'Kim' }] } });
+  expect(householdVisit([visit('a', 1)], [other]).student).toMatchObject({
+    safetyNote,
+    contacts: [barred],
   });
 });

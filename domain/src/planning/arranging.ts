@@ -1,5 +1,6 @@
 // What an advocate does to a list of stops, as the changes to save. Each keeps siblings together.
 
+import { pointOf } from '../geo';
 import {
   pendingStops,
   type Route,
@@ -91,8 +92,15 @@ export function toMoveRest(route: Route, rest: Required<RouteInput>): NewChange[
     return [{ entity: 'routeDetails', payload: { routeId, name: rest.name, date: rest.date } }];
   }
   const ends: NewChange = { entity: 'routeDetails', payload: { routeId: rest.id, start, end } };
+  // Looking a stop's own address up again would need signal, and lose a pin that was set by hand.
+  const pins = pendingStops(route).flatMap(({ assignmentId, address, ...stop }): NewChange[] => {
+    const point = pointOf(stop);
+    if (!address || !point) return [];
+    return [{ entity: 'pin', payload: { routeId: rest.id, assignmentId, address, ...point } }];
+  });
   return [
     ...toCreateRoute(rest, stops),
+    ...pins,
     ...(start || end ? [ends] : []),
     ...toRemoveStops(route, visitIdsOf(stops)),
   ];

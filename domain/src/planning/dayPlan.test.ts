@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { TODAY, visit } from '../../test/sampleDay';
-import { chooseDay, nextWeekday } from '.';
+import { sampleDay, TODAY, visit } from '../../test/sampleDay';
+import { chooseDay, nextWeekday, visitsWithoutADay } from '.';
 
 const plan = (visits, size) =>
   chooseDay(visits, size, TODAY).map((home) => home.map(({ id }) => id).join(''));
@@ -39,6 +39,13 @@ test('plans only open home visits', () => {
   expect(
     plan([visit('a', 1, { type: 'phone_call' }), visit('b', 1, { status: 'completed' })], 5),
   ).toEqual([]);
+});
+
+test('a visit left on a route is planned again once that route’s date has passed', () => {
+  const visits = [visit('a', 1), visit('b', 2)];
+  const { route } = sampleDay(visits, 'a');
+  expect(visitsWithoutADay(visits, [route], TODAY)).toEqual([visits[1]]);
+  expect(visitsWithoutADay(visits, [route], '2025-03-13')).toEqual(visits);
 });
 
 test('the day after Friday is Monday', () => {

@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 import { isOpenVisit, isOverdue, type AssignmentWithStudent } from '../assignments';
 import { addDays, compareText, groupBy, householdKey, type PlainDate } from '../common';
 import { haversineMeters } from '../geo';
-import { sharedPoint } from './doors';
+import type { Route } from '../routes';
+import { plannedVisits, sharedPoint } from './doors';
 
 const WEEKEND = [0, 6];
 
@@ -21,6 +22,16 @@ export function openVisitsByDueDate<Visit extends AssignmentWithStudent>(all: It
         compareText(a.createdAt, b.createdAt) ||
         compareText(a.id, b.id),
     );
+}
+
+/** A route whose date has passed does not hold its visits back, or they would be forgotten there. */
+export function visitsWithoutADay<Visit extends AssignmentWithStudent>(
+  all: Iterable<Visit>,
+  routes: Iterable<Route>,
+  today: PlainDate,
+): Visit[] {
+  const planned = plannedVisits([...routes].filter(({ date }) => date >= today));
+  return [...all].filter(({ id }) => !planned.has(id));
 }
 
 /**

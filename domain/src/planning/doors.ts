@@ -1,9 +1,11 @@
 // A stop is one child's visit; a door is where the advocate parks. Siblings share a door.
 import type { AssignmentWithStudent } from '../assignments';
+import { barredContacts } from '../attempts';
 import { groupBy, householdKey, unique } from '../common';
 import { pointOf, type MaybePoint, type Point } from '../geo';
 import { isUnfinished, pendingStops } from '../routes';
 import type { Route, RouteStop, StopInput, StopState } from '../routes';
+import type { Contact, Student } from '../students';
 
 export type Visits = Pick<ReadonlyMap<string, AssignmentWithStudent>, 'get'>;
 
@@ -72,26 +74,41 @@ export function visitsAt<Visit>(
   return door.flatMap((stop) => (stop.withdrawn ? [] : (visits.get(stop.assignmentId) ?? [])));
 }
 
+const guardianOf = ({ guardianName: name, guardianPhone: phone }: Student): Contact => ({
+  name,
+  phone,
+  relationship: 'Guardian',
+  doNotContact: false,
+});
+
 /**
- * The door's first visit, with what holds for the whole home: a warning on one child's record
- * must show at their sibling's too.
+ * The door's first visit, with what holds for the whole home: every number, the best pin, and
+ * every warning, even one on the record of a child among `others`, whom the visit is not for.
  */
-export function householdVisit(visits: AssignmentWithStudent[]): AssignmentWithStudent | undefined {
+export function householdVisit(
+  visits: AssignmentWithStudent[],
+  others: AssignmentWithStudent[] = [],
+): AssignmentWithStudent | undefined {
   const [first] = visits;
-  if (!first || visits.length === 1) return first;
-  const students = visits.map(({ student }) => student);
-  const notes = students.flatMap(({ safetyNote }) => safetyNote ?? []);
+  if (!first || visits.length + others.length === 1) return first;
+  const visited = visits.map(({ student }) => student);
+  const everyone = [...visited, ...others.map(({ student }) => student)];
+  const notes = everyone.flatMap(({ safetyNote }) => safetyNote ?? []);
   const date = notes
     .map((note) => note.date)
     .sort()
     .at(-1);
   const contacts = groupBy(
-    students.flatMap((student) => student.contacts),
+    [
+      ...visited.slice(1).map(guardianOf),
+      ...visited.flatMap((student) => student.contacts),
+      ...everyone.flatMap(barredContacts),
+    ],
     (contact) => JSON.stringify(contact),
   );
   const student = {
     ...first.student,
-    ...sharedPoint(students),
+    ...sharedPoint([...visited.filter(({ pinPlaced }) => pinPlaced), ...visited]),
     safetyNote: date ? { date, text: unique(notes.map(({ text }) => text)).join('\n') } : null,
     contacts: [...contacts.values()].map(([contact]) => contact),
   };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { milesNorth, sampleDay, visit, ZONE } from '../../test/sampleDay';
+import { milesNorth, onRoads, sampleDay, visit, ZONE } from '../../test/sampleDay';
 import { mileageCsv, tripsIn } from '.';
 
 const office = { ...milesNorth(0), label: '1 Office Way' };
@@ -11,11 +11,31 @@ const tripsOf = (day, month = '2025-03') => tripsIn(month, [day.route], ZONE);
 
 test.each([
   ['one pin', [4.2, 4.2, 4.2]],
-  ['pins a few steps apart', [4.2, 4.21, 4.2]],
+  ['pins that disagree', [4.2, 4.9, 4.2]],
   ['a pin for only one', [null, 4.2, null]],
 ])('three siblings 4.2 miles away, with %s, are one door and 4.2 miles', (_, miles) => {
   expect(tripsOf(drive(miles, { start: office }).arrive('abc'))).toMatchObject([
     { doors: 1, miles: 4.2 },
+  ]);
+});
+
+test('a sibling with an outcome of their own is at the same door', () => {
+  const day = drive([4.2, 4.2, 4.2], { start: office, end: office }).arrive('ac').arrive('b');
+  expect(tripsOf(day)).toMatchObject([{ doors: 1, miles: 8.4 }]);
+});
+
+test('a voided visit adds nothing, unless the advocate knocked again that day', () => {
+  const day = drive([1, 9, 3], { start: office }).arrive('a').arrive('b').arrive('c').arrive('c');
+  day.revise('b', { voided: true }).revise('c', { voided: true });
+  expect(day.route.stops.map(({ state }) => state)).toEqual(['done', 'pending', 'done']);
+  expect(tripsOf(day)).toMatchObject([{ doors: 2, miles: 3 }]);
+});
+
+test('a corrected time corrects the order visited', () => {
+  const day = drive([1, 2, 5], { start: office }).arrive('a').arrive('c').arrive('b');
+  expect(tripsOf(day)).toMatchObject([{ miles: 8 }]);
+  expect(tripsOf(day.revise('b', { at: '2025-03-12T17:01:30.000Z' }))).toMatchObject([
+    { miles: 5 },
   ]);
 });
 
@@ -46,11 +66,29 @@ test('a door with no location is a labelled leg of no length', () => {
   expect(legs).toMatchObject([{ miles: 0, approximate: true }, { miles: 2 }]);
 });
 
+test('the road that passes a door with no location by is labelled too', () => {
+  const day = drive([1, null, 3, 4]).arrive('a').arrive('b').arrive('c').arrive('d');
+  const [{ legs }] = tripsIn('2025-03', [onRoads(day.route)], ZONE);
+  expect(legs.map(({ approximate }) => approximate)).toEqual([true, true, false]);
+});
+
 test('a leg belongs to the day it was driven in the district, not to the route’s date', () => {
   const day = drive([1, 3], { start: office })
     .arrive('a', '2025-07-01T01:30:00.000Z')
     .arrive('b', '2025-07-01T16:00:00.000Z');
   expect(tripsOf(day, '2025-03')).toEqual([]);
   expect(tripsOf(day, '2025-06')).toMatchObject([{ date: '2025-06-30', miles: 1 }]);
-  expect(tripsOf(day, '2025-07')).toMatchObject([{ date: '2025-07-01', miles: 2 }]);
+  expect(tripsOf(day, '2025-07')).toMatchObject([{ date: '2025-07-01', miles: 3 }]);
+});
+
+test('a route that runs over two days has no drive between their doors', () => {
+  const legsWith = (ends) =>
+    tripsOf(
+      drive([1, 2, 7], ends).arrive('a').arrive('b').arrive('c', '2025-03-13T16:00:00.000Z'),
+    ).map(({ legs }) => legs.map(({ from, to, miles }) => `${from}>${to} ${miles}`));
+  expect(legsWith({})).toEqual([['Door 1>Door 2 1'], []]);
+  expect(legsWith({ start: office, end: office })).toEqual([
+    ['Start point>Door 1 1', 'Door 1>Door 2 1', 'Door 2>Return point 2'],
+    ['Start point>Door 1 7', 'Door 1>Return point 7'],
+  ]);
 });

@@ -4,10 +4,10 @@ import dayjs from 'dayjs';
 import Joi from 'joi';
 import { compareText, dateIn, groupBy, unique, wallTimeIn } from '../common';
 import type { Instant, PlainDate } from '../common';
-import { pointOf, type Distance } from '../geo';
+import { straightLeg, type Distance, type Point } from '../geo';
 import { csvFile } from '../reports';
-import { visitedStops, type Route, type RouteStop } from '../routes';
-import { inRuns } from './doors';
+import { visitedDoors, type Route } from '../routes';
+import { sharedPoint } from './doors';
 import { legsInMiles, sumMiles } from './figures';
 
 /** YYYY-MM. */
@@ -51,47 +51,71 @@ export const monthOf = (date: PlainDate): Month => date.slice(0, 7);
 export const addMonths = (month: Month, months: number): Month =>
   dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
 
-interface Arrival extends Pick<MileageLeg, 'from' | 'to'> {
+interface Arrival {
   at: Instant;
-  /** Null at the first door of a route with no start point. */
-  drive: Distance | null;
+  place: Point | null;
+  /** It never had a place, so the drive from it was measured from the door before. */
+  isUnlocated: boolean;
+  drive: Distance;
 }
 
-const RETURN_POINT = 'Return point';
+type Drive = Omit<MileageLeg, 'miles'> & Distance;
+
 const UNMEASURED: Distance = { meters: 0, approximate: true };
 
-// One sibling's pin may have been set from the porch and another's from the address.
-const FEW_STEPS_METERS = 50;
-
-function isSameDoor(stop: RouteStop, previous: RouteStop): boolean {
-  const { driven, arrivedAt } = stop;
-  if (arrivedAt !== previous.arrivedAt) return driven?.meters === 0;
-  const wasUnlocated = !pointOf(previous) && !previous.driven;
-  return !driven || wasUnlocated || driven.meters <= FEW_STEPS_METERS;
-}
-
-function arrivalsOf(route: Route): Arrival[] {
-  const arrivals = inRuns(visitedStops(route), isSameDoor).map((door, index): Arrival => ({
-    from: index > 0 ? `Door ${index}` : 'Start point',
-    to: `Door ${index + 1}`,
+const arrivalsOf = (route: Route) =>
+  visitedDoors(route).map((door): Arrival => ({
     at: door[0].arrivedAt,
-    drive:
-      index > 0 || route.start ? (door.find(({ driven }) => driven)?.driven ?? UNMEASURED) : null,
+    place: sharedPoint(door),
+    isUnlocated: !sharedPoint(door) && !door[0].withdrawn,
+    drive: door.find(({ driven }) => driven)?.driven ?? UNMEASURED,
   }));
-  const last = arrivals.at(-1);
-  if (!last || !route.drivenToEnd) return arrivals;
-  return [...arrivals, { from: last.to, to: RETURN_POINT, at: last.at, drive: route.drivenToEnd }];
+
+/** A sibling who got an outcome of their own is no drive from the others. */
+const isNewDoor = ({ drive }: Arrival, index: number) =>
+  index === 0 || drive.meters > 0 || drive.approximate;
+
+/**
+ * Every day begins at the start point and ends at the return point. Roads were measured for one
+ * unbroken drive, so a route that runs over a night has straight lines on either side of it.
+ */
+function drivesOf({ start, end, drivenToEnd }: Route, day: Arrival[], all: Arrival[]): Drive[] {
+  const straight = (point: Point, { place }: Arrival) =>
+    place ? straightLeg(point, place) : UNMEASURED;
+  const doors = day.filter(isNewDoor);
+  const drives: Drive[] = [];
+  doors.forEach((door, index) => {
+    const name = `Door ${index + 1}`;
+    const previous = doors[index - 1];
+    if (previous) {
+      const approximate = door.drive.approximate || previous.isUnlocated;
+      drives.push({
+        ...door.drive,
+        approximate,
+        from: `Door ${index}`,
+        to: name,
+        arrivedAt: door.at,
+      });
+    } else if (start) {
+      const drive = door === all[0] ? door.drive : straight(start, door);
+      drives.push({ ...drive, from: 'Start point', to: name, arrivedAt: door.at });
+    }
+    if (end && door === doors.at(-1)) {
+      const drive = (day.at(-1) === all.at(-1) && drivenToEnd) || straight(end, door);
+      const approximate = drive.approximate || door.isUnlocated;
+      drives.push({ ...drive, approximate, from: name, to: 'Return point', arrivedAt: null });
+    }
+  });
+  return drives;
 }
 
-function tripOf(route: Route, date: PlainDate, arrivals: [Arrival, ...Arrival[]]): Trip {
-  const driven = arrivals.flatMap(({ drive, ...arrival }) =>
-    drive ? { ...arrival, ...drive } : [],
-  );
-  const miles = legsInMiles(driven.map(({ meters }) => meters));
-  const legs = driven.map(({ from, to, at, approximate }, index) => ({
+function tripOf(route: Route, date: PlainDate, day: [Arrival, ...Arrival[]], all: Arrival[]): Trip {
+  const drives = drivesOf(route, day, all);
+  const miles = legsInMiles(drives.map(({ meters }) => meters));
+  const legs = drives.map(({ from, to, arrivedAt, approximate }, index) => ({
     from,
     to,
-    arrivedAt: to === RETURN_POINT ? null : at,
+    arrivedAt,
     miles: miles[index] ?? 0,
     approximate,
   }));
@@ -101,8 +125,8 @@ function tripOf(route: Route, date: PlainDate, arrivals: [Arrival, ...Arrival[]]
     advocateId: route.advocateId,
     advocateName: route.advocateName,
     date,
-    firstArrivalAt: arrivals[0].at,
-    doors: arrivals.filter(({ to }) => to !== RETURN_POINT).length,
+    firstArrivalAt: day[0].at,
+    doors: day.filter(isNewDoor).length,
     legs,
     miles: sumMiles(legs),
     approximate: legs.some(({ approximate }) => approximate),
@@ -117,11 +141,12 @@ export const compareTrips = (a: Trip, b: Trip) =>
 /** A drive belongs to the day that it was made, whatever date its route was planned for. */
 export function tripsIn(month: Month, routes: Iterable<Route>, timeZone: string): Trip[] {
   return [...routes]
-    .flatMap((route) =>
-      [...groupBy(arrivalsOf(route), ({ at }) => dateIn(timeZone, at))]
+    .flatMap((route) => {
+      const arrivals = arrivalsOf(route);
+      return [...groupBy(arrivals, ({ at }) => dateIn(timeZone, at))]
         .filter(([date]) => monthOf(date) === month)
-        .map(([date, arrivals]) => tripOf(route, date, arrivals)),
-    )
+        .map(([date, day]) => tripOf(route, date, day, arrivals));
+    })
     .sort(compareTrips);
 }
 

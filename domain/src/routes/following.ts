@@ -1,6 +1,7 @@
 // What a change to an assignment means for the routes that it is on.
-import type { AssignmentWithStudent } from '../assignments';
-import { changedFields } from '../common';
+import type { AssignmentDetail, AssignmentWithStudent } from '../assignments';
+import type { Attempt } from '../attempts';
+import { changedFields, dateIn } from '../common';
 import { pointOf } from '../geo';
 import { isOnTheWay, wasVisited } from './legs';
 import { isUnfinished, stopFor, updateStop } from './progress';
@@ -30,6 +31,44 @@ export function followAssignment(route: Route, assignment: AssignmentWithStudent
   if (!stop || !isUnfinished(route)) return route;
   const update = { ...placeUpdate(stop, assignment), ...stateUpdate(stop, assignment) };
   return changedFields(stop, update).length > 0 ? updateStop(route, assignment.id, update) : route;
+}
+
+function isMarkedBy(route: Route, { assignmentId, at, byPhone }: Attempt): boolean {
+  const stop = stopFor(route, assignmentId);
+  return isUnfinished(route) && !byPhone && stop?.arrivedAt === at && !stop.withdrawn;
+}
+
+function otherKnockThatDay(attempt: Attempt, { attempts }: AssignmentDetail, timeZone: string) {
+  return attempts
+    .filter(({ id, voided, byPhone }) => id !== attempt.id && !voided && !byPhone)
+    .find(({ at }) => dateIn(timeZone, at) === dateIn(timeZone, attempt.at));
+}
+
+/** Nothing but this attempt says that the advocate went to its stop on an unfinished route. */
+export const isOnlyKnock = (
+  route: Route,
+  attempt: Attempt,
+  assignment: AssignmentDetail,
+  timeZone: string,
+) => isMarkedBy(route, attempt) && !otherKnockThatDay(attempt, assignment, timeZone);
+
+/** A stop takes the corrected time of the attempt that marked it, and a void takes the visit back. */
+export function followRevision(
+  route: Route,
+  before: Attempt,
+  revised: AssignmentDetail,
+  timeZone: string,
+): Route {
+  if (!isMarkedBy(route, before)) return route;
+  const arrival =
+    revised.attempts.find(({ id, voided }) => id === before.id && !voided) ??
+    otherKnockThatDay(before, revised, timeZone);
+  if (arrival?.at === before.at) return route;
+  return updateStop(
+    route,
+    revised.id,
+    arrival ? { arrivedAt: arrival.at } : { state: 'pending', arrivedAt: null, doorId: null },
+  );
 }
 
 /** The assignment left the advocate: its stop keeps its state and metres, and no trace of a home. */

@@ -1,6 +1,6 @@
 // A route is measured twice: along its list, for the plan, and in the order visited, for mileage.
 // A leg is known by its two ends, so it survives every change that leaves them neighbours.
-import { compareText, type Instant } from '../common';
+import { compareText, groupBy, type Instant } from '../common';
 import { pointOf, straightLeg, type Distance, type Leg, type Point } from '../geo';
 import type { Route, RouteStop } from './types';
 
@@ -48,10 +48,17 @@ export function visitedStops({ stops }: Route) {
     .sort((a, b) => compareText(a.arrivedAt, b.arrivedAt) || a.order - b.order);
 }
 
+export const visitedDoors = (route: Route) => [
+  ...groupBy(visitedStops(route), ({ doorId, id }) => doorId ?? id).values(),
+];
+
 const plannedHops = ({ start, stops }: Route) => hopsAlong(start, stops.filter(isOnTheWay));
 
 function drivenHops(route: Route) {
-  const visited = visitedStops(route);
+  // Siblings' pins can disagree, and nobody drove from one to the other.
+  const visited = visitedDoors(route).map(
+    (door) => door.find((stop) => pointOf(stop) ?? stop.driven) ?? door[0],
+  );
   const end = route.end && visited.length > 0 ? [{ ...route.end, id: END, withdrawn: false }] : [];
   return hopsAlong(route.start, [...visited, ...end]);
 }

@@ -1,5 +1,5 @@
 import type { User } from '../accounts';
-import { refuse, withoutUndefined, type Instant } from '../common';
+import { compareText, refuse, withoutUndefined, type Instant } from '../common';
 import { measureRoute } from './legs';
 import { ROUTE_STATE_LABELS } from './types';
 import type { Route, RouteDetails, RouteInput, RouteState, RouteStop } from './types';
@@ -16,6 +16,14 @@ export const pendingStops = ({ stops }: Route) => stops.filter(({ state }) => st
 
 export const stopFor = ({ stops }: Route, assignmentId: string) =>
   stops.find((stop) => stop.assignmentId === assignmentId);
+
+/** The latest route in progress on which this visit is still to be made. */
+export function routeUnderWayTo(assignmentId: string, routes: Iterable<Route>): Route | undefined {
+  return [...routes]
+    .filter(({ state }) => state === 'in_progress')
+    .sort((a, b) => compareText(b.date, a.date))
+    .find((route) => stopFor(route, assignmentId)?.state === 'pending');
+}
 
 export function newRoute({ id, name, date }: Required<RouteInput>, advocate: User): Route {
   return {
@@ -61,9 +69,13 @@ export function obstacleTo(route: Route, state: RouteState): string | null {
   return null;
 }
 
-export function moveRoute(route: Route, state: RouteState, at: Instant): Route {
+export function assertMayMove(route: Route, state: RouteState): void {
   const obstacle = obstacleTo(route, state);
   if (obstacle) throw refuse.conflict('route_state', obstacle, route);
+}
+
+export function moveRoute(route: Route, state: RouteState, at: Instant): Route {
+  assertMayMove(route, state);
   return { ...route, state, completedAt: state === 'completed' ? at : null };
 }
 

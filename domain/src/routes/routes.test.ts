@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { milesNorth, sampleDay, stopsFor, visit } from '../../test/sampleDay';
+import { milesNorth, onRoads, sampleDay, stopsFor, visit } from '../../test/sampleDay';
 import { Refusal } from '../common';
 import { haversineMeters, pointOf } from '../geo';
 import {
@@ -13,20 +13,6 @@ import {
 } from '.';
 
 const threeStops = () => sampleDay([visit('a', 1), visit('b', 2), visit('c', 4)]);
-
-function onRoads(route) {
-  const roadOf = ({ from, to }) => ({
-    meters: 2 * Math.round(haversineMeters(from, to)),
-    seconds: 60,
-    approximate: false,
-    polyline: 'shape',
-  });
-  return measureRoute(
-    route,
-    route,
-    new Map(approximateHops(route).map((hop) => [hop.key, roadOf(hop)])),
-  );
-}
 
 const lengthOf = (places) =>
   places

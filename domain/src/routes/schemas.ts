@@ -17,7 +17,7 @@ export const routeDetailFields = {
 export const routeStateField = field.oneOf(Object.keys(ROUTE_STATE_LABELS));
 
 export const routeSchema = Joi.object<RouteInput>({
-  id: field.id(),
+  id: field.id().empty(null),
   name: routeDetailFields.name.required(),
   date: routeDetailFields.date.empty(null).required(),
 });

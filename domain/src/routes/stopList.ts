@@ -40,6 +40,7 @@ function newStop(route: Route, assignmentId: string, sources: StopSources): Rout
     state: skipReason ? 'skipped' : 'pending',
     skipReason,
     arrivedAt: null,
+    doorId: null,
     withdrawn: !assignment,
     legMeters: 0,
     legSeconds: 0,

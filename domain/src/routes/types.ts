@@ -46,6 +46,8 @@ export interface RouteStop extends MaybePoint {
   state: StopState;
   skipReason: SkipReason | null;
   arrivedAt: Instant | null;
+  /** Shared by siblings whom one outcome covered. */
+  doorId: string | null;
   /** Its assignment left the advocate, so nothing here says whose door it was. */
   withdrawn: boolean;
   legMeters: number;

@@ -1,7 +1,7 @@
 import { assertNotClosed, withStudent } from '../assignments';
 import { assertSameStudent, recordAttempt, reviseAttempt } from '../attempts';
 import { refuse } from '../common';
-import { assertUnfinished, isUnfinished, stopFor, updateStop } from '../routes';
+import { assertUnfinished, followRevision, isUnfinished, stopFor, updateStop } from '../routes';
 import type { Student } from '../students';
 import type { ChangePayloads } from './types';
 import { heldAssignment, ownRoute, putAssignment, putRoute } from './workingSet';
@@ -10,7 +10,7 @@ import type { ChangeContext, ChangeHandlers, WorkingSet } from './workingSet';
 /** Marks the stop that the outcome was recorded at. No problem with a route refuses an outcome. */
 function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): void {
   if (outcome.byPhone) return;
-  const { assignmentId, routeId, contactMade, at, arrivedAt = at } = outcome;
+  const { assignmentId, routeId, contactMade, at, arrivedAt = at, doorId = null } = outcome;
   const visited = [...context.routes.values()].find((route) => {
     const stop = stopFor(route, assignmentId);
     if (!stop || stop.arrivedAt || route.advocateId !== context.user.id) return false;
@@ -21,7 +21,7 @@ function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): 
   if (!visited) return;
   putRoute(
     context,
-    updateStop(visited, assignmentId, { state: 'done', skipReason: null, arrivedAt }),
+    updateStop(visited, assignmentId, { state: 'done', skipReason: null, arrivedAt, doorId }),
   );
 }
 
@@ -43,8 +43,14 @@ export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 
 
   revision(context, payload, changeId) {
     const assignment = heldAssignment(context, payload.assignmentId);
-    const input = { ...payload, id: payload.id ?? changeId };
-    putAssignment(context, reviseAttempt(assignment, input, context));
+    // A caller who sends the whole attempt back sends its id too, which names no revision.
+    const id = payload.id && payload.id !== payload.attemptId ? payload.id : changeId;
+    const revised = reviseAttempt(assignment, { ...payload, id }, context);
+    const before = assignment.attempts.find((attempt) => attempt.id === payload.attemptId);
+    for (const route of context.routes.values()) {
+      if (before) putRoute(context, followRevision(route, before, revised, context.timeZone));
+    }
+    putAssignment(context, revised);
   },
 
   pin(context, { assignmentId, routeId, address, lat, lng }) {

@@ -38,6 +38,17 @@ onBothStores('attempts and their revisions', (server) => {
     expect([status, Object.keys(body.error.fields)]).toEqual([422, [name]]);
   });
 
+  test('takes a null id, a reason with its space, and an attempt sent back whole', async () => {
+    const attempt = await ok(
+      record(await district.assign(), contact({ id: null, absenceReason: 'family care' })),
+    );
+    await ok(revise(attempt, { ...attempt, notes: 'Second' }));
+    expect(await ok(revise(attempt, { ...attempt, notes: 'Third' }))).toMatchObject({
+      absenceReason: 'family_care',
+      notes: 'Third',
+    });
+  });
+
   test('nobody records or revises outside their own work', async () => {
     const { visit, attempt } = await completed();
     const theirs = await district.assign({ advocateId: colleague.id });

@@ -8,20 +8,21 @@ import {
   stopsField,
   stopUpdateSchema,
 } from '@porchlight/domain';
-import type { NewChange, RouteDetails, RouteState, StopInput } from '@porchlight/domain';
+import type { StopInput } from '@porchlight/domain';
 import Joi from 'joi';
 import type { Feature } from '../feature';
 import { endpoint } from '../http/endpoint';
 import { applyNow } from '../sync/batch';
 import { mileageEndpoints } from './mileageEndpoints';
 import { getRoute } from './records';
-import { changeRoute, listRouteAssignments, listRoutes, type RouteQuery } from './service';
+import { changeRoute, listRouteAssignments, listRoutes, patchRoute } from './service';
+import type { RoutePatch, RouteQuery } from './service';
 
 const DETAILS = Object.keys(routeDetailFields);
 
 const routeEditSchema = DETAILS.reduce(
   (schema, detail) => schema.with(detail, 'version'),
-  Joi.object<Partial<RouteDetails> & { version?: number; state?: RouteState }>({
+  Joi.object<RoutePatch>({
     ...routeDetailFields,
     version: field.version(),
     state: routeStateField,
@@ -75,14 +76,7 @@ export const routes: Feature = {
       summary: 'Edit, start or complete a route',
       access: 'advocate',
       body: routeEditSchema,
-      handle({ context, caller, params: { id: routeId }, body: { state, version, ...details } }) {
-        const changes: NewChange[] = [];
-        if (Object.keys(details).length > 0) {
-          changes.push({ entity: 'routeDetails', payload: { routeId, version, ...details } });
-        }
-        if (state) changes.push({ entity: 'routeState', payload: { routeId, state } });
-        return changeRoute(context, caller, routeId, ...changes);
-      },
+      handle: ({ context, caller, params, body }) => patchRoute(context, caller, params.id, body),
     }),
     endpoint({
       method: 'DELETE',

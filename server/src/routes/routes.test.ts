@@ -157,6 +157,35 @@ onBothStores('routes', (server) => {
     }
   });
 
+  test('the whole route can be sent back with a new name, and a refused move renames nothing', async () => {
+    const route = await district.addRoute([]);
+    const rename = (fields) =>
+      advocate.patch(`/routes/${route.id}`, { ...route, name: 'Renamed', ...fields });
+    const refused = await rename({ state: 'completed' });
+    expect([refused.status, refused.body.current]).toEqual([409, route]);
+    expect(await ok(rename({}))).toMatchObject({ name: 'Renamed', state: 'draft' });
+  });
+
+  test('voiding an outcome at the wrong door puts its stop back, until the route is completed', async () => {
+    const stops = await visits(2);
+    const route = await district.addRoute(stops, { started: true });
+    const paths = [];
+    for (const { id } of stops) {
+      const attempt = await ok(
+        advocate.post(`/assignments/${id}/attempts`, contact({ routeId: route.id })),
+      );
+      paths.push(`/assignments/${id}/attempts/${attempt.id}/revisions`);
+    }
+    const voiding = { voided: true, reason: 'Wrong door' };
+    await ok(district.coordinator.post(paths[1], voiding));
+    expect((await latest(route)).stops[1]).toMatchObject({ state: 'pending', driven: null });
+
+    await ok(mark(route, stops[1], 'skipped'));
+    const completed = await ok(move(route, 'completed'));
+    await ok(advocate.post(paths[0], voiding));
+    expect(await latest(route)).toEqual(completed);
+  });
+
   test('goes from draft to completed and no other way, without a new version', async () => {
     expect(await statusOf(move(await district.addRoute([]), 'in_progress'))).toBe(409);
     const [a, b] = await visits(2);

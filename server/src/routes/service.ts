@@ -1,11 +1,13 @@
-import { field, withoutUndefined } from '@porchlight/domain';
+import { assertMayMove, field, withoutUndefined } from '@porchlight/domain';
 import type {
   AssignmentDetail,
   NewChange,
   Page,
   PageRequest,
   Route,
+  RouteDetails,
   RouteFilters,
+  RouteState,
 } from '@porchlight/domain';
 import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
@@ -14,6 +16,7 @@ import { applyNow } from '../sync/batch';
 import { findRoutes, getRoute } from './records';
 
 export type RouteQuery = RouteFilters & PageRequest;
+export type RoutePatch = Partial<RouteDetails> & { version?: number; state?: RouteState };
 
 const readCursor = cursorReader(field.date(), field.id());
 
@@ -50,4 +53,23 @@ export async function changeRoute(
 ): Promise<Route> {
   await applyNow(context, caller, changes);
   return getRoute(context.store.scoped(caller.scope), routeId);
+}
+
+export async function patchRoute(
+  context: Context,
+  caller: Caller,
+  routeId: string,
+  { state, version, ...details }: RoutePatch,
+): Promise<Route> {
+  const change = (...changes: NewChange[]) => changeRoute(context, caller, routeId, ...changes);
+  const edit: NewChange = { entity: 'routeDetails', payload: { routeId, version, ...details } };
+  if (!state) return change(edit);
+  const move: NewChange = { entity: 'routeState', payload: { routeId, state } };
+  if (Object.keys(details).length === 0) return change(move);
+
+  const stored = await getRoute(context.store.scoped(caller.scope), routeId);
+  if (state === stored.state) return change(edit);
+  // Checked first, so that a refusal carries the stored copy and not a half-edited one.
+  assertMayMove(stored, state);
+  return change(edit, move);
 }

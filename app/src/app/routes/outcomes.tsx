@@ -1,4 +1,4 @@
-import { check, field, isClosed, mayRevise } from '@porchlight/domain';
+import { check, field, isClosed, isOnlyKnock, mayRevise } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -9,7 +9,7 @@ import { useOutcomeDraft } from '../../hooks/door/useOutcomeDraft';
 import { useOutcomeForm } from '../../hooks/door/useOutcomeForm';
 import { useOutcomeSubject, type OutcomeSubject } from '../../hooks/door/useOutcomeSubject';
 import type { StackParams } from '../../hooks/navigation';
-import { useOnline, useSession } from '../../hooks/useClient';
+import { useOnline, useSession, useWork } from '../../hooks/useClient';
 import { AssignmentScreen } from '../../screens/private/door/AssignmentScreen';
 import { CorrectAttemptScreen } from '../../screens/private/door/CorrectAttemptScreen';
 import { OutcomeScreen } from '../../screens/private/door/OutcomeScreen';
@@ -77,11 +77,17 @@ interface CorrectionSubject {
 
 function CorrectionEditor(record: CorrectionSubject) {
   const { goBack } = useNavigation();
+  const { timeZone } = useSession().district;
   const form = useCorrectionForm(record.attempt, ({ voided }) => {
     toast.success(voided ? 'Attempt voided' : 'Correction saved');
     goBack();
   });
-  return <CorrectAttemptScreen {...record} form={form} />;
+  const voidReopensStop = useWork(({ routes }) =>
+    [...routes.values()].some((route) =>
+      isOnlyKnock(route, record.attempt, record.assignment, timeZone),
+    ),
+  );
+  return <CorrectAttemptScreen {...record} form={form} voidReopensStop={voidReopensStop} />;
 }
 
 function CorrectAttempt({ id, attemptId }: StackParams['CorrectAttempt']) {

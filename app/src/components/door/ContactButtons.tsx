@@ -1,6 +1,7 @@
 import { isOpenVisit, type AssignmentDetail } from '@porchlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useHousehold } from '../../hooks/door/useHousehold';
 import { useSession } from '../../hooks/useClient';
 import { Button } from '../common';
 import { AddToRouteSheet } from '../routes/AddToRouteSheet';
@@ -12,10 +13,11 @@ const IN_ROW = { small: true, className: 'grow' };
 export function ContactButtons({ assignment }: { assignment: AssignmentDetail }) {
   const [choosingRoute, setChoosingRoute] = useState(false);
   const drives = !useSession().isCoordinator && assignment.type === 'home_visit';
+  const household = useHousehold([assignment]) ?? assignment;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <CallButton {...IN_ROW} assignment={assignment} />
-      {drives && <NavigateButton {...IN_ROW} assignment={assignment} />}
+      <CallButton {...IN_ROW} assignment={household} />
+      {drives && <NavigateButton {...IN_ROW} assignment={household} />}
       {drives && isOpenVisit(assignment) && (
         <Button
           {...IN_ROW}

@@ -7,11 +7,18 @@ interface VoidSheetProps {
   /** Whatever has been typed as the reason so far. */
   reason: string;
   reopensAssignment: boolean;
+  reopensStop: boolean;
   onVoid: (reason: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function VoidSheet({ reason, reopensAssignment, onVoid, onClose }: VoidSheetProps) {
+export function VoidSheet({
+  reason,
+  reopensAssignment,
+  reopensStop,
+  onVoid,
+  onClose,
+}: VoidSheetProps) {
   const form = useSchemaForm(voidingSchema, { reason }, (valid) => onVoid(valid.reason));
   return (
     <FormSheet title="Void this attempt?" form={form} submitLabel="Void attempt" onClose={onClose}>
@@ -22,6 +29,12 @@ export function VoidSheet({ reason, reopensAssignment, onVoid, onClose }: VoidSh
         <Banner
           tone="warning"
           message="This is the only successful contact, so the assignment goes back to Assigned."
+        />
+      )}
+      {reopensStop && (
+        <Banner
+          tone="warning"
+          message="Its stop goes back to Pending, and leaves the mileage log."
         />
       )}
       <TextField label="Reason for voiding" multiline {...form.field('reason')} />

@@ -48,6 +48,9 @@ export function AddToRouteSheet({ assignment, onClose }: AddToRouteSheetProps) {
     ),
   );
 
+  if (creating) {
+    return <NewRouteSheet stops={stops} onCreated={finish} onClose={() => setCreating(false)} />;
+  }
   return (
     <Sheet
       title="Add to route"
@@ -82,9 +85,6 @@ export function AddToRouteSheet({ assignment, onClose }: AddToRouteSheetProps) {
           );
         })}
       </View>
-      {creating && (
-        <NewRouteSheet stops={stops} onCreated={finish} onClose={() => setCreating(false)} />
-      )}
     </Sheet>
   );
 }

@@ -2,12 +2,12 @@ import {
   describeAttempt,
   formatDrive,
   formatInstant,
-  householdVisit,
   sharedPoint,
   compareAttempts,
   unique,
 } from '@porchlight/domain';
 import { View } from 'react-native';
+import { useHousehold } from '../../hooks/door/useHousehold';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
 import { Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
@@ -35,7 +35,7 @@ function Fact({ icon, label, values }: { icon: IconName; label: string; values: 
 export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActions }) {
   const { timeZone } = useSession().district;
   const { door, visits, drive } = row;
-  const household = householdVisit(visits);
+  const household = useHousehold(visits, door[0].routeId);
   if (!household) return null;
   const students = visits.map(({ student }) => student);
   const attempts = visits.flatMap((visit) => visit.attempts).filter(({ voided }) => !voided);
@@ -53,7 +53,6 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
             <DoorBadge door={door} />
           </View>
           <View className="flex-1 basis-20">
-            {' '}
             <Text variant="overline" color="accent" heading={2}>
               Next stop
             </Text>

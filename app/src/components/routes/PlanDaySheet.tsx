@@ -23,7 +23,7 @@ export function PlanDaySheet({ onCreated, onClose }: PlanDaySheetProps) {
   const today = useToday();
   const [id] = useState(() => client.newId());
   const [size, setSize] = useState(USUAL_SIZE);
-  const { visits, isOrdered } = useDayPlan(size);
+  const { visits, isOrdered, planned } = useDayPlan(size);
   const overdue = visits.filter((visit) => isOverdue(visit, today)).length;
 
   const form = useSchemaForm(routeDateSchema, { date: today }, async ({ date }) => {
@@ -58,7 +58,7 @@ export function PlanDaySheet({ onCreated, onClose }: PlanDaySheetProps) {
           <Text variant="title" color="accent" className="min-w-6 text-center">
             {isOrdered ? index + 1 : ''}
           </Text>
-          <VisitLines visit={visit} today={today} />
+          <VisitLines visit={visit} today={today} plannedOn={planned.get(visit.id)} />
         </View>
       ))}
     </FormSheet>

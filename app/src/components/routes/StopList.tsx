@@ -65,7 +65,11 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
   };
   const Rows = mode === 'reading' ? StopRows : DraggableStopRows;
   return (
-    <ScrollView ref={setScroller} contentContainerClassName="px-4">
+    <ScrollView
+      ref={setScroller}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="px-4"
+    >
       <View className="gap-4 py-3" onLayout={(event) => noteHeight(HEADER, event)}>
         {header}
       </View>

@@ -34,7 +34,6 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => void) {
       attemptId,
       now: new Date().toISOString(),
       routeId: refused?.payload.routeId ?? route?.id,
-      arrivedAt: refused?.payload.arrivedAt ?? arrivedAt,
       doorId: refused?.payload.doorId,
     });
     await writer.finish(async () => {

@@ -1,4 +1,4 @@
-import { attemptIdOf, isClosed, refuse, siblingsAtDoor } from '@porchlight/domain';
+import { attemptIdOf, isClosed, refuse, routeUnderWayTo, siblingsAtDoor } from '@porchlight/domain';
 import type { AssignmentDetail, Change, Instant, Route } from '@porchlight/domain';
 import { useState } from 'react';
 import type { Client } from '../../client';
@@ -32,7 +32,10 @@ function subjectFor(
     .find(({ id, payload }) => id === refusedId && payload.studentId === assignment.studentId);
   if (refusedId && !refused) return null;
   const { assignments, routes } = client.stores.work.getState();
-  const route = routes.get(routeId);
+  // Opened from the assignment's own page, the form still belongs to the route that led there.
+  const route = refused
+    ? undefined
+    : (routes.get(routeId) ?? routeUnderWayTo(assignment.id, routes.values()));
   return {
     assignment,
     draft,

@@ -1,10 +1,10 @@
-import { chooseDay, shortestOrder, type AssignmentDetail } from '@porchlight/domain';
+import { chooseDay, plannedVisits, shortestOrder, visitsWithoutADay } from '@porchlight/domain';
+import type { AssignmentDetail } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useWork } from '../useClient';
+import { useClient } from '../useClient';
 import { useToday } from '../useToday';
 import { useDistanceTable } from './useDistanceTable';
-import { usePlannedVisits } from './useOwnRoutes';
 
 const placeOf = (visit: AssignmentDetail) => ({
   visit,
@@ -12,15 +12,18 @@ const placeOf = (visit: AssignmentDetail) => ({
   lng: visit.student.lng,
 });
 
-/** A day's visits in driving order, out of those that were on no route when planning began. */
+/** A day's visits in driving order, out of those that had no day when planning began. */
 export function useDayPlan(size: number) {
   const today = useToday();
   const measure = useDistanceTable();
-  const assignments = useWork((work) => work.assignments);
-  const planned = usePlannedVisits();
-  const [unplanned] = useState(() =>
-    [...assignments.values()].filter(({ id }) => !planned.has(id)),
-  );
+  const { work } = useClient().stores;
+  const [{ unplanned, planned }] = useState(() => {
+    const { assignments, routes } = work.getState();
+    return {
+      unplanned: visitsWithoutADay(assignments.values(), routes.values(), today),
+      planned: plannedVisits(routes.values()),
+    };
+  });
   const homes = useMemo(() => chooseDay(unplanned, size, today), [unplanned, size, today]);
 
   const { data: ordered } = useQuery({
@@ -36,5 +39,5 @@ export function useDayPlan(size: number) {
       return doors.flat().map(({ visit }) => visit);
     },
   });
-  return { visits: ordered ?? homes.flat(), isOrdered: ordered !== undefined };
+  return { visits: ordered ?? homes.flat(), isOrdered: ordered !== undefined, planned };
 }

@@ -19,9 +19,15 @@ interface CorrectAttemptScreenProps {
   assignment: AssignmentDetail;
   attempt: Attempt;
   form: CorrectionForm;
+  voidReopensStop: boolean;
 }
 
-export function CorrectAttemptScreen({ assignment, attempt, form }: CorrectAttemptScreenProps) {
+export function CorrectAttemptScreen({
+  assignment,
+  attempt,
+  form,
+  voidReopensStop,
+}: CorrectAttemptScreenProps) {
   const [voiding, setVoiding] = useState(false);
   const { student, type } = assignment;
   const { contactMade, reason } = form.values;
@@ -59,6 +65,7 @@ export function CorrectAttemptScreen({ assignment, attempt, form }: CorrectAttem
           reopensAssignment={
             assignment.status === 'completed' && isOnlyContact(assignment, attempt)
           }
+          reopensStop={voidReopensStop}
           onVoid={form.voidAttempt}
           onClose={() => setVoiding(false)}
         />
