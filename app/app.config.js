@@ -18,6 +18,12 @@ module.exports = ({ projectRoot }) => {
       package: identifier,
       // A restored backup would bring the encrypted cache without its key.
       allowBackup: false,
+      // Expo asks for these by default. Files come and go through the system's own pickers.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
       adaptiveIcon: {
         foregroundImage: asset('icon-foreground.png'),
         backgroundColor: palette.light['accent-solid'],

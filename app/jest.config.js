@@ -36,7 +36,7 @@ const project = (platform) => {
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/startServer.js',
-  globalTeardown: '<rootDir>/test/stopServer.js',
+  globalSetup: '<rootDir>/test/setUp.js',
+  globalTeardown: '<rootDir>/test/tearDown.js',
   testTimeout: 120_000,
 };

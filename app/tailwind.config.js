@@ -1,8 +1,20 @@
+const { spacing } = require('tailwindcss/defaultTheme');
 const palette = require('./src/theme/palette.json');
 
 const mapEntries = (object, map) => Object.fromEntries(Object.entries(object).map(map));
 const variables = (colors) => mapEntries(colors, ([name, value]) => [`--${name}`, value]);
 const family = (name) => [name, 'system-ui', 'sans-serif'];
+
+// With large text, gaps keep their size and a column's `basis` grows, so that rows wrap. A rem
+// follows the text size in a browser, but on a phone it is always 16.
+const steps = (unit) =>
+  mapEntries({ ...spacing, 18: '4.5rem' }, ([step, size]) => [
+    step,
+    size.replace(/(.+)rem/, (_, rems) => unit(rems * 16)),
+  ]);
+const fixed = steps((points) => `${points}px`);
+const isPhone = ['ios', 'android'].includes(process.env.NATIVEWIND_OS);
+const growing = steps((points) => (isPhone ? `fontScale(${points})` : `${points / 16}rem`));
 
 module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
@@ -16,6 +28,9 @@ module.exports = {
       semibold: family('Inter_600SemiBold'),
       bold: family('Inter_700Bold'),
     },
+    padding: fixed,
+    gap: fixed,
+    extend: { margin: fixed, flexBasis: growing },
     colors: {
       transparent: 'transparent',
       black: '#000000',

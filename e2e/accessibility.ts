@@ -34,22 +34,50 @@ export async function expectAccessible(page: Page) {
   expect(await smallTargets(page), `Targets under 44 points on ${page.url()}`).toEqual([]);
 }
 
-function textOffTheSide() {
-  const scrollsSideways = (element) =>
-    element &&
-    (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-      scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
-    .filter(
-      (text) =>
-        text.offsetWidth > 0 && !text.closest('[aria-hidden=true]') && !scrollsSideways(text),
-    )
-    .filter((text) => text.getBoundingClientRect().right > innerWidth + 1)
-    .map((text) => text.innerText);
+/** Runs in the page. An ellipsis is deliberate, and a long word such as an address may break. */
+export function wordsThatDoNotFit() {
+  function isCutOff(word: DOMRect, element: Element, [overflow, start, end]: string[]) {
+    const clipping = getComputedStyle(element)[overflow];
+    if (/auto|scroll/.test(clipping) || !element.parentElement) return false;
+    const box = element.getBoundingClientRect();
+    const spills = word[start] < box[start] - 2 || word[end] > box[end] + 2;
+    if (spills && clipping === 'hidden') return true;
+    return isCutOff(word, element.parentElement, [overflow, start, end]);
+  }
+
+  const faults = new Set<string>();
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (texts.nextNode()) {
+    const text = texts.currentNode;
+    const element = text.parentElement;
+    if (!element.checkVisibility() || element.closest('[aria-hidden=true]')) continue;
+    const { textOverflow, webkitLineClamp } = getComputedStyle(element);
+    if (textOverflow === 'ellipsis' || webkitLineClamp !== 'none') continue;
+    for (const { 0: word, index } of text.textContent.matchAll(/\w+/g)) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      const box = range.getBoundingClientRect();
+      const isCut =
+        isCutOff(box, element, ['overflowX', 'left', 'right']) ||
+        isCutOff(box, element, ['overflowY', 'top', 'bottom']);
+      if (isCut) faults.add(`Cut off: ${text.textContent}`);
+      if (range.getClientRects().length > 1 && !/\S{11}/.test(element.textContent))
+        faults.add(`Broken: ${word}`);
+    }
+  }
+  return [...faults];
+}
+
+/** Changes the browser's own setting, as a person would. */
+export async function setTextSize(page: Page, percent: number) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 export async function expectLargeTextToFit(page: Page) {
-  const style = await page.addStyleTag({ content: 'html { font-size: 200% }' });
-  await expect.poll(() => page.evaluate(textOffTheSide), `200% text on ${page.url()}`).toEqual([]);
-  await style.evaluate((element: HTMLElement) => element.remove());
+  await setTextSize(page, 200);
+  await expect.poll(() => page.evaluate(wordsThatDoNotFit), `200% on ${page.url()}`).toEqual([]);
+  await setTextSize(page, 100);
 }

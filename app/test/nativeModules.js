@@ -17,6 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('react-native-maps', () => jest.requireActual('./maps'));
 jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
 jest.mock('expo-secure-store', () => jest.requireActual('./secureStore'));

@@ -7,14 +7,13 @@ import {
   useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useColorScheme } from 'nativewind';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, View } from 'react-native';
 import { useSession } from '../hooks/useClient';
 import { useIsWide } from '../hooks/useIsWide';
 import { BottomBar, SideBar } from '../layouts';
-import { usePalette } from '../theme';
+import { useIsDark, usePalette } from '../theme';
 import { linkingFor } from './linking';
 import { currentTab, destinationsFor, HOME, pagesFor } from './tabs';
 
@@ -65,7 +64,7 @@ function Tabs() {
 }
 
 function useNavigationTheme() {
-  const base = useColorScheme().colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   const { page, accent } = usePalette();
   return useMemo(
     () => ({ ...base, colors: { ...base.colors, background: page, primary: accent } }),

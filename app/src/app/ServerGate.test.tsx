@@ -1,19 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Linking } from 'react-native';
+import { demo, press, type } from '../../test/phone';
 import { createApp } from './createApp';
 
-const { url, logins } = JSON.parse(process.env.DEMO_SERVER);
+const { url, logins } = demo;
 const App = createApp({});
 
-configure({ asyncUtilTimeout: 30_000 });
 jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
 beforeEach(() => AsyncStorage.clear());
-
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function connectTo(address) {
   await type('Server address', address);

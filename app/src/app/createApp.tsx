@@ -9,6 +9,7 @@ import { useAppliedAppearance } from '../hooks/useAppearance';
 import '../platform/browserStyles.css';
 import { GestureRoot } from '../platform/GestureRoot';
 import type { watchForReleases } from '../platform/releases';
+import { useIsDark } from '../theme';
 import { FONTS } from '../theme/fonts';
 import { ClientProvider } from './ClientProvider';
 import { ReleaseBanner } from './ReleaseBanner';
@@ -20,6 +21,9 @@ export interface AppParts extends SessionProps {
   serverUrl?: string;
   watchForReleases?: typeof watchForReleases;
 }
+
+// "auto" draws white on white when the system reports its theme as "unspecified".
+const ThemedStatusBar = () => <StatusBar style={useIsDark() ? 'light' : 'dark'} />;
 
 export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts) {
   void SplashScreen.preventAutoHideAsync();
@@ -46,7 +50,7 @@ export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts
             </ServerGate>
           </View>
           <ToastHost />
-          <StatusBar style="auto" />
+          <ThemedStatusBar />
         </SafeAreaProvider>
       </GestureRoot>
     );

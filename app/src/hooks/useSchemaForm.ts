@@ -40,7 +40,8 @@ export function useSchemaForm<Values extends object, Valid>(
   const { run: submit, busy } = useSingleFlight(async () => {
     form.clearErrors();
     const checked = check(schema, form.getValues());
-    if (checked.fields) return showErrors(checked.fields);
+    // The wait lets the old errors clear, so that a repeated one is scrolled to and read out again.
+    if (checked.fields) return Promise.resolve(checked.fields).then(showErrors);
     try {
       await onValid(checked.value);
     } catch (error) {

@@ -31,11 +31,23 @@ interface TabHeaderProps {
 export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHeaderProps) {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+      {/* These are large already, so they grow only a little with the text size. */}
       <View className="flex-1">
-        <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="lead"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="web:text-[min(1.5rem,29px)]/[1.3334]"
+        >
           {lead}
         </Text>
-        <Text variant="page" heading={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="page"
+          heading={1}
+          maxFontSizeMultiplier={1.2}
+          className="web:text-[min(1.875rem,36px)]/[1.2]"
+        >
           {title}
         </Text>
       </View>

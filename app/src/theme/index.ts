@@ -14,7 +14,9 @@ export const TINT_CLASSES: Record<Tone, string> = {
   muted: 'bg-fill',
 };
 
+export const useIsDark = () => useColorScheme().colorScheme === 'dark';
+
 /** Colour values, for the props that cannot take a class. */
 export function usePalette(): Record<ColorName, string> {
-  return palette[useColorScheme().colorScheme === 'dark' ? 'dark' : 'light'];
+  return palette[useIsDark() ? 'dark' : 'light'];
 }

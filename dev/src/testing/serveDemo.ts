@@ -4,7 +4,19 @@ import { seedDemo } from '../seed/seedDemo';
 import { startTestServer } from './testServer';
 import { tourValues } from './tourValues';
 
-const { url, context, stop } = await startTestServer('memory');
+const { url, context, addDistrict, stop } = await startTestServer('memory');
 await seedDemo(context);
-process.send({ url, logins: DEMO_LOGINS, values: await tourValues(url) });
+
+/** For a test that saves something. The demo district is only for looking at. */
+async function spareVisits() {
+  const { advocate, assign } = await addDistrict();
+  return { advocate, id: (await assign()).id, otherId: (await assign()).id };
+}
+
+process.send({
+  url,
+  logins: DEMO_LOGINS,
+  values: await tourValues(url),
+  spareVisits: { ios: await spareVisits(), android: await spareVisits() },
+});
 process.on('disconnect', stop);

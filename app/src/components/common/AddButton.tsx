@@ -16,7 +16,7 @@ export function AddButton({ label, onPress, disabledBecause }: AddButtonProps) {
       aria-label={disabledBecause ? `${label}. ${disabledBecause}` : label}
       onPress={disabledBecause ? () => toast.info(disabledBecause) : onPress}
       className={clsx(
-        'absolute bottom-6 right-5 h-[56px] w-[56px] items-center justify-center rounded-full bg-accent-solid shadow-lg',
+        'absolute bottom-6 right-5 z-10 h-[56px] w-[56px] items-center justify-center rounded-full bg-accent-solid shadow-lg',
         disabledBecause && 'opacity-50',
       )}
     >

@@ -16,10 +16,15 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
       aria-hidden
       className={clsx(
         'items-center justify-center rounded-full bg-accent-tint',
-        large ? 'h-32 w-32' : 'h-12 w-12',
+        large ? 'h-[128px] w-[128px]' : 'h-[48px] w-[48px]',
       )}
     >
-      <Text variant={large ? 'hero' : 'title'} color="accent" allowFontScaling={false}>
+      <Text
+        variant={large ? 'hero' : 'title'}
+        color="accent"
+        allowFontScaling={false}
+        className={large ? 'web:text-[36px]' : 'web:text-[16px]'}
+      >
         {initialsOf(name)}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSpokenOnIos } from '../../hooks/useSpokenOnIos';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -29,6 +30,7 @@ export function Banner({
   icon = ICONS[tone],
   action,
 }: BannerProps) {
+  useSpokenOnIos(tone === 'danger' ? message : null);
   if (!message) return null;
   return (
     <View

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSpokenOnIos } from '../../hooks/useSpokenOnIos';
 import { useRevealedOnError } from './FormScroll';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ export function Field({
   className,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useSpokenOnIos(error && `${label}: ${error}`);
   return (
     <View ref={useRevealedOnError(error)} className={clsx('gap-2', className)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">

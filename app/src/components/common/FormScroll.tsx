@@ -1,28 +1,47 @@
 import { createContext, use, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, TextInput, View, type LayoutChangeEvent } from 'react-native';
 
 const RevealContext = createContext<((field: View) => void) | undefined>(undefined);
 
 const MARGIN = 16;
-// Errors from one tap on Save arrive together, top first. Only that first one is scrolled to.
-const SAME_SUBMIT_MS = 200;
 
-/** Scrolls its content, and brings a field into view when it gets an error. */
+/** Scrolls its content, and brings a field into view when it gets an error or the keyboard. */
 export function FormScroll({ className, children }: { className: string; children: ReactNode }) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const revealedAt = useRef(0);
+  const isRevealing = useRef(false);
+  const scrolledTo = useRef(0);
 
+  // Errors from one tap on Save arrive together, top first. Only that first one is scrolled to.
   const reveal = useCallback((field: View) => {
-    if (!content.current || Date.now() - revealedAt.current < SAME_SUBMIT_MS) return;
-    revealedAt.current = Date.now();
+    if (!content.current || isRevealing.current) return;
+    isRevealing.current = true;
+    queueMicrotask(() => (isRevealing.current = false));
     field.measureLayout(content.current, (_, top) =>
       scroll.current?.scrollTo({ y: top - MARGIN, animated: false }),
     );
   }, []);
 
+  // The keyboard shortens this view. Android and browsers then keep the field in sight themselves.
+  function keepTypingInView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (_x, top, _width, height) => {
+        const y = top + height + MARGIN - layout.height;
+        if (y > scrolledTo.current) scroll.current?.scrollTo({ y, animated: false });
+      },
+    );
+  }
+
   return (
-    <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+      onLayout={Platform.OS === 'ios' ? keepTypingInView : undefined}
+      onScroll={({ nativeEvent }) => void (scrolledTo.current = nativeEvent.contentOffset.y)}
+    >
       <View ref={content} collapsable={false} className={className}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>

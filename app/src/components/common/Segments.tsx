@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -16,7 +16,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
             aria-checked={selected}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-11 flex-1 items-center justify-center rounded-xl border p-2',
+              'min-h-11 grow basis-16 items-center justify-center rounded-xl border p-2',
               selected ? 'border-accent bg-accent-tint' : 'border-line bg-fill',
             )}
           >

@@ -1,7 +1,10 @@
 import clsx from 'clsx';
+import { useId, useLayoutEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import { create } from 'zustand';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { messageOf } from '../../hooks/useSchemaForm';
 import { feel } from '../../platform/haptics';
 import { Icon, type IconName } from './Icon';
@@ -38,8 +41,18 @@ const config: ToastConfig = Object.fromEntries(
   ]),
 );
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+let latest: ToastShowParams & { until: number } = { until: 0 };
+
+function showLatest() {
+  const visibilityTime = latest.until - performance.now();
+  if (visibilityTime > 0) Toast.show({ ...latest, visibilityTime });
+}
+
 function show(type: keyof typeof KINDS, text1: string, text2?: string) {
-  Toast.show({ type, text1, text2, visibilityTime: KINDS[type].visibleMs });
+  latest = { type, text1, text2, until: performance.now() + KINDS[type].visibleMs };
+  showLatest();
   AccessibilityInfo.announceForAccessibility([text1, text2].filter(Boolean).join('. '));
   if (type !== 'info') feel(type);
 }
@@ -50,6 +63,23 @@ export const toast = {
   failure: (error: unknown) => show('error', messageOf(error)),
 };
 
+const useHosts = create<string[]>(() => []);
+
+/** A sheet covers the app's host, so it has one too. A toast moves to whichever is on top. */
 export function ToastHost() {
-  return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + 12} />;
+  const id = useId();
+  const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
+  const topOffset = useSafeAreaInsets().top + 12;
+  const motion = useReducedMotion() ? AT_ONCE : undefined;
+
+  useLayoutEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+  useLayoutEffect(() => {
+    if (isOnTop) showLatest();
+  }, [isOnTop]);
+
+  if (!isOnTop) return null;
+  return <Toast config={config} swipeable={false} topOffset={topOffset} animationConfig={motion} />;
 }

@@ -36,8 +36,9 @@ export function Dialog({
     }
   }
   return (
-    <Overlay title={title} onClose={onClose} className="justify-center bg-black/70 p-6">
+    <Overlay title={title} onClose={onClose} className="justify-center bg-black/70 px-6 pb-6">
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         className="w-full max-w-[340px] grow-0 rounded-2xl bg-card"
         contentContainerClassName="gap-3 p-6"
       >

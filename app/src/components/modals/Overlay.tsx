@@ -1,8 +1,17 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { GestureRoot } from '../../platform/GestureRoot';
+import { ModalLayer } from '../../platform/ModalLayer';
+import { ToastHost } from '../common';
+
+// In a browser even a `tabIndex` of -1 would make the scrim the first thing to take focus.
+const NEVER_FOCUSED = Platform.select<object>({
+  web: { tabIndex: null },
+  default: { accessible: false, focusable: false },
+});
 
 export interface OverlayProps {
   title: string;
@@ -17,8 +26,9 @@ export function Overlay({
   className,
   children,
 }: OverlayProps & { className: string }) {
+  const paddingTop = Math.max(24, useSafeAreaInsets().top);
   return (
-    <Modal
+    <ModalLayer
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,17 +39,21 @@ export function Overlay({
     >
       <GestureRoot style={{ flex: 1 }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View className={clsx('flex-1 items-center', className)} onAccessibilityEscape={onClose}>
+          <View
+            className={clsx('flex-1 items-center', className)}
+            style={{ paddingTop }}
+            onAccessibilityEscape={onClose}
+          >
             <Pressable
-              accessible={false}
-              tabIndex={-1}
+              {...NEVER_FOCUSED}
               onPress={onClose}
               className="absolute inset-0 web:cursor-default web:outline-none"
             />
             {children}
           </View>
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureRoot>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -1,0 +1,58 @@
+import { button, expect, input, openTab, signIn, test } from './fixtures';
+
+test('focus goes into a sheet and its dialog, stays there, and comes back', async ({
+  page,
+  district,
+}) => {
+  const keys = async (...names: string[]) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Team');
+  await button(page, 'Invite someone').press('Enter');
+  await expect(button(page, 'Dismiss')).toBeFocused();
+  await keys('Shift+Tab');
+  await expect(button(page, 'Send invitation')).toBeFocused();
+  await keys('Tab', 'Tab', 'A');
+  await expect(input(page, 'Name')).toHaveValue('A');
+
+  await keys('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  await keys('Enter');
+  await expect(input(page, 'Name')).toBeFocused();
+
+  await expect(page.getByRole('dialog', { name: 'Invite someone' })).toBeVisible();
+  await keys('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  await keys('Tab', 'Enter');
+  await expect(button(page, 'Invite someone')).toBeFocused();
+});
+
+test('focus comes back from a sheet that replaced another', async ({ page, district }) => {
+  const member = button(page, new RegExp(`^${district.advocate.user.name}`));
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Team');
+  await member.click();
+  await button(page, 'Change name').click();
+  await expect(page.getByRole('dialog', { name: 'Change name' })).toBeVisible();
+  await page.mouse.click(10, 10);
+  await expect(member).toBeFocused();
+});
+
+test('each tap on Save scrolls to the error, even when it is the same one', async ({
+  page,
+  district,
+}) => {
+  const { id } = await district.addStudent();
+  await signIn(page, district.coordinator);
+  await page.goto(`/students/${id}/edit`);
+  const firstName = input(page, 'First name');
+  await firstName.clear();
+  for (let tap = 0; tap < 2; tap++) {
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(firstName).not.toBeInViewport();
+    await button(page, /^Save/).click();
+    await expect(firstName).toBeInViewport();
+  }
+});
