@@ -26,7 +26,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
     >
       <Animated.View style={[{ width: '100%', maxWidth: 560, maxHeight: '90%' }, slide]}>
         <View
-          className={clsx('shrink bg-page', isWide ? 'rounded-[32px]' : 'rounded-t-[32px]')}
+          className={clsx(
+            'shrink bg-page',
+            isWide ? 'rounded-[32px] border border-line' : 'rounded-t-[32px]',
+          )}
           style={{ paddingBottom: isWide ? 8 : bottom }}
         >
           <View className="flex-row items-end pr-4">
