@@ -14,7 +14,7 @@ export interface SessionRecord {
   revoked?: boolean;
 }
 
-type Tokens = Partial<Omit<SessionTokens, 'user'>>;
+type Tokens = Partial<Omit<SessionTokens, 'user'> & { userId: string }>;
 
 export class Session {
   private readonly key: string;
@@ -35,7 +35,9 @@ export class Session {
     const record = await this.readRecord();
     if (record && !record.ended) {
       this.own = record;
-      this.accessToken = (await this.readTokens()).accessToken;
+      const { accessToken, userId } = await this.readTokens();
+      // A sign-in that was cut short can leave the next user's tokens beside this record.
+      if (userId === record.userId) this.accessToken = accessToken;
     }
     return record;
   }
@@ -103,9 +105,10 @@ export class Session {
   private async obtainTokens(url: string, data: object): Promise<SessionTokens> {
     const reply = await this.http<SessionTokens | null>({ method: 'POST', url, data });
     if (!reply?.accessToken) throw unreachable();
-    const { accessToken, refreshToken } = reply;
+    const { accessToken, refreshToken, user } = reply;
+    const tokens: Tokens = { accessToken, refreshToken, userId: user.id };
     // Stored before use: using the new pair tells the server that the old one will not come again.
-    await this.device.secrets?.set(this.key, JSON.stringify({ accessToken, refreshToken }));
+    await this.device.secrets?.set(this.key, JSON.stringify(tokens));
     this.accessToken = accessToken;
     return reply;
   }

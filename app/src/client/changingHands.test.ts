@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
-import { DAY_MS, inTheField } from '@porchlight/dev/testing/inTheField';
+import { CLOSING, DAY_MS, inTheField } from '@porchlight/dev/testing/inTheField';
 import { goodSignal, heldReply, noSignal, TestPhone } from '@porchlight/dev/testing/testPhone';
 import { expect, test } from 'vitest';
 
@@ -76,4 +77,46 @@ test('changes left pending at sign-out go up only when their author is back, in 
   await phone.signIn(district.advocate);
   const theirs = { createdBy: district.advocate.id };
   expect((await onServer(visit)).attempts).toMatchObject([theirs, theirs]);
+});
+
+test('tokens left by another user’s unfinished sign-in never carry this user’s queue', async () => {
+  const { district, visit, phone, notesOn } = await withVisits(1);
+  phone.network = noSignal;
+  await phone.record(visit, noAnswer());
+  const other = await TestPhone.signedIn(server.url, district.coordinator);
+  for (const [name, tokens] of other.keychain.entries) phone.keychain.entries.set(name, tokens);
+  await phone.launch();
+  await phone.sync();
+  expect([phone.session.phase, await notesOn(visit)]).toEqual(['signedOut', []]);
+});
+
+test('a refused outcome waits in its corrected words, and not at all once voided', async () => {
+  const { district, visit, phone } = await withVisits(1);
+  phone.network = noSignal;
+  for (const correction of [{ notes: 'Corrected' }, { voided: true }]) {
+    const attemptId = randomUUID();
+    await phone.record(visit, noAnswer({ id: attemptId, notes: 'Withdrawn' }));
+    await phone.save('revision', {
+      assignmentId: visit.id,
+      attemptId,
+      reason: 'Slip',
+      ...correction,
+    });
+  }
+  await ok(district.edit(visit, CLOSING));
+  await phone.sync();
+  expect(phone.queue.refused).toMatchObject([{ change: { payload: { notes: 'Corrected' } } }]);
+});
+
+test('a re-entry in new words is not called saved when its late note was filed meanwhile', async () => {
+  const { district, visit, phone } = await withVisits(1);
+  const outcome = noAnswer({ id: randomUUID(), notes: 'First' });
+  await ok(district.edit(visit, CLOSING));
+  await phone.record(visit, outcome);
+  await ok(district.coordinator.patch(`/late-notes/${outcome.id}`, { state: 'filed' }));
+  await phone.sync();
+  const replaces = phone.queue.refused[0].change.id;
+  await expect(
+    phone.record(visit, { ...outcome, notes: 'First, and more' }, { replaces }),
+  ).rejects.toMatchObject({ code: 'already_filed' });
 });

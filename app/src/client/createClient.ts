@@ -129,7 +129,7 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
     drafts: {
       read: async (key) => signedIn().outbox.readDraft(key),
       write: async (key, draft) => signedIn().outbox.writeDraft(key, draft),
-      clear: async (key) => signedIn().outbox.removeDrafts((one) => one === key),
+      clear: async (key) => signedIn().outbox.removeDraft(key),
     },
     newId: device.crypto.newId,
     // Storage that cannot be read now is left as it is, for the next sign-in to find.
@@ -148,6 +148,7 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
       if (connected) void runSync();
     },
     discardRefused: async (changeId) => signedIn().discardRefused(changeId),
+    discardUnreadable: async () => signedIn().outbox.discardUnreadable(),
     loadYear: async (year) => signedIn().earlier.loadYear(year),
     loadAssignments: async (ids) => signedIn().earlier.loadAssignments(ids),
     markOpened: (assignmentId) => workspace?.markOpened(assignmentId),

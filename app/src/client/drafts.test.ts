@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { noAnswer } from '@porchlight/dev/testing';
+import { noAnswer, ok } from '@porchlight/dev/testing';
 import { inTheField } from '@porchlight/dev/testing/inTheField';
 import { noSignal } from '@porchlight/dev/testing/testPhone';
 import { expect, test } from 'vitest';
@@ -44,4 +44,17 @@ test('one draft finished twice in different words keeps both notes', async () =>
   for (const notes of ['In one tab', 'In the other'])
     await phone.record(visit, noAnswer({ id, notes }));
   expect(await notesOn(visit)).toEqual(['In one tab', 'In the other']);
+});
+
+test('erasing a student drops their draft, and their part of a sibling’s', async () => {
+  const { district, visits, phone } = await withVisits(2);
+  const [erased, sibling] = visits;
+  const { drafts } = phone.client;
+  const siblings = [{ assignmentId: erased.id, notes: 'About them' }];
+  await drafts.write(erased.id, { notes: 'About them' });
+  await drafts.write(sibling.id, { notes: 'Kept', siblings });
+  await ok(district.coordinator.delete(`/students/${erased.studentId}`));
+  await phone.sync();
+  expect(await phone.storedText()).not.toContain('About them');
+  expect(await drafts.read(sibling.id)).toEqual({ notes: 'Kept', siblings: [] });
 });

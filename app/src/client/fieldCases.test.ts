@@ -2,18 +2,19 @@
 import { randomUUID } from 'node:crypto';
 import { contact, noAnswer, ok, today } from '@porchlight/dev/testing';
 import { CLOSING, DAY_MS, inTheField } from '@porchlight/dev/testing/inTheField';
-import { goodSignal, heldReply, lostReplies, noSignal } from '@porchlight/dev/testing/testPhone';
+import {
+  answering,
+  goodSignal,
+  heldReply,
+  lostReplies,
+  noSignal,
+} from '@porchlight/dev/testing/testPhone';
 import { academicYearOf, dateIn, isOverdue } from '@porchlight/domain';
 import { expect, test } from 'vitest';
 
 const { server, withVisits } = inTheField();
 
 const HOUR_MS = DAY_MS / 24;
-const answering = (status, type, data) => async () => ({
-  status,
-  headers: { 'content-type': type },
-  data,
-});
 const refusing = (status) => answering(status, 'application/json', '{"error":{"code":"no"}}');
 
 test('of twelve queued outcomes the third is refused: eleven arrive, and it waits with its note', async () => {

@@ -41,6 +41,8 @@ export interface QueueState {
   waitingIds: ReadonlySet<string>;
   /** Needs attention. */
   refused: RefusedChange[];
+  /** Some unsent work is stored here that the device can no longer decrypt. */
+  hasUnreadable: boolean;
   online: boolean;
   syncing: boolean;
   /** Why the last sync failed, if it did. */
@@ -89,6 +91,7 @@ export interface Client {
   /** What the device says of its network. Replies, and their absence, say the rest. */
   networkChanged(connected: boolean): void;
   discardRefused(changeId: string): Promise<void>;
+  discardUnreadable(): Promise<void>;
   /** Each brings an advocate's earlier records into the work store. */
   loadYear(year: string): Promise<void>;
   loadAssignments(ids: string[]): Promise<void>;

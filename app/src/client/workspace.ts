@@ -41,9 +41,11 @@ export class Workspace {
     head: CacheHead,
   ) {
     const { device, vault, service } = parts;
+    const { newId } = device.crypto;
     const cache = (this.cache = new Cache(device, vault, head, () => this.show()));
     const outbox = (this.outbox = new Outbox({
       vault,
+      newId,
       loadRecordsFor: async (pending) => {
         await this.loadCurrentWork();
         await cache.loadAssignments(assignmentsNamedBy(pending));
@@ -54,7 +56,6 @@ export class Workspace {
         device.tabs.announce();
       },
     }));
-    const { newId } = device.crypto;
     const kept = (this.kept = new KeptAssignments(cache, outbox));
     this.exchange = new Exchange({ service, cache, outbox, kept, newId, now: () => this.now() });
     this.earlier = new EarlierYears(cache, service, (work) => this.holdingSyncLock(work));
@@ -82,6 +83,7 @@ export class Workspace {
   sync(): Promise<void> {
     return this.holdingSyncLock(async () => {
       await this.catchUp();
+      await this.outbox.salvage();
       await this.exchange.run();
       await this.outbox.removeFinishedDrafts();
     });

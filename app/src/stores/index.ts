@@ -19,6 +19,7 @@ export const createStores = (): Stores => ({
     pending: [],
     waitingIds: new Set(),
     refused: [],
+    hasUnreadable: false,
     online: true,
     syncing: false,
     failure: null,
@@ -43,7 +44,7 @@ function setChanged<State extends object>(store: StoreApi<State>, fields: Partia
 export function showSignedIn(
   stores: Stores,
   { user, district, cursor, reachedAt, unopenedIds }: CacheHead,
-  { pending, refused, lastSentAt }: OutboxContents,
+  { pending, refused, unreadable, lastSentAt }: OutboxContents,
   { assignments, routes }: WorkingSet,
 ): void {
   const ready = cursor !== '' || assignments.size > 0;
@@ -52,7 +53,15 @@ export function showSignedIn(
   );
   const lastReceivedAt = ready ? reachedAt : null;
   setChanged(stores.work, { ready, assignments, routes, unopenedIds: new Set(unopenedIds) });
-  setChanged(stores.queue, { pending, waitingIds, refused, lastSentAt, lastReceivedAt, cursor });
+  setChanged(stores.queue, {
+    pending,
+    waitingIds,
+    refused,
+    hasUnreadable: unreadable.length > 0,
+    lastSentAt,
+    lastReceivedAt,
+    cursor,
+  });
   setChanged(stores.session, { phase: 'signedIn', user, district });
 }
 

@@ -85,10 +85,12 @@ export class Cache {
 
   /** Removes shelves that the head does not list, left by a crash or by an earlier format. */
   sweep(): Promise<void> {
-    const isStray = (name: string) =>
-      KINDS.some((kind) => name.startsWith(CACHE + kind)) &&
-      !this.head.shelves[name.slice(CACHE.length)];
-    return this.locked(() => this.vault.removeWhere(isStray));
+    return this.locked(async () => {
+      for (const name of await this.vault.namesUnder(CACHE)) {
+        const isStray = KINDS.includes(labelOf(name).kind) && !this.head.shelves[name];
+        if (isStray) await this.vault.remove(CACHE + name);
+      }
+    });
   }
 
   private locked<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -150,7 +152,9 @@ export class Cache {
     this.device.tabs.announce();
   }
 
-  private async withdrawCursor(revision: string): Promise<void> {
+  private async withdrawCursor(nextRevision: string): Promise<void> {
+    // Shorter than the cursor that it drops, so that this write fits even in full storage.
+    const revision = nextRevision.slice(0, 8);
     const stored = (await readHead(this.vault)) ?? this.head;
     await writeHead(this.vault, { ...stored, cursor: '', revision });
     this.head = { ...this.head, revision };

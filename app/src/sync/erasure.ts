@@ -1,4 +1,4 @@
-import type { ChangeResult, FeedPage, PendingChange } from '@porchlight/domain';
+import type { ChangeResult, FeedPage, OutcomeEntry, PendingChange } from '@porchlight/domain';
 import type { Outbox } from './outbox';
 
 const NOTHING_SAID = {
@@ -31,7 +31,11 @@ export async function forgetErased(outbox: Outbox, assignmentIds: string[]): Pro
       ? [{ ...change, payload: { ...change.payload, ...NOTHING_SAID } }]
       : [];
 
-  await outbox.removeDrafts((key) => assignmentIds.some((id) => key.includes(id)));
+  await outbox.rewriteDrafts<Partial<OutcomeEntry>>((key, draft) => {
+    if (assignmentIds.some((id) => key.includes(id))) return undefined;
+    const siblings = draft?.siblings?.filter((one) => !assignmentIds.includes(one.assignmentId));
+    return siblings ? { ...draft, siblings } : draft;
+  });
   await outbox.edit(({ pending, refused }) => ({
     pending: pending.flatMap((change) => (isAboutThem(change) ? emptied(change) : change)),
     refused: refused.filter(({ change }) => !isAboutThem(change)),

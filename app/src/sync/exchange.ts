@@ -1,18 +1,17 @@
 // One sync: send the queue in batches, read the feed to its end, store it, and only then let the
 // answered changes leave the queue. Stopping between any two steps costs only a repeat.
-import { byId, MAX_BATCH_LENGTH } from '@porchlight/domain';
+import { byId } from '@porchlight/domain';
 import type { ChangeResult, FeedPage, Instant, PendingChange, Role } from '@porchlight/domain';
 import { unreachable } from '../api/http';
 import type { SyncService } from '../services/syncService';
+import { Batching } from './batching';
 import type { Cache } from './cache';
 import { erasedIds, forgetErased } from './erasure';
 import { cacheUpdateFor, joinPages } from './feedPages';
 import type { KeptAssignments } from './keptAssignments';
-import type { Outbox, OutboxContents } from './outbox';
+import type { Outbox } from './outbox';
 import { requeueLostWork } from './recovery';
-
-// At three bytes a character this still passes a proxy's usual limit of 1 MB.
-const MAX_BATCH_CHARACTERS = 250_000;
+import { undeliverable, withVerdicts } from './verdicts';
 
 interface ExchangeParts {
   service: SyncService;
@@ -31,34 +30,43 @@ interface Reading {
   feed?: FeedPage;
 }
 
-function nextBatch({ pending, unconfirmed }: OutboxContents): PendingChange[] {
-  // Whatever the server turns out to have lost must go first.
-  if (unconfirmed.length > 0) return [];
-  let size = 0;
-  return pending.slice(0, MAX_BATCH_LENGTH).filter((change, index) => {
-    size += JSON.stringify(change).length;
-    return index === 0 || size <= MAX_BATCH_CHARACTERS;
-  });
-}
-
 export class Exchange {
   private reading?: Reading;
+  private batching = new Batching();
 
   constructor(private readonly parts: ExchangeParts) {}
 
   async run(): Promise<void> {
     const { outbox } = this.parts;
     do {
-      const batch = nextBatch(outbox.contents);
-      try {
-        const { feed, isFullLoad, results } = await this.converse(batch);
-        await this.receive(feed, isFullLoad, erasedIds(feed, batch, results));
-        if (batch.length > 0) await this.settle(results);
-      } catch (error) {
-        if (batch.length > 0) await this.countTry(batch).catch(() => {});
-        throw error;
-      }
+      const { pending, unconfirmed } = outbox.contents;
+      // Whatever the server turns out to have lost must go first.
+      const isReloading = unconfirmed.length > 0 || this.reading?.feed?.reset;
+      if (isReloading || pending.length === 0) await this.trade([]);
+      else await this.send(this.batching.next(pending));
     } while (outbox.contents.pending.length > 0);
+    this.batching = new Batching();
+  }
+
+  private async send(batch: PendingChange[]): Promise<void> {
+    const { outbox, now } = this.parts;
+    try {
+      const results = await this.trade(batch);
+      await outbox.edit((held) => ({ ...withVerdicts(held, results, now()), lastSentAt: now() }));
+    } catch (error) {
+      await this.countTry(batch).catch(() => {});
+      // News must arrive even while the queue is stuck. If it does, the signal is not to blame.
+      await this.trade([]);
+      const hopeless = this.batching.noteFailure(batch);
+      if (!hopeless) throw error;
+      await outbox.edit((held) => withVerdicts(held, [undeliverable(hopeless)], now()));
+    }
+  }
+
+  private async trade(batch: PendingChange[]): Promise<ChangeResult[]> {
+    const { feed, isFullLoad, results } = await this.converse(batch);
+    await this.receive(feed, isFullLoad, erasedIds(feed, batch, results));
+    return results;
   }
 
   private async converse(batch: PendingChange[]) {
@@ -101,21 +109,6 @@ export class Exchange {
     if (isFullLoad) await requeueLostWork(this.parts, feed.assignments, now());
     if (erased.length > 0) await forgetErased(outbox, erased);
     await cache.update(() => cacheUpdateFor(cache, feed, { isFullLoad, now: now() }));
-  }
-
-  private settle(results: ChangeResult[]): Promise<void> {
-    const verdicts = byId(results);
-    const now = this.parts.now();
-    return this.parts.outbox.edit(({ pending, refused }) => ({
-      pending: pending.filter(({ id }) => !verdicts.has(id)),
-      refused: refused.concat(
-        pending.flatMap((change) => {
-          const error = verdicts.get(change.id)?.error;
-          return error ? { change, error, refusedAt: now } : [];
-        }),
-      ),
-      lastSentAt: now,
-    }));
   }
 
   private countTry(batch: PendingChange[]): Promise<void> {

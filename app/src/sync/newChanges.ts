@@ -4,6 +4,7 @@ import {
   outcomeOf,
   recordsNamedBy,
   Refusal,
+  refuse,
   validateChange,
 } from '@porchlight/domain';
 import type {
@@ -57,11 +58,13 @@ function asNewOutcome(change: Change<'attempt'>, work: WorkingSet, saving: Savin
   const twin = assignment?.attempts.find(({ id }) => id === payload.id);
   if (!twin) return { ...change, payload };
   const outcome = outcomeOf(payload, saving.profile.district.timeZone);
-  const differs = changedFields(twin, outcome).some((name) => name !== 'at');
+  if (changedFields(twin, outcome).every((name) => name === 'at')) return null;
+  if (saving.isReentry) {
+    const message = 'This note is already in the history. Copy your changes, and correct it there.';
+    throw refuse.conflict('already_filed', message);
+  }
   // Two tabs can finish one draft in different words, and neither note may be dropped.
-  return differs && !saving.isReentry
-    ? { ...change, payload: { ...payload, id: change.id } }
-    : null;
+  return { ...change, payload: { ...payload, id: change.id } };
 }
 
 function complete(

@@ -13,6 +13,7 @@ import { isStorageFull, type Vault } from './vault';
 
 const OUTBOX = 'outbox';
 const DRAFT = 'draft/';
+const UNREADABLE = 'unreadable/';
 
 export interface RefusedChange {
   change: PendingChange;
@@ -31,6 +32,8 @@ export interface OutboxContents {
   lastSentAt: Instant | null;
   /** Drafts that became changes. Noted with the change, so that no crash can bring one back. */
   finishedDrafts: string[];
+  /** Earlier copies of this entry that would not decrypt. Each sync tries them again. */
+  unreadable: string[];
 }
 
 const EMPTY: OutboxContents = {
@@ -39,10 +42,12 @@ const EMPTY: OutboxContents = {
   unconfirmed: [],
   lastSentAt: null,
   finishedDrafts: [],
+  unreadable: [],
 };
 
 interface OutboxParts {
   vault: Vault;
+  newId: () => string;
   /** Runs before a stored queue is taken up, so that what has left it never flickers back. */
   loadRecordsFor: (pending: PendingChange[]) => Promise<void>;
   makeRoom: () => Promise<boolean>;
@@ -83,9 +88,47 @@ export class Outbox {
     });
   }
 
-  removeDrafts(matches: (key: string) => boolean): Promise<void> {
-    const isMatch = (name: string) => name.startsWith(DRAFT) && matches(name.slice(DRAFT.length));
-    return this.locked(() => this.parts.vault.removeWhere(isMatch));
+  removeDraft(key: string): Promise<void> {
+    return this.locked(() => this.parts.vault.remove(DRAFT + key));
+  }
+
+  /** Undefined removes a draft. */
+  rewriteDrafts<Draft>(rewrite: (key: string, draft?: Draft) => Draft | undefined): Promise<void> {
+    const { vault } = this.parts;
+    return this.locked(async () => {
+      for (const key of await vault.namesUnder(DRAFT)) {
+        const before = await vault.read<Draft>(DRAFT + key);
+        const after = rewrite(key, before);
+        if (dequal(before, after)) continue;
+        await (after ? this.write(DRAFT + key, after) : vault.remove(DRAFT + key));
+      }
+    });
+  }
+
+  /** Takes back the work in any copy that has become readable. */
+  salvage(): Promise<void> {
+    return this.locked(async () => {
+      for (const name of this.contents.unreadable) {
+        const found = await this.parts.vault.read<OutboxContents>(name);
+        if (!found) continue;
+        const { pending, refused, unconfirmed, unreadable } = this.contents;
+        await this.store({
+          pending: [...found.pending, ...pending],
+          refused: [...found.refused, ...refused],
+          unconfirmed: [...found.unconfirmed, ...unconfirmed],
+          unreadable: [...found.unreadable, ...unreadable.filter((other) => other !== name)],
+        });
+        await this.parts.vault.remove(name);
+      }
+    });
+  }
+
+  discardUnreadable(): Promise<void> {
+    const { vault } = this.parts;
+    return this.locked(async () => {
+      for (const name of await vault.namesUnder(UNREADABLE)) await vault.remove(UNREADABLE + name);
+      await this.store({ unreadable: [] });
+    });
   }
 
   removeFinishedDrafts(): Promise<void> {
@@ -95,13 +138,23 @@ export class Outbox {
   private locked<Result>(work: () => Promise<Result>): Promise<Result> {
     const { vault } = this.parts;
     return vault.exclusive(OUTBOX, async () => {
-      const stored = (await vault.reread<OutboxContents>(OUTBOX)) ?? EMPTY;
+      const stored = (await vault.reread<OutboxContents>(OUTBOX)) ?? (await this.startAfresh());
       if (!dequal(stored, this.contents)) {
         await this.parts.loadRecordsFor(stored.pending);
         this.contents = stored;
       }
       return work();
     });
+  }
+
+  /** An entry that is there but cannot be read is never written over: the fault may pass. */
+  private async startAfresh(): Promise<OutboxContents> {
+    const { vault, newId } = this.parts;
+    const name = UNREADABLE + newId();
+    if (!(await vault.copy(OUTBOX, name))) return EMPTY;
+    const contents = { ...EMPTY, unreadable: [name] };
+    await vault.write(OUTBOX, contents);
+    return contents;
   }
 
   private async removeFinished(): Promise<void> {

@@ -1,6 +1,6 @@
 // One user's entries for one server. Each is JSON, gzipped, encrypted and written as base64.
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { Cipher, Device, DeviceStorage } from '../platform/device.types';
+import type { Cipher, Device } from '../platform/device.types';
 
 /** Entries under this name are copies of what the server has. */
 export const CACHE = 'cache/';
@@ -8,15 +8,13 @@ export const CACHE = 'cache/';
 /** As browsers, Android and iOS word it. AsyncStorage gives no error codes. */
 export const isStorageFull = (error: unknown) => /quota|full|space/i.test(String(error));
 
-async function removeWhere(storage: DeviceStorage, matches: (key: string) => boolean) {
-  for (const key of await storage.getAllKeys()) if (matches(key)) await storage.removeItem(key);
-}
-
 /** Removes every user's cache for one server, and leaves their unsent work. */
 export function wipeCaches({ storage, tabs }: Device, namespace: string): Promise<void> {
-  return tabs.exclusive(namespace + CACHE, () =>
-    removeWhere(storage, (key) => key.startsWith(namespace + CACHE)),
-  );
+  return tabs.exclusive(namespace + CACHE, async () => {
+    for (const key of await storage.getAllKeys()) {
+      if (key.startsWith(namespace + CACHE)) await storage.removeItem(key);
+    }
+  });
 }
 
 export class Vault {
@@ -64,15 +62,19 @@ export class Vault {
     return this.device.storage.removeItem(this.keyOf(name));
   }
 
-  removeWhere(matches: (name: string) => boolean): Promise<void> {
-    const { namespace, suffix } = this;
-    return removeWhere(
-      this.device.storage,
-      (key) =>
-        key.startsWith(namespace) &&
-        key.endsWith(suffix) &&
-        matches(key.slice(namespace.length, -suffix.length)),
-    );
+  /** Copies an entry as it is stored, readable or not. False when there is none. */
+  async copy(name: string, to: string): Promise<boolean> {
+    const text = await this.device.storage.getItem(this.keyOf(name));
+    if (text !== null) await this.device.storage.setItem(this.keyOf(to), text);
+    return text !== null;
+  }
+
+  /** The rest of each name that starts with the prefix. */
+  async namesUnder(prefix: string): Promise<string[]> {
+    const start = this.namespace + prefix;
+    return (await this.device.storage.getAllKeys())
+      .filter((key) => key.startsWith(start) && key.endsWith(this.suffix))
+      .map((key) => key.slice(start.length, -this.suffix.length));
   }
 
   private async decode<Value>(text: string | null): Promise<Value | undefined> {

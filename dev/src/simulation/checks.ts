@@ -6,6 +6,8 @@ import { findRoutes } from '@porchlight/server/routes/records';
 import type { Device } from './device';
 import { count, type Entry, type World } from './world';
 
+const FIELD_WITH_TEXT = { outcome: 'notes', correction: 'reason', proposal: 'address' };
+
 const arrivalsOf = ({ device, text }: Entry) =>
   [...device.world.arrivals.values()].filter((arrival) => arrival.text === text);
 
@@ -33,6 +35,7 @@ async function readServer({ db }: World) {
     texts: {
       outcome: history.map(({ notes }) => notes),
       lateNote: setAside.map(({ notes }) => notes),
+      voidedLateNote: setAside.filter(({ voided }) => voided).map(({ notes }) => notes),
       correction: revisions.map(({ reason }) => reason),
       proposal: proposals.map(({ address }) => address),
     },
@@ -47,9 +50,11 @@ function* faultsOfEntry(entry: Entry, { texts }: ServerState) {
   const { kind, text, device, answer } = entry;
   const copiesIn = (place: keyof typeof texts) => texts[place].filter((one) => one === text).length;
   const stored = copiesIn(kind);
-  const refused = refusedOn(device).filter(({ change }) =>
-    Object.values(change.payload).includes(text),
+  const waiting = refusedOn(device).filter(
+    ({ change }) => Reflect.get(change.payload, FIELD_WITH_TEXT[kind]) === text,
   ).length;
+  // A late note that its author has voided needs their attention no longer.
+  const refused = waiting || copiesIn('voidedLateNote');
   // A filed late note stays in Needs attention until its author clears it.
   const copies = device.world.filedTexts.has(text) ? stored : stored + refused;
   if (copies > 1) yield `exists ${copies} times`;

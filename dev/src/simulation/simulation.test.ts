@@ -45,6 +45,28 @@ test('it fails when repeat protection is taken out', async () => {
   expect(failures).toContainEqual(expect.stringMatching(/One outcome .* exists \d+ times/));
 });
 
+test('it fails when the server acknowledges what it has not stored', async () => {
+  async function send(request) {
+    const { changes, ...rest } = JSON.parse(request.body ?? '{}');
+    if (!changes) return server.send(request);
+    const reply = await server.send({ ...request, body: JSON.stringify({ ...rest, changes: [] }) });
+    const results = changes.map(({ id }) => ({ id, status: 201 }));
+    return { ...reply, body: JSON.stringify({ ...JSON.parse(reply.body), results }) };
+  }
+  const { failures } = await simulate({ ...server, send }, { first: 1, total: 2 });
+  expect(failures).toContainEqual(expect.stringMatching(/One outcome .* was lost/));
+  expect(failures).toContainEqual(expect.stringMatching(/An outcome vanished/));
+});
+
+test('it fails when the feed leaves out removals', async () => {
+  async function send(request) {
+    const reply = await server.send(request);
+    return { ...reply, body: reply.body.replace(/(?<="removed":\{"assignments":\[)[^\]]*/, '') };
+  }
+  const { failures } = await simulate({ ...server, send }, { first: 1, total: 4 });
+  expect(failures).toContainEqual(expect.stringMatching(/differs on assignments/));
+});
+
 test('a seed replays its schedule', async () => {
   const replay = () => simulate(server, { first: 41, total: 2 });
   expect(await replay()).toEqual(await replay());

@@ -16,6 +16,9 @@ export type Network = (
 export const goodSignal: Network = (send) => send();
 export const noSignal: Network = () => Promise.reject(new Error('Network Error'));
 export const lostReplies: Network = (send, request) => send().then(() => noSignal(send, request));
+export const answering =
+  (status: number, type: string, data: string): Network =>
+  async () => ({ status, headers: { 'content-type': type }, data });
 
 const overHttp = axios.getAdapter('http');
 

@@ -24,6 +24,14 @@ onBothStores('queued changes', (server) => {
     return { district, advocate: district.advocate, visit, history };
   }
 
+  test('a change whose id is not a UUID is applied once, and answered under that id', async () => {
+    const { advocate, visit, history } = await withVisit();
+    const outcome = { ...outcomeOn(visit), id: 'change-1' };
+    await send(advocate, outcome);
+    expect(await send(advocate, outcome)).toEqual([{ id: 'change-1', status: 201 }]);
+    expect(await history()).toHaveLength(1);
+  });
+
   test('a bad change holds up no other, and the reply carries the feed when asked', async () => {
     const { advocate, visit } = await withVisit();
     const { cursor } = await ok(advocate.get('/sync'));

@@ -1,11 +1,12 @@
 // Queued changes and single calls take the same path. A queued change gets a verdict of its own
 // and a receipt; a single call succeeds or fails whole.
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import {
   CLOCK_TOLERANCE_MS,
   recordsNamedBy,
   Refusal,
   unique,
+  UUID_PATTERN,
   validateChange,
 } from '@porchlight/domain';
 import type {
@@ -39,6 +40,15 @@ function orRefusal<Result>(attempt: () => Result): Result | Refusal {
     if (error instanceof Refusal) return error;
     throw error;
   }
+}
+
+/** A client may name its changes as it likes. Receipts, and what a change creates, need a UUID. */
+function asUuid(id: string, userId: string): string {
+  if (UUID_PATTERN.test(id)) return id.toLowerCase();
+  return hash('sha256', userId + id).replace(
+    /^(.{8})(.{4})(.{4})(.{4})(.{12}).*/,
+    '$1-$2-$3-$4-$5',
+  );
 }
 
 async function locateStops(context: Context, districtId: string, changes: Change[]) {
@@ -91,15 +101,15 @@ export async function applyQueued(
   { changes, sentAt }: BatchRequest,
 ) {
   if (changes.length === 0) return { results: [], district: caller.district, assignmentIds: [] };
-  const checked = changes.map((raw) => ({
-    id: raw.id,
-    change: orRefusal(() => validateChange(raw)),
-  }));
+  const checked = changes.map((raw) => {
+    const id = asUuid(raw.id, caller.user.id);
+    return { id, sentId: raw.id, change: orRefusal(() => validateChange({ ...raw, id })) };
+  });
   const valid = checked.flatMap(({ change }) => (change instanceof Refusal ? [] : change));
   const earlierIds = valid.flatMap(({ payload }) => ('after' in payload && payload.after) || []);
   const owner = { districtId: caller.district.id, userId: caller.user.id };
 
-  const receiptIds = [...changes.map(({ id }) => id), ...earlierIds];
+  const receiptIds = [...checked.map(({ id }) => id), ...earlierIds];
 
   function decide(hearing: Hearing): ChangeResult[] {
     const { now } = hearing.work;
@@ -113,11 +123,11 @@ export async function applyQueued(
       },
     } satisfies Partial<ChangeContext>);
 
-    return checked.map(({ id, change }) => {
+    return checked.map(({ id, sentId, change }) => {
       const receipt = receipts.get(id) ?? { ...owner, id, ...verdictOn(hearing, change) };
       if (!receipts.has(id)) hearing.issued.push(receipt);
       receipts.set(id, receipt);
-      return { id, status: receipt.status, ...(receipt.error && { error: receipt.error }) };
+      return { id: sentId, status: receipt.status, ...(receipt.error && { error: receipt.error }) };
     });
   }
   const { result, district } = await submit(context, {

@@ -11,7 +11,9 @@ type Matter = { id: string; at: Instant } & (
 );
 
 /** A day's heading has its date for an id. */
-export type AttentionRow = Matter | { kind: 'day'; id: string };
+export type AttentionRow = Matter | { kind: 'day' | 'unreadable'; id: string };
+
+const UNREADABLE: AttentionRow = { kind: 'unreadable', id: 'unreadable' };
 
 function underDays(matters: Matter[], timeZone: string): AttentionRow[] {
   const newestFirst = matters.sort((a, b) => compareText(b.at, a.at));
@@ -44,6 +46,7 @@ export function useAttention(state: LateNoteFilters['state']) {
   const { review } = client.services;
   const { isCoordinator, district } = useSession();
   const refused = useQueue((queue) => queue.refused);
+  const hasUnreadable = useQueue((queue) => queue.hasUnreadable);
   const notes = usePagedQuery(
     ['review', 'lateNotes', state],
     (cursor) => review.lateNotes({ state }, cursor),
@@ -56,8 +59,9 @@ export function useAttention(state: LateNoteFilters['state']) {
   if (state === 'waiting') {
     matters.push(...refused.map(refusedMatter), ...(proposed.items ?? []).flatMap(proposalMatters));
   }
+  const rows = underDays(matters, district.timeZone);
   return {
-    rows: underDays(matters, district.timeZone),
+    rows: hasUnreadable ? [UNREADABLE, ...rows] : rows,
     isLoaded: lists.every(({ items, isStale }) => items && !isStale),
     error: notes.error ?? proposed.error,
     refresh: () => Promise.all([client.syncNow(), ...lists.map((list) => list.refetch())]),

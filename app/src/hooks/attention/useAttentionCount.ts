@@ -5,7 +5,7 @@ const RECOUNT_MS = 60_000;
 
 /** An advocate's count is read from the device. A coordinator's costs one small request a minute. */
 export function useAttentionCount(): number {
-  const refused = useQueue((queue) => queue.refused.length);
+  const own = useQueue((queue) => queue.refused.length + Number(queue.hasUnreadable));
   const { data: toReview = 0 } = useQuery({
     queryKey: ['review', 'counts'],
     queryFn: useServices().review.counts,
@@ -14,5 +14,5 @@ export function useAttentionCount(): number {
     staleTime: RECOUNT_MS,
     refetchInterval: RECOUNT_MS,
   });
-  return refused + toReview;
+  return own + toReview;
 }

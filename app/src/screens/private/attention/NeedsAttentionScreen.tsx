@@ -5,6 +5,7 @@ import { LateNoteCard } from '../../../components/attention/LateNoteCard';
 import { NOTICE_COLUMN } from '../../../components/attention/NoticeCard';
 import { ProposalCard } from '../../../components/attention/ProposalCard';
 import { RefusedCard } from '../../../components/attention/RefusedCard';
+import { UnreadableWork } from '../../../components/attention/UnreadableWork';
 import {
   Banner,
   Button,
@@ -37,6 +38,7 @@ function Row({
   onReenter,
   onAssign,
 }: NeedsAttentionScreenProps & { row: AttentionRow }) {
+  if (row.kind === 'unreadable') return <UnreadableWork />;
   if (row.kind === 'refused') return <RefusedCard refused={row.refused} onReenter={onReenter} />;
   if (row.kind === 'lateNote') return <LateNoteCard note={row.note} onAssign={onAssign} />;
   if (row.kind === 'proposals') return <ProposalCard student={row.student} at={row.at} />;
