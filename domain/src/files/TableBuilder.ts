@@ -24,6 +24,9 @@ function isSummary({ cells }: Row): boolean {
 
 const isComment = ({ cells }: Row) => /^# \D/.test(cells[0] ?? '');
 
+const isSpaced = (row?: Row) =>
+  Boolean(row?.cells.slice(1).some((cell) => /^ \S(.*\S)?$/.test(cell)));
+
 /** Takes a file's rows as they come, finds the header, and keeps the records under it. */
 export class TableBuilder {
   private top: Row[] = [];
@@ -67,8 +70,11 @@ export class TableBuilder {
     return this.headings.every((heading, at) => cleanCell(cells[at]).toLowerCase() === heading);
   }
 
-  private overflows({ cells }: Row): boolean {
-    return this.source === 'text' && cells.slice(this.headings.length).some((cell) => cell.trim());
+  private overflows(row: Row): boolean {
+    const extra = row.cells.slice(this.headings.length);
+    if (this.source === 'workbook' || extra.length === 0) return false;
+    // Where the last cell is empty, only the space after a comma shows that a value was split.
+    return extra.some((cell) => cell.trim()) || (isSpaced(row) && !isSpaced(this.header));
   }
 
   private addRecord(row: Row): void {

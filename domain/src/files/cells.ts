@@ -6,11 +6,13 @@ import type { Column, Problem, Row } from './types';
 const NEEDS_CLEANING = /[^ -~]|^[ ='#]| $| {2}/;
 const INVISIBLE = /[\0-\b\x0e-\x1f\x7f\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
-const NO_VALUE = /^(n\/?a|null|none|nan|unknown|tbd|\\N|[-–—?.]+)$/i;
+const NO_VALUE = /^(n\/?a|<?null>?|none|nan|unknown|tbd|\\N|[-–—?.]+)$/i;
 const SCIENTIFIC = /^\d([.,]\d+e[+-]?|e[+-])\d+$/i;
 const IN_THOUSANDS = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})*$/;
 // Words, a list, a date or mere punctuation.
 const NO_NUMBER = /[a-z]{2} [a-z]{2}|[,;:|]|\d\/\d+\/\d|^\W+$/i;
+// What is left of "é" or "ễ" once a spreadsheet has opened the file in another encoding.
+const GARBLED = /\ufffd|[ÂÃÄÅ][\x80-\xbf‘“‚‡‰šœ]|â€|á[º»]/;
 const MAX_QUOTED_LENGTH = 40;
 
 /** Why a row is left out. It is no Error: a stack trace for each of 100,000 rows takes seconds. */
@@ -53,12 +55,15 @@ export function cleanCell(cell = ''): string {
     .normalize('NFC');
 }
 
+export const garbled = (text: string) =>
+  new RowFault(
+    `${quoted(text)} has lost a letter. Export the file again, as xlsx or CSV UTF-8, and pick it without opening it in Excel.`,
+  );
+
 /** For names, where "Null" and "Na" are somebody's. */
 export function textIn({ cells }: Row, column: Column | undefined): string {
   const text = column ? cleanCell(cells[column.index]) : '';
-  if (text.includes('\ufffd')) {
-    throw new RowFault(`${quoted(text)} has lost a letter. Export the file again, as CSV UTF-8.`);
-  }
+  if (GARBLED.test(text)) throw garbled(text);
   return text;
 }
 

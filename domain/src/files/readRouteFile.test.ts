@@ -54,6 +54,7 @@ test.each([
   ['1.23E+11,', /scientific notation/],
   [',9 Oak Ave', /number is missing/],
   ['#N/A,9 Oak Ave', /number is missing/],
+  ['<Null>,9 Oak Ave', /number is missing/],
   ['Printed by the front office,', /not a student number/],
   ['12,9 Oak Ave, Salem', /more cells than the header/],
   ['12,"9 Oak Ave', /quote mark/],
@@ -63,6 +64,14 @@ test.each([
   const { rows, problems } = read(`student_id,address\n11,\n${row}\n13,"4 Elm Rd"\n14,`);
   expect(rows.map(({ line }) => line)).toEqual([2, 4, 5]);
   expect(problems).toEqual([{ line: 3, message: expect.stringMatching(cause) }]);
+});
+
+test('tells an unquoted comma from a trailing one, though both leave the last cell empty', () => {
+  const { rows, problems } = read(
+    'student_id,address,visit_id\n11,9 Oak Ave, Salem,\n12,4 Elm Rd,,',
+  );
+  expect(rows).toEqual([{ line: 3, studentNumber: '12', address: '4 Elm Rd' }]);
+  expect(problems).toEqual([{ line: 2, message: expect.stringContaining('Put quotes') }]);
 });
 
 describe('a file that cannot be read', () => {

@@ -28,6 +28,8 @@ export const PLACE_HEADINGS = {
   zip: ofTheHome('zip, zip code, postal code'),
 };
 
+const CITY_STATE_ZIP = /^\D+ [a-z]{2},? \d{5}(-\d{4})?$/i;
+
 const joined = (separator: string, ...parts: string[]) => parts.filter(Boolean).join(separator);
 
 /** A spreadsheet drops the zero that ZIP codes in the Northeast start with. */
@@ -44,6 +46,8 @@ export function addressIn(row: Row, columns: Partial<Record<AddressPart, Column>
   const unit = digitsIn(row, columns.unit, 'unit');
   const zip = wholeZip(digitsIn(row, columns.zip, 'ZIP code'));
   if (zip && street.includes(',') && street.endsWith(zip)) return street;
+  // Infinite Campus can give the second line as it stands on an envelope.
+  if (CITY_STATE_ZIP.test(unit)) return `${street}, ${unit}`;
   const isNumbered = number !== '' && street.startsWith(`${number} `);
   const door = joined(
     ' ',

@@ -12,6 +12,8 @@ const ofTheGuardian = of(
 const ofTheSecondGuardian = of(
   'guardian 2, parent/guardian 2, parent 2, second guardian, f1/g2, contact 2',
 );
+const FIRST_NAME = 'first name, frst name, first';
+const LAST_NAME = 'last name, last';
 const PHONE = 'phone, phone number, pri phone, primary phone, cell phone, cell, mobile, home phone';
 
 const column = (label: string, ...headings: string[][]) => ({ label, headings: headings.flat() });
@@ -41,8 +43,8 @@ export const ROSTER_FIELDS = {
   state: column('State', PLACE_HEADINGS.state),
   zip: column('ZIP code', PLACE_HEADINGS.zip),
   guardianName: column('Guardian name', ofTheGuardian('name, full name, ')),
-  guardianFirstName: column('Guardian first name', ofTheGuardian('first name, frst name, first')),
-  guardianLastName: column('Guardian last name', ofTheGuardian('last name, last')),
+  guardianFirstName: column('Guardian first name', ofTheGuardian(FIRST_NAME)),
+  guardianLastName: column('Guardian last name', ofTheGuardian(LAST_NAME)),
   guardianPhone: column(
     'Guardian phone',
     ofTheGuardian(PHONE),
@@ -56,6 +58,8 @@ export const ROSTER_FIELDS = {
   contactType: column('Guardian or emergency contact', spellings('contact type')),
   doNotContact: column('Do not contact', spellings('do not contact, no contact, no contact order')),
   secondGuardianName: column('Second guardian name', ofTheSecondGuardian('name, full name, ')),
+  secondGuardianFirstName: column('Second guardian first name', ofTheSecondGuardian(FIRST_NAME)),
+  secondGuardianLastName: column('Second guardian last name', ofTheSecondGuardian(LAST_NAME)),
   secondGuardianPhone: column('Second guardian phone', ofTheSecondGuardian(PHONE)),
   mother: column('Mother', spellings("mother, mother name, mother's name")),
   father: column('Father', spellings("father, father name, father's name")),

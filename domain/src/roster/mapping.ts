@@ -11,11 +11,7 @@ const ROWS_SAMPLED = 50;
 
 export const ROSTER_FIELD_NAMES = Object.keys(ROSTER_FIELDS) as RosterField[];
 
-const AERIES_HEADINGS = spellings(
-  'schoolCode, residenceAddress, residenceAddressCity, parentGuardianName',
-);
-
-/** A system is known by any two of its headings. */
+/** The headings that give each system away. */
 const SYSTEMS = Object.entries({
   Clever: spellings(
     'student_street, student_zip, contact_type, contact_sis_id, contact_phone_type',
@@ -23,26 +19,32 @@ const SYSTEMS = Object.entries({
   PowerSchool: spellings('grade_level, schoolid, lastfirst, mailing_street, enroll_status, dcid'),
   'Infinite Campus': spellings('addressLine1, householdPhone, homePrimaryLanguage, personID'),
   Skyward: spellings('other id, stu first name, stu last name, entity'),
-  Aeries: AERIES_HEADINGS,
+  Aeries: spellings('schoolCode, residenceAddress, residenceAddressCity, parentGuardianName'),
   OneRoster: spellings('sourcedId, orgSourcedIds, enabledUser, identifier'),
 });
 
-/** The student information system that made the file, if it is a known one. */
-export function rosterSystemOf({ columns }: Table): string | undefined {
+function likeliestSystem({ columns }: Table) {
   const keys = columns.map(({ key }) => key);
-  return SYSTEMS.find(([, marks]) => marks.filter((mark) => keys.includes(mark)).length > 1)?.[0];
+  return SYSTEMS.map(([name, headings]) => ({
+    name,
+    signs: headings.filter((heading) => keys.includes(heading)).length,
+  })).reduce((best, next) => (next.signs > best.signs ? next : best));
+}
+
+/** The student information system that made the file, if two headings or more point to one. */
+export function rosterSystemOf(table: Table): string | undefined {
+  const { name, signs } = likeliestSystem(table);
+  return signs > 1 ? name : undefined;
 }
 
 function candidatesFor(table: Table, field: RosterField): Column[] {
-  // Aeries's StudentNumber starts again in each school. Its StudentID is the district's.
-  const isAeriesNumber =
-    field === 'studentNumber' && table.columns.some(({ key }) => AERIES_HEADINGS.includes(key));
   const found = columnsUnder(table, [
-    ...(isAeriesNumber ? ['studentid'] : []),
+    // Aeries's StudentNumber starts again in each school. Its StudentID is the district's.
+    ...(field === 'studentNumber' && likeliestSystem(table).name === 'Aeries' ? ['studentid'] : []),
     ...ROSTER_FIELDS[field].headings,
   ]);
   // Elsewhere "Role" can be a contact's, such as "Mother".
-  return field === 'role'
+  return field === 'role' && rosterSystemOf(table) !== 'OneRoster'
     ? found.filter((role) =>
         table.rows.some(({ cells }) => /^student$/i.test(cleanCell(cells[role.index]))),
       )

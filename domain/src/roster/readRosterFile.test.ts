@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { rosterSystemOf } from './mapping';
 import { readRosterFile, readRosterTable } from './readRosterFile';
-import { recallChoices, rememberChoices } from './settings';
+import { recallChoices, rememberChoices, schoolNameFor } from './settings';
 
 const file = (...lines) => Buffer.from(lines.join('\r\n'));
 const HEADER = 'student_number,first_name,last_name,grade';
@@ -87,6 +87,52 @@ test.each([
   expect((await readRosterFile(bytes, mapping)).students).toEqual(students);
 });
 
+test.each([
+  [
+    'Clever’s student number, though one heading is also Aeries’s',
+    'Student_id,School_code,Student_street,Student_zip',
+    '9,101,9 Oak Ave,01970',
+    { studentNumber: '11' },
+  ],
+  [
+    'a second address line that holds the city',
+    'addressLine1,addressLine2,city,state,zip',
+    '9 Oak Ave,"Salem, MA 01970",Salem,MA,01970',
+    { address: '9 Oak Ave, Salem, MA 01970' },
+  ],
+  [
+    'Skyward’s second guardian',
+    'F1/G1 Last Name,F1/G2 Frst Name,F1/G2 Last Name,F1/G2 Pri Phone',
+    'Sample,Ray,Sample,202-555-0111',
+    { contacts: [contact('Ray Sample', '', '202-555-0111')] },
+  ],
+])('reads %s', async (_, headings, cells, expected) => {
+  const { students } = await readRosterFile(
+    file(`${HEADER},${headings}`, `11,Sam,Sample,3,${cells}`),
+  );
+  expect(students).toMatchObject([expected]);
+});
+
+test('a OneRoster file of staff alone has no students', async () => {
+  const bytes = file(
+    'sourcedId,role,givenName,familyName,identifier,grades',
+    't-1,teacher,Kim,Sample,77,05',
+  );
+  expect(await readRosterFile(bytes)).toMatchObject({ students: [], problems: [] });
+});
+
+test('leaves out the names that a spreadsheet has garbled, and no others', async () => {
+  const whole = ['Peña', 'PEÑA', 'Nguyễn', 'O’Neil', 'Łukasz', 'JOÃO', 'Åse', 'Ângela'];
+  const misread = ['PeÃ±a', 'PEÃ‘A', 'Nguyá»…n', 'Oâ€™Neil', 'Nguy?n', '?ukasz'];
+  const { students, problems } = await readRosterFile(
+    file(HEADER, ...[...whole, ...misread].map((name, at) => `${at + 1},Sam,${name},3`)),
+  );
+  expect(students.map(({ lastName }) => lastName)).toEqual(whole);
+  expect(problems.map(({ message }) => message)).toEqual(
+    misread.map(() => expect.stringContaining('CSV UTF-8')),
+  );
+});
+
 const withGrades = (grades) =>
   readRosterFile(file(HEADER, ...grades.map((grade, at) => `${at + 1},Sam,Sample,"${grade}"`)));
 
@@ -117,6 +163,8 @@ test.each([
 test.each([
   ['de la Cruz, Ana María', 'Ana María', 'de la Cruz'],
   ['Smith, Jr., John', 'John', 'Smith Jr.'],
+  ['John Smith, Jr.', 'John', 'Smith Jr.'],
+  ['Smith, JR', 'JR', 'Smith'],
   ['Ana de la Cruz', 'Ana', 'de la Cruz'],
   ['Null, Na', 'Na', 'Null'],
 ])('splits the name %s', async (name, firstName, lastName) => {
@@ -195,6 +243,19 @@ test('a correction is recalled for the same kind of export, and for no other', a
     studentNumber: 'Student_number',
     fullName: 'Name',
   });
+});
+
+test('a school keeps its name when Excel drops the zeros of its code', () => {
+  const names = new Map([
+    ['', 'Harbor High'],
+    ['007', 'Lantern Elementary'],
+  ]);
+  expect(['007', '7', '70', '0'].map((code) => schoolNameFor(code, names))).toEqual([
+    'Lantern Elementary',
+    'Lantern Elementary',
+    '',
+    '',
+  ]);
 });
 
 test('refuses more than 50 MB or 100,000 students', async () => {

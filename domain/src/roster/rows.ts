@@ -2,6 +2,7 @@
 import {
   cleanCell,
   digitsIn,
+  garbled,
   quoted,
   RowFault,
   studentNumberIn,
@@ -29,7 +30,10 @@ export interface RosterRow extends Omit<
 }
 
 const NO_NAME = /^(n\/a|\\N|[-–—?.]+)$/i;
-const NAME_SUFFIX = /, ?(jr|sr|ii|iii|iv)\b/i;
+// In "Smith, JR" it is the first name.
+const NAME_SUFFIX = /^(?![^ ,]+, ?\w+$)([^,]+), ?(jr|sr|ii|iii|iv)\b/i;
+// Excel's plain CSV has "?" for each letter that Western European text lacks.
+const LOST_LETTER = /[a-z]\?|\?[a-z]/i;
 const SAYS_NO = /^(|n|no|f|false|0|off)$/i;
 
 export function columnsFor({ columns }: Table, mapping: ColumnMapping): Columns {
@@ -47,6 +51,11 @@ function within(limit: keyof typeof STUDENT_LIMITS, text: string): string {
   throw new RowFault(`${quoted(text)} is longer than ${STUDENT_LIMITS[limit]} characters.`);
 }
 
+function wholeName(name: string): string {
+  if (LOST_LETTER.test(name)) throw garbled(name);
+  return within('name', name);
+}
+
 export function schoolIn(row: Row, { school }: Columns): string {
   // OneRoster lists every school that a student attends, their own first.
   const written =
@@ -57,7 +66,7 @@ export function schoolIn(row: Row, { school }: Columns): string {
 }
 
 function splitName(fullName: string): [first: string, last: string] {
-  const name = fullName.replace(NAME_SUFFIX, ' $1');
+  const name = fullName.replace(NAME_SUFFIX, '$1 $2');
   const [last = '', ...afterComma] = name.split(/ ?, ?/);
   if (afterComma.length > 0) return [afterComma.join(' ').trim(), last];
   const [first = '', ...rest] = name.split(' ');
@@ -68,14 +77,14 @@ function namesIn(row: Row, columns: Columns) {
   const nameIn = (column?: Column) => textIn(row, column).replace(NO_NAME, '');
   const [first, last] = columns.fullName ? splitName(nameIn(columns.fullName)) : ['', ''];
   return {
-    firstName: within('name', nameIn(columns.firstName) || first),
-    lastName: within('name', nameIn(columns.lastName) || last),
+    firstName: wholeName(nameIn(columns.firstName) || first),
+    lastName: wholeName(nameIn(columns.lastName) || last),
   };
 }
 
 function person(name: string, phone: string, relationship = ''): Person {
   return {
-    name: within('name', name),
+    name: wholeName(name),
     phone: within('phone', phone),
     relationship: within('relationship', relationship),
     doNotContact: false,
@@ -86,10 +95,10 @@ function person(name: string, phone: string, relationship = ''): Person {
 function peopleIn(row: Row, columns: Columns): Person[] {
   const value = (field: RosterField) => valueIn(row, columns[field]);
   const phone = (field: RosterField) => digitsIn(row, columns[field], 'phone number');
-  const named =
-    value('guardianName') || `${value('guardianFirstName')} ${value('guardianLastName')}`.trim();
+  const nameOf = (who: 'guardian' | 'secondGuardian') =>
+    value(`${who}Name`) || `${value(`${who}FirstName`)} ${value(`${who}LastName`)}`.trim();
   // A row's own phones belong to the first person that it names.
-  const name = named || value('mother') || value('father');
+  const name = nameOf('guardian') || value('mother') || value('father');
   const marks = {
     doNotContact: !SAYS_NO.test(value('doNotContact')),
     forEmergencies: /emergency/i.test(value('contactType')),
@@ -97,7 +106,7 @@ function peopleIn(row: Row, columns: Columns): Person[] {
   return [
     { ...person(name, phone('guardianPhone'), value('relationship')), ...marks },
     { ...person(name, phone('otherPhone'), value('relationship')), ...marks },
-    person(value('secondGuardianName'), phone('secondGuardianPhone')),
+    person(nameOf('secondGuardian'), phone('secondGuardianPhone')),
     person(value('mother'), '', 'Mother'),
     person(value('father'), '', 'Father'),
   ].filter((one) => one.name || one.phone);

@@ -28,6 +28,12 @@ function correctionFor(table: Table, { corrections }: RosterSettings) {
 export const isSchoolCode = (school: string) =>
   /^([A-Z]{1,4}|\S*[\d_]\S*|[a-z]+(-[a-z]+)+)$/.test(school);
 
+/** Finds the name of "001" for "1" too, which is what Excel makes of it. */
+export function schoolNameFor(code: string, names: RosterChoices['schoolNames']): string {
+  if (names.has(code) || !Number(code)) return names.get(code) ?? '';
+  return [...names].find(([known]) => Number(known) === Number(code))?.[1] ?? '';
+}
+
 export function recallChoices(table: Table, settings: RosterSettings): RosterChoices {
   return {
     mapping: correctionFor(table, settings)?.corrected ?? guessMapping(table),
@@ -55,7 +61,7 @@ export function rememberChoices(
 
 /** Entries as they go to the server: only what was mapped, with schools under their names. */
 export function rosterChunkOf(entries: RosterEntry[], { schoolNames }: RosterChoices): RosterChunk {
-  const nameOf = (code: string) => schoolNames.get(code)?.trim() || code;
+  const nameOf = (code: string) => schoolNameFor(code, schoolNames).trim() || code;
   return {
     students: entries.map((entry) => ({ ...entry, school: entry.school && nameOf(entry.school) })),
     defaultSchool: nameOf(''),

@@ -57,7 +57,10 @@ const wholePin: Joi.CustomValidator<StudentInput> = (student, helpers) =>
     ? student
     : helpers.message({ custom: 'Give lat and lng together, or neither.' });
 
-export const studentSchema = Joi.object<StudentInput>({ id: field.id(), ...studentFields })
+export const studentSchema = Joi.object<StudentInput>({
+  id: field.id().empty(null),
+  ...studentFields,
+})
   .fork(['studentNumber', 'firstName', 'lastName', 'grade', 'school'], (one) => one.required())
   .fork(['guardianName', 'guardianPhone', 'address'], (one) => one.default(''))
   .custom(wholePin);

@@ -61,9 +61,9 @@ onBothStores('students', (server) => {
       body: first.body,
     });
     const duplicate = { status: 409, body: { current: first.body } };
-    expect(await coordinator.post('/students', { ...SAM, studentNumber: ' A11' })).toMatchObject(
-      duplicate,
-    );
+    expect(
+      await coordinator.post('/students', { ...SAM, id: null, studentNumber: ' A11' }),
+    ).toMatchObject(duplicate);
     expect(await edit(await district.addStudent(), { studentNumber: 'a11' })).toMatchObject(
       duplicate,
     );

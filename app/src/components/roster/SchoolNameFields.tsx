@@ -1,4 +1,4 @@
-import { isSchoolCode, STUDENT_LIMITS } from '@porchlight/domain';
+import { isSchoolCode, schoolNameFor, STUDENT_LIMITS } from '@porchlight/domain';
 import { View } from 'react-native';
 import type { RosterFile, RosterFileChooser } from '../../hooks/roster/useRosterFile';
 import { Section, Text, TextField } from '../common';
@@ -30,7 +30,7 @@ export function SchoolNameFields({
             placeholder="School name"
             autoCapitalize="words"
             maxLength={STUDENT_LIMITS.school}
-            value={schoolNames.get(code) ?? ''}
+            value={schoolNameFor(code, schoolNames)}
             onChange={(name) => onName(code, name)}
             className="flex-1 basis-64"
           />
