@@ -17,4 +17,5 @@ export const studentQueries = ({ students }: Tables): StudentQueries => ({
     const wanted = new Set(bareNumbers);
     return (await students.find({})).filter(({ numberKey }) => wanted.has(bareNumberOf(numberKey)));
   },
+  async refreshStatistics() {},
 });

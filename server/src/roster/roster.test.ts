@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { ok } from '@porchlight/dev/testing';
 import { onBothStores } from '@porchlight/dev/testing/onBothStores';
+import { scratchDatabase } from '@porchlight/dev/testing/scratch';
+import { startTestServer } from '@porchlight/dev/testing/testServer';
 import { ROSTER_CHUNK_SIZE } from '@porchlight/domain';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { createPool } from '../store/pool';
+import { openPostgresStore } from '../store/postgresStore';
 
 const SAM = {
   studentNumber: '011',
@@ -194,4 +198,20 @@ onBothStores('roster import', (server) => {
       schoolNames: [],
     });
   });
+});
+
+test('PostgreSQL learns the size of a new district from its import', async () => {
+  const database = await scratchDatabase();
+  const [store, pool] = [await openPostgresStore(database.url), createPool(database.url)];
+  const server = await startTestServer('memory', { store });
+  onTestFinished(async () => {
+    await server.stop();
+    await Promise.all([store.close(), pool.end()]);
+    await database.drop();
+  });
+  const { id, coordinator } = await server.addDistrict();
+  const students = Array.from({ length: 200 }, (_, at) => ({ ...SAM, studentNumber: `${at + 1}` }));
+  await ok(coordinator.post('/roster/import', { students }));
+  const { rows } = await pool.query('explain select from students where "districtId" = $1', [id]);
+  expect(rows[0]['QUERY PLAN']).toContain('rows=200 ');
 });

@@ -15,6 +15,8 @@ import { saveStudents } from '../students/save';
 import { unlistUnusedSchools } from '../students/schools';
 import { write, type Writing } from '../writing/write';
 
+const MANY_STUDENTS = 100;
+
 async function plan(db: Db, chunk: RosterChunk) {
   const known = await findStudentsByNumber(
     db,
@@ -85,6 +87,9 @@ export async function importRoster(
     );
     return { steps, routeIds };
   });
+  if (steps.filter(({ action }) => action === 'create').length >= MANY_STUDENTS) {
+    await context.store.scoped(caller.scope).queries.students.refreshStatistics();
+  }
   await context.geo.addRoadLegs(caller.district.id, routeIds);
   return steps.map(({ result }) => result);
 }

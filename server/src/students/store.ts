@@ -12,6 +12,8 @@ export interface StudentQueries {
   ): Promise<StudentRow[]>;
   /** Those whose number is one of these once its leading zeros are dropped. */
   withBareNumbers(bareNumbers: string[]): Promise<StudentRow[]>;
+  /** Call after adding many students, outside the write. */
+  refreshStatistics(): Promise<void>;
 }
 
 export function exactFilters({ school, grade, noLocation }: StudentFilters): Where<StudentRow> {
@@ -39,5 +41,16 @@ export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
       where ${scopedCondition('students', scope)}
     `.execute(db);
     return rows;
+  },
+  // For the same reason every other request would scan it, until autovacuum next came round.
+  async refreshStatistics() {
+    await sql`
+      do $$ begin
+        if (pg_stat_get_last_analyze_time('students'::regclass) > now() - interval '3 seconds')
+          is not true
+        then analyze (skip_locked) students ("districtId", id);
+        end if;
+      end $$
+    `.execute(db);
   },
 });
