@@ -40,7 +40,9 @@ test('an empty district gets to 300 assigned referrals without leaving the produ
     await input(page, 'Email').fill(email);
     await button(page, 'Send invitation').click();
   }
-  await openTab(page, 'Students');
+  await openTab(page, 'Assignments');
+  await button(page, 'Assign from a file').click();
+  await button(page, 'Go to Students').click();
   await button(page, 'Import your roster').click();
   await chooseRoster(
     page,

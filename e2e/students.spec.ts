@@ -68,6 +68,34 @@ test('students are searched, filtered, and selected for assigning', async ({ pag
   await expect(shown(page, '2 students')).toBeVisible();
 });
 
+test('by keyboard, the rows of a search come in order, and Assign is in reach', async ({
+  page,
+  district,
+}) => {
+  const students = Array.from({ length: 200 }, (_, at) => ({
+    studentNumber: String(100 + at),
+    firstName: at % 2 ? 'Mai' : 'Noah',
+    lastName: `Sample${100 + at}`,
+    grade: 3,
+  }));
+  await ok(district.coordinator.post('/roster/import', { students, defaultSchool: 'Harbor High' }));
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Students');
+  await expect(button(page, 'Select')).toBeEnabled();
+  await button(page, 'Select').press('Enter');
+  await input(page, 'Search students').fill('mai');
+  const row = (name: string) => page.getByRole('checkbox', { name });
+  await expect(row('Noah Sample100')).toBeHidden();
+  await row('Mai Sample101').press('Space');
+  for (let number = 103; number < 140; number += 2) {
+    await expect(row(`Mai Sample${number}`)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(`Mai Sample${number}`)).toBeFocused();
+  }
+  await input(page, 'Search students').press('Shift+Tab');
+  await expect(button(page, 'Assign')).toBeFocused();
+});
+
 test('a student’s page has every year, takes a pin, and keeps both of two edits', async ({
   page,
   district,

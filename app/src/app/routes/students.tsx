@@ -1,4 +1,5 @@
 import type { Student } from '@porchlight/domain';
+import { useCallback } from 'react';
 import { NotLoaded, toast } from '../../components/common';
 import { useStudent } from '../../hooks/students/useStudent';
 import { useStudentFilters } from '../../hooks/students/useStudentFilters';
@@ -15,12 +16,16 @@ import { RosterImportRoute } from './roster';
 
 function StudentsRoute({ navigation, route }: PageProps<'Students'>) {
   const search = useStudentFilters(route.params, navigation.setParams);
+  const onOpen = useCallback(
+    ({ id }: Student) => navigation.navigate('Student', { id }),
+    [navigation],
+  );
   return (
     <StudentsScreen
       search={search}
       list={useStudents(search.filters)}
       ticking={useStudentTicking(search.filters)}
-      onOpen={({ id }) => navigation.navigate('Student', { id })}
+      onOpen={onOpen}
       onNew={() => navigation.navigate('NewStudent')}
       onImport={() => navigation.navigate('RosterImport')}
       onAssign={() => navigation.navigate('BulkAssign')}

@@ -1,4 +1,5 @@
 import { gradeLabel, studentName, type Student } from '@porchlight/domain';
+import { memo } from 'react';
 import { useIsWide } from '../../hooks/useIsWide';
 import { PersonCard, Pill } from '../common';
 
@@ -7,12 +8,16 @@ export const studentSummary = ({ studentNumber, grade, school }: Student) =>
 
 interface StudentCardProps {
   student: Student;
-  onPress?: () => void;
+  onPress?: (student: Student) => void;
   /** Given while selecting, when the card is a checkbox. */
   checked?: boolean;
 }
 
-export function StudentCard({ student, ...card }: StudentCardProps) {
+export const StudentCard = memo(function StudentCard({
+  student,
+  checked,
+  onPress,
+}: StudentCardProps) {
   const { studentNumber, grade, school, address } = student;
   const detail = useIsWide()
     ? [studentSummary(student), address].filter(Boolean).join(' · ')
@@ -24,8 +29,13 @@ export function StudentCard({ student, ...card }: StudentCardProps) {
     ),
   ].filter(Boolean);
   return (
-    <PersonCard name={studentName(student)} detail={detail} {...card}>
+    <PersonCard
+      name={studentName(student)}
+      detail={detail}
+      checked={checked}
+      onPress={onPress && (() => onPress(student))}
+    >
       {pills.length > 0 && pills}
     </PersonCard>
   );
-}
+});

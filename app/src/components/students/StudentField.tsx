@@ -16,7 +16,7 @@ function Matches({ q, onChoose }: { q: string; onChoose: (student: Student) => v
   return (
     <>
       {items?.map((student) => (
-        <StudentCard key={student.id} student={student} onPress={() => onChoose(student)} />
+        <StudentCard key={student.id} student={student} onPress={onChoose} />
       ))}
       {hasMore && (
         <Text variant="caption" color="muted">

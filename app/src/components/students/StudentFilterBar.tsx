@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import type { StudentFilters } from '@porchlight/domain';
+import clsx from 'clsx';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import type { StudentSearch } from '../../hooks/students/useStudentFilters';
 import { useSession } from '../../hooks/useClient';
 import { Chip, Icon, Text, Touchable, type ChoiceProps } from '../common';
 import { OptionSheet } from '../modals';
 import { GRADE_OPTIONS, schoolOptions } from './options';
-import clsx from 'clsx';
 
 /** A chip that opens its options. It shows the chosen one, or else its label. */
 function MenuChip<Value>({
@@ -40,7 +41,10 @@ function MenuChip<Value>({
   );
 }
 
-export function StudentFilterBar({ search: { filters, change } }: { search: StudentSearch }) {
+export const StudentFilterBar = memo(function StudentFilterBar({
+  change,
+  ...filters
+}: Omit<StudentFilters, 'q'> & Pick<StudentSearch, 'change'>) {
   const { schools } = useSession().district;
   return (
     <View className="shrink flex-row flex-wrap gap-2">
@@ -61,8 +65,8 @@ export function StudentFilterBar({ search: { filters, change } }: { search: Stud
       <Chip
         label="No location"
         selected={Boolean(filters.noLocation)}
-        onPress={() => change({ noLocation: !filters.noLocation })}
+        onPress={() => change({ noLocation: !filters.noLocation || undefined })}
       />
     </View>
   );
-}
+});

@@ -1,26 +1,31 @@
 import { GRADES, type StudentFilters } from '@porchlight/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { LooseParams } from '../navigation';
 
 /** School, grade and "No location" live in the URL. The search does not, since it names a child. */
 export function useStudentFilters(params: LooseParams, setParams: (params: LooseParams) => void) {
   const [text, setText] = useState('');
-  const filters: StudentFilters = {
-    q: text.trim() || undefined,
+  const chosen = {
     school: params?.school || undefined,
     grade: GRADES.find((grade) => String(grade) === params?.grade),
     noLocation: params?.noLocation === 'true' || undefined,
   };
-  function change(changes: Omit<StudentFilters, 'q'>) {
-    const { school, grade, noLocation } = { ...filters, ...changes };
-    setParams({ school, grade: grade?.toString(), noLocation: noLocation ? 'true' : undefined });
-  }
+  const filters: StudentFilters = { q: text.trim() || undefined, ...chosen };
+  const change = useCallback(
+    (changes: Partial<typeof chosen>) =>
+      setParams(
+        Object.fromEntries(
+          Object.entries(changes).map(([name, value]) => [name, value?.toString()]),
+        ),
+      ),
+    [setParams],
+  );
   function clear() {
     setText('');
-    change({ school: undefined, grade: undefined, noLocation: false });
+    change({ school: undefined, grade: undefined, noLocation: undefined });
   }
   const isNarrowed = Object.values(filters).some((value) => value !== undefined);
-  return { text, filters, isNarrowed, setText, change, clear };
+  return { text, chosen, filters, isNarrowed, setText, change, clear };
 }
 
 export type StudentSearch = ReturnType<typeof useStudentFilters>;

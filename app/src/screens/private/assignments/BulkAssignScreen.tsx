@@ -9,7 +9,7 @@ import { Banner, Button, EmptyState, ProgressBar } from '../../../components/com
 import { LeaveGuard } from '../../../components/modals';
 import type { AssignmentPlan, PlanPreview } from '../../../hooks/assigning/useAssignmentPlan';
 import type { ReferralSource, ReferralSourcing } from '../../../hooks/assigning/useReferralSource';
-import { useOfflineReason } from '../../../hooks/useClient';
+import { useOfflineReason, useSession } from '../../../hooks/useClient';
 import { messageOf } from '../../../hooks/useSchemaForm';
 import { DetailPage, PageScroll } from '../../../layouts';
 
@@ -37,8 +37,17 @@ function Step({
 }
 
 function StartStep({ sourcing, onPickStudents }: BulkAssignScreenProps) {
+  const hasStudents = useSession().district.schools.length > 0;
   return (
     <Step>
+      {!hasStudents && (
+        <Banner
+          tone="warning"
+          title="Import your roster first"
+          message="Referrals are matched to your students, and there are none yet."
+          action={<Button small look="link" label="Go to Students" onPress={onPickStudents} />}
+        />
+      )}
       <Banner message={sourcing.failure} />
       <EmptyState
         icon="document-attach-outline"

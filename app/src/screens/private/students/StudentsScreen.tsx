@@ -5,13 +5,12 @@ import {
   Button,
   EmptyState,
   IconButton,
-  List,
   NotLoaded,
   SearchField,
   toast,
 } from '../../../components/common';
-import { StudentCard } from '../../../components/students/StudentCard';
 import { StudentFilterBar } from '../../../components/students/StudentFilterBar';
+import { StudentRows } from '../../../components/students/StudentRows';
 import { TickingBar } from '../../../components/students/TickingBar';
 import type { StudentSearch } from '../../../hooks/students/useStudentFilters';
 import type { StudentList } from '../../../hooks/students/useStudents';
@@ -52,7 +51,7 @@ function Controls({ search, list, ticking }: StudentsScreenProps) {
           />
         )}
       </View>
-      <StudentFilterBar search={search} />
+      <StudentFilterBar {...search.chosen} change={search.change} />
     </View>
   );
 }
@@ -76,48 +75,47 @@ function NoStudents({ search, list, onImport }: StudentsScreenProps) {
   );
 }
 
-export function StudentsScreen(props: StudentsScreenProps) {
-  const { list, ticking, onOpen, onNew, onImport, onAssign } = props;
+function Actions({ onNew, onImport }: StudentsScreenProps) {
   const offlineReason = useOfflineReason();
   const importing = {
     icon: 'cloud-upload-outline',
     label: 'Import roster',
     onPress: onImport,
   } as const;
-  const renderItem = ({ item }: { item: Student }) =>
-    ticking.isActive ? (
-      <StudentCard
-        student={item}
-        checked={ticking.ids.has(item.id)}
-        onPress={() => ticking.toggle(item).catch(toast.failure)}
-      />
-    ) : (
-      <StudentCard student={item} onPress={() => onOpen(item)} />
-    );
+  if (!useIsWide()) return <IconButton {...importing} />;
   return (
-    <TabPage
-      lead={useSession().district.name}
-      title="Students"
-      actions={
-        useIsWide() ? (
-          <Button small look="secondary" {...importing} />
-        ) : (
-          <IconButton {...importing} />
-        )
-      }
-    >
-      <List
-        ListHeaderComponent={<Controls {...props} />}
-        data={list.items}
-        renderItem={renderItem}
-        ListEmptyComponent={<NoStudents {...props} />}
-        onRefresh={list.refetch}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={2}
+    <>
+      <Button small look="secondary" {...importing} />
+      <Button
+        small
+        icon="add"
+        label="New student"
+        disabledBecause={offlineReason}
+        onPress={onNew}
       />
-      {ticking.isActive ? (
-        <TickingBar ticking={ticking} onAssign={onAssign} />
-      ) : (
+    </>
+  );
+}
+
+export function StudentsScreen(props: StudentsScreenProps) {
+  const { list, ticking, onOpen, onNew, onAssign } = props;
+  const offlineReason = useOfflineReason();
+  const isWide = useIsWide();
+  const toggle = (student: Student) => ticking.toggle(student).catch(toast.failure);
+  return (
+    <TabPage lead={useSession().district.name} title="Students" actions={<Actions {...props} />}>
+      {/* The bar comes first, or Tab would reach it only after thousands of rows. */}
+      <View className="flex-1 flex-col-reverse">
+        {ticking.isActive && <TickingBar ticking={ticking} onAssign={onAssign} />}
+        <StudentRows
+          list={list}
+          ticked={ticking.isActive ? ticking.ids : undefined}
+          header={<Controls {...props} />}
+          empty={<NoStudents {...props} />}
+          onPress={ticking.isActive ? toggle : onOpen}
+        />
+      </View>
+      {!ticking.isActive && !isWide && (
         <AddButton label="New student" disabledBecause={offlineReason} onPress={onNew} />
       )}
     </TabPage>
