@@ -1,10 +1,13 @@
 // The whole app on a phone-sized window, with its real styles, against the demo server.
-import { beforeAll, beforeEach } from '@jest/globals';
+/* global beforeAll */
 import { filledIn } from '@porchlight/dev/testing/pageTour';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { StyleSheet } from 'nativewind';
 import { Dimensions, Linking, Platform } from 'react-native';
-import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
+// Under Jest, NativeWind styles no component until this is loaded.
+import 'react-native-css-interop/dist/runtime/components';
 import { createApp } from '../src';
 
 export const demo = JSON.parse(process.env.DEMO_SERVER);
@@ -16,7 +19,7 @@ const styles = Platform.select({
 
 configure({ asyncUtilTimeout: 30_000 });
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-setupAllComponents();
+StyleSheet.registerCompiled(cssToReactNativeRuntime(styles, { inlineRem: 16 }));
 // An unused query waits five minutes to be dropped, which would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
@@ -27,7 +30,6 @@ timeoutManager.setTimeoutProvider({
 
 // The server answers in its own time, and no `act` can be wrapped around that.
 beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-beforeEach(() => registerCSS(styles, { inlineRem: 16 }));
 
 export const press = async (name, role = 'button') =>
   userEvent.press((await screen.findAllByRole(role, { name }))[0]);

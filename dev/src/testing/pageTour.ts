@@ -1,4 +1,4 @@
-/** Every page, for each role that has it, with words that show only once it has loaded. */
+/** Every page, for each role that sees it differently, with words that show only once it has loaded. */
 export const PAGE_TOUR = {
   signedOut: [
     ['SignIn', '', 'Password'],

@@ -4,7 +4,8 @@ import { seedDemo } from '../seed/seedDemo';
 import { startTestServer } from './testServer';
 import { tourValues } from './tourValues';
 
-const { url, context, addDistrict, stop } = await startTestServer('memory');
+// Each test ends by dropping the app's requests, which the server would log as faults.
+const { url, context, addDistrict, stop } = await startTestServer('memory', { logTo: undefined });
 await seedDemo(context);
 
 /** For a test that saves something. The demo district is only for looking at. */

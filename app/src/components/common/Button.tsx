@@ -67,7 +67,11 @@ export function Button({
         ) : (
           icon && <Icon name={icon} size={small ? 18 : 20} color={color} />
         )}
-        <Text variant={small ? 'label' : 'section'} color={color} className="shrink text-center">
+        <Text
+          variant={small ? 'label' : 'section'}
+          color={color}
+          className="min-w-0 shrink text-center"
+        >
           {label}
         </Text>
       </Touchable>

@@ -28,7 +28,7 @@ export function Field({
   return (
     <View ref={useRevealedOnError(error)} className={clsx('gap-2', className)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="label" className="shrink">
+        <Text variant="label" className="min-w-0 shrink">
           {label}
         </Text>
         {aside}

@@ -17,7 +17,7 @@ export function Section({ title, aside, children }: SectionProps) {
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="section" heading={2} className="shrink">
+        <Text variant="section" heading={2} className="min-w-0 shrink">
           {title}
         </Text>
         {aside}

@@ -23,8 +23,10 @@ function Input({ label, onChange, ...props }: InputProps) {
       // A line height, which text-base would set, pushes iOS's text off centre.
       className={clsx(
         'min-w-0 flex-1 rounded-xl px-4 font-normal text-[1rem] text-ink',
-        // On a phone it grows with its text, and must still fit above the keyboard.
-        props.multiline ? 'max-h-[160px] min-h-[100px] py-3' : 'min-h-[46px]',
+        // It grows with its text, and must still fit above the keyboard.
+        props.multiline
+          ? 'max-h-[160px] min-h-[100px] py-3 web:[field-sizing:content]'
+          : 'min-h-[46px]',
       )}
       {...props}
     />
