@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { readRouteFile } from '@porchlight/domain';
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
 import { onBothStores } from '@porchlight/dev/testing/onBothStores';
 import { csvRows } from '@porchlight/dev/testing/reports/files';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 const record = (by, { id }, outcome) => ok(by.post(`/assignments/${id}/attempts`, outcome));
 const exported = async (by, path) => csvRows(await ok(by.get(`/exports/${path}`)));
@@ -119,6 +121,45 @@ onBothStores('reports and exports', (server) => {
     await server.context.store.scoped({ districtId }).attempts.save(copies);
     const ids = (await exported(coordinator, 'attempts.csv')).map((row) => row.attempt_id);
     expect(ids).toEqual([attempt, ...copies].map(({ id }) => id).sort());
+  });
+
+  /** Makes an export wait after its headings, and fail when `fail` is called. */
+  async function failingExport() {
+    const { coordinator, advocate, assign } = await server.addDistrict();
+    await record(advocate, await assign(), noAnswer());
+    let fail;
+    const failure = new Promise((resolve) => (fail = resolve));
+    const save = () => failure.then(() => Promise.reject(new Error('The disk is full.')));
+    const { store } = server.context;
+    const { scoped } = store;
+    const spy = vi.spyOn(store, 'scoped').mockImplementation(
+      (scope) =>
+        new Proxy(scoped(scope), {
+          get: (db, name) => (name === 'disclosures' ? { save } : db[name]),
+        }),
+    );
+    onTestFinished(() => spy.mockRestore());
+    return { coordinator, fail };
+  }
+
+  test('an export that fails before its first byte is a refusal that can be read', async () => {
+    const { coordinator, fail } = await failingExport();
+    fail();
+    const reply = await coordinator.get('/exports/attempts.csv', undefined, {
+      'accept-encoding': 'br',
+    });
+    expect([reply.status, reply.body.error.code]).toEqual([500, 'fault']);
+  });
+
+  test('an export that fails midway cannot pass for a whole file, even over HTTP/1.0', async () => {
+    const { coordinator, fail } = await failingExport();
+    const { hostname, port } = new URL(server.url);
+    const socket = connect(Number(port), hostname);
+    socket.write(
+      `GET /api/exports/attempts.csv HTTP/1.0\r\nauthorization: Bearer ${coordinator.accessToken}\r\n\r\n`,
+    );
+    socket.on('data', (bytes) => bytes.includes('student_number') && fail());
+    await expect(once(socket, 'end')).rejects.toThrow('ECONNRESET');
   });
 
   test('an assignments export reads as a route import', async () => {

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import {
   attemptFiltersSchema,
   auditFiltersSchema,
@@ -18,10 +19,18 @@ import { printHistory } from './history/print';
 import { readOverview } from './overview';
 import { listRecords } from './records';
 
-const CSV = `${CSV_MIME_TYPE}; charset=utf-8`;
-
 const download = (reply: FastifyReply, name: string, type: string, content: unknown) =>
   reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content);
+
+function downloadCsv(reply: FastifyReply, name: string, file: Readable) {
+  file.once('error', () => {
+    // A proxy that speaks HTTP/1.0 would take an orderly close for the end of the file.
+    if (reply.raw.headersSent) reply.raw.socket?.resetAndDestroy();
+    // The refusal that goes in its place is too short to be compressed.
+    else reply.removeHeader('content-encoding');
+  });
+  return download(reply, name, `${CSV_MIME_TYPE}; charset=utf-8`, file);
+}
 
 export const reports: Feature = {
   endpoints: [
@@ -48,7 +57,7 @@ export const reports: Feature = {
       access: 'staff',
       query: referralFiltersSchema,
       handle: async ({ context, caller, query, reply }) =>
-        download(reply, 'assignments.csv', CSV, await exportAssignments(context, caller, query)),
+        downloadCsv(reply, 'assignments.csv', await exportAssignments(context, caller, query)),
     }),
     endpoint({
       method: 'GET',
@@ -57,7 +66,7 @@ export const reports: Feature = {
       access: 'staff',
       query: attemptFiltersSchema,
       handle: async ({ context, caller, query, reply }) =>
-        download(reply, 'attempts.csv', CSV, await exportAttempts(context, caller, query)),
+        downloadCsv(reply, 'attempts.csv', await exportAttempts(context, caller, query)),
     }),
     endpoint({
       method: 'GET',
