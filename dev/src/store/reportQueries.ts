@@ -1,10 +1,12 @@
 import { groupBy } from '@porchlight/domain';
 import type { ReportQueries } from '@porchlight/server/reports/store';
 import type { Tables } from '@porchlight/server/store/types';
+import { mentionQueries } from './reports/mentions';
 import { recordQueries } from './reports/records';
 import { sumQueries } from './reports/sums';
 
 export const reportQueries = (tables: Tables): ReportQueries => ({
+  ...mentionQueries(tables),
   ...recordQueries(tables),
   ...sumQueries(tables),
 

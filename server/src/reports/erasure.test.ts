@@ -43,7 +43,7 @@ async function studentWithAPast(server) {
   const student = await district.addStudent({
     studentNumber: 'ZZQ1',
     firstName: 'Zzqana',
-    lastName: 'Zzqruiz',
+    lastName: 'Zzqruíz',
     school: 'Zzq Home School',
     guardianName: 'Zzqmother',
     guardianPhone: '202-555-0177',
@@ -57,10 +57,12 @@ async function studentWithAPast(server) {
   const moved = await assign({ ...theirs, advocateId: pastHolder.id });
   const sibling = await assign({
     referralReason: 'Minds Zzqana',
-    student: { lat: 41.5, lng: -120.5 },
+    student: { lat: 41.5, lng: -120.5, safetyNote: { text: 'Zzqana bites', date: '2025-01-01' } },
   });
+  await assign({ referralReason: 'Skips with ZZQANA ZZQRUIZ' });
+  await ok(record(advocate, await assign(), noAnswer({ notes: 'Ask\nZzqana Zzqruíz' })));
 
-  const route = await addRoute([visit, sibling], { started: true });
+  const route = await addRoute([visit, sibling], { started: true, name: 'Zzqana first' });
   const atDoor = { routeId: route.id, doorId: randomUUID() };
   const attempt = await ok(
     record(
@@ -142,7 +144,25 @@ onBothStores('erasing a student', (server) => {
     expect(await distances()).toEqual(before);
     expect(await ok(advocate.get(`/assignments/${sibling.id}`))).toMatchObject({
       status: 'completed',
-      attempts: [{ notes: 'Stays home with [erased] [erased].' }],
+      attempts: [{ notes: 'Stays home with [erased].' }],
+    });
+  });
+
+  test('leaves other families’ notes alone when they may mean somebody else', async () => {
+    const { coordinator, addStudent, assign } = await server.addDistrict();
+    const child = (firstName, lastName) => addStudent({ firstName, lastName, guardianName: '' });
+    const erased = [
+      await child('José', 'Luna'),
+      await child('Avery', 'Sample'),
+      await child('Eva', 'Ruiz'),
+    ];
+    await child('Jose', 'Luna');
+    const referralReason = 'Walks with José Luna. Avery Sample knows Eva Ruiz.';
+    const { id } = await assign({ referralReason, student: { guardianName: 'Eva Ruiz' } });
+    for (const student of erased) await ok(coordinator.delete(`/students/${student.id}`));
+    expect(await ok(coordinator.get(`/assignments/${id}`))).toMatchObject({
+      referralReason,
+      version: 1,
     });
   });
 

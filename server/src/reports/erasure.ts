@@ -1,43 +1,21 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Student } from '@porchlight/domain';
 import { findAssignments } from '../assignments/load';
-import { deleteAssignments, storeAssignments } from '../assignments/save';
+import { deleteAssignments } from '../assignments/save';
 import type { Caller, Context } from '../context';
 import { getStudent } from '../students/load';
 import { unlistUnusedSchools } from '../students/schools';
-import { write, type Writing } from '../writing/write';
-import { householdOf } from './household';
-import { editAssignmentText, editAttemptText, withoutNameOf } from './mentions';
-
-async function removeMentions(writing: Writing, erased: Student, sibling: Student): Promise<void> {
-  const { db } = writing;
-  const studentId = sibling.id;
-  const edit = withoutNameOf(erased, sibling);
-
-  const updates = (await findAssignments(db, { studentId }))
-    .map((before) => ({ before, after: editAssignmentText(before, edit) }))
-    .filter(({ before, after }) => !isDeepStrictEqual(before, after));
-  await storeAssignments(writing, updates);
-  for (const { after } of updates) {
-    writing.audit({ action: 'assignment.redact', recordId: after.id, studentId });
-  }
-
-  const lateNotes = await db.lateNotes.find({ studentId });
-  await db.lateNotes.save(
-    lateNotes.map((note) => ({ ...note, attempt: editAttemptText(note.attempt, edit) })),
-  );
-}
+import { write } from '../writing/write';
+import { eraseMentions, findNaming } from './mentions/erase';
 
 /** Devices hear of it as deleted assignments, which take the student with them. */
 export async function eraseStudent(context: Context, caller: Caller, id: string): Promise<void> {
+  const visible = context.store.scoped(caller.scope);
+  const namingIds = await findNaming(visible, await getStudent(visible, id));
   const routeIds = await write(context, caller, async (writing) => {
     const { db } = writing;
     const theirs = { studentId: id };
     const student = await getStudent(writing.visible, id);
     const assignments = await findAssignments(db, theirs);
-    for (const sibling of await householdOf(db, student, assignments)) {
-      await removeMentions(writing, student, sibling);
-    }
+    await eraseMentions(writing, student, assignments, namingIds);
 
     const changedRouteIds = await deleteAssignments(writing, assignments);
     // With a new stamp, past holders' devices hear of it too, and drop their drafts.

@@ -24,6 +24,7 @@ import type {
   StatusChange,
   Student,
 } from '@porchlight/domain';
+import { LEFT_OUT } from '../mentions/names';
 import type { Paragraph } from './pdf';
 
 export interface History {
@@ -35,6 +36,14 @@ export interface History {
 }
 
 type Clock = (at: Instant) => string;
+
+const ABOUT_GAPS: Paragraph[] = [
+  ['heading', 'Text that was left out'],
+  [
+    'small',
+    'Passages that seem to name another student are left out, and each gap is marked. Some may concern this student too. The district holds the full text, and you may ask it to review them.',
+  ],
+];
 
 function summaryOf(outcome: Outcome): string {
   const followUp = outcome.followUpDate && `Follow up by ${formatDate(outcome.followUpDate)}`;
@@ -100,6 +109,7 @@ export function historyParagraphs(history: History): Paragraph[] {
     countOf(attempts.length, 'attempt'),
     countOf(attempts.filter(({ contactMade }) => contactMade).length, 'contact'),
   ];
+  const told = assignments.flatMap((assignment) => aboutAssignment(assignment, clock));
   const { studentNumber, grade, school } = student;
   return [
     ['overline', `${district.name} · Contact history`],
@@ -107,6 +117,7 @@ export function historyParagraphs(history: History): Paragraph[] {
     ['body', `Student number ${studentNumber} · ${gradeLabel(grade)} · ${school}`],
     ['body', totals.join(' · ')],
     ['small', `Printed ${clock(printedAt)} by ${printedBy}. Times are in ${district.timeZone}.`],
-    ...assignments.flatMap((assignment) => aboutAssignment(assignment, clock)),
+    ...told,
+    ...(told.some(([, text]) => text.includes(LEFT_OUT)) ? ABOUT_GAPS : []),
   ];
 }

@@ -38,7 +38,7 @@ const STYLES = {
 export type Paragraph = [style: keyof typeof STYLES, text: string];
 
 const ABOUT_CODES: Paragraph[] = [
-  ['event', 'Characters that could not be printed'],
+  ['heading', 'Characters that could not be printed'],
   [
     'small',
     'Each appears as its Unicode number, in brackets. Porchlight’s screens and exports show the text as it was written.',

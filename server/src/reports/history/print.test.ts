@@ -82,22 +82,26 @@ onBothStores('the contact history', (server) => {
   });
 
   test('holds nothing about a sibling, nor where the family lives', async () => {
-    const home = { lastName: 'Ruiz', address: '9 Shelter Way' };
+    const home = { lastName: 'Ruiz', address: '9 Shelter Road, Apt 2', guardianName: 'Eva Ruiz' };
     const ana = await district.assign({ student: { ...home, firstName: 'Ana' } });
     const cousin = await district.assign({ student: { firstName: 'Tomás' } });
-    await district.addStudent({ ...home, firstName: 'Luis' });
+    await district.addStudent({ firstName: 'Luis', address: '9 SHELTER RD #2' });
+    await district.addStudent({ ...home, firstName: 'Inés', address: '4 Former Lane' });
+    await district.addStudent({ firstName: 'Noor', address: '9 Shelter Road, Apt 3' });
     const doorId = randomUUID();
     await record(cousin, contact({ doorId, notes: 'Sees a counselor' }));
     await record(
       ana,
       contact({
         doorId,
-        notes: 'No car. tomas has asthma. He needs an inhaler. Ana walks. Luis was suspended.',
+        notes:
+          'No car. tomas has asthma. He needs an inhaler. Ana walks. Luis was suspended. Ana likes Noor. Inés is in therapy.',
       }),
     );
     const text = await printed(ana);
     expect(text).toContain('No car. [left out: about another student] Ana walks.');
-    expect(text).not.toMatch(/tom.s|asthma|inhaler|counselor|Luis|suspended|Shelter/i);
+    expect(text).not.toMatch(/tom.s|asthma|inhaler|counselor|Luis|suspended|therapy|Shelter/i);
+    expect(text).toMatch(/Ana likes Noor.*Text that was left out/);
   });
 
   test('is for the district’s own coordinators', async () => {

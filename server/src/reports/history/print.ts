@@ -3,8 +3,9 @@ import { findAssignments } from '../../assignments/load';
 import type { Caller, Context } from '../../context';
 import { getStudent } from '../../students/load';
 import { write } from '../../writing/write';
-import { householdOf } from '../household';
-import { editAssignmentText, leavingOut } from '../mentions';
+import { householdOf } from '../mentions/household';
+import { leavingOut } from '../mentions/names';
+import { editAssignmentText } from '../mentions/typedText';
 import { historyParagraphs } from './paragraphs';
 
 export async function printHistory(context: Context, caller: Caller, id: string): Promise<Buffer> {
