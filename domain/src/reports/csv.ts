@@ -19,6 +19,4 @@ export function csvLines(rows: CsvCell[][]): string {
   return rows.length > 0 ? `${Papa.unparse(rows, WRITING)}\r\n` : '';
 }
 
-export const csvLine = (cells: CsvCell[]) => csvLines([cells]);
-
 export const csvFile = (rows: CsvCell[][]) => BYTE_ORDER_MARK + csvLines(rows);

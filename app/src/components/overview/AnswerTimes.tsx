@@ -91,7 +91,7 @@ export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
             ))}
           </View>
           {daysTried.map(([weekday, parts]) => (
-            <View key={weekday} className="flex-row items-center gap-1">
+            <View key={dayName(weekday)} className="flex-row items-center gap-1">
               <Text variant="label" className="w-9" maxFontSizeMultiplier={1.1}>
                 {dayName(weekday).slice(0, 3)}
               </Text>

@@ -1,18 +1,20 @@
+import clsx from 'clsx';
 import { Text, Touchable } from '../common';
 
 interface FigureCellProps {
   figure: string;
   /** Its row and column, for screen readers. */
   meaning: string;
+  className?: string;
   onPress: () => void;
 }
 
-export function FigureCell({ figure, meaning, onPress }: FigureCellProps) {
+export function FigureCell({ figure, meaning, className = 'flex-1', onPress }: FigureCellProps) {
   return (
     <Touchable
       aria-label={`${meaning}: ${figure}`}
       onPress={onPress}
-      className="min-h-11 flex-1 items-center justify-center"
+      className={clsx('min-h-11 items-center justify-center', className)}
     >
       <Text variant="label" color="accent">
         {figure}

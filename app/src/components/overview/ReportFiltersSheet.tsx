@@ -3,7 +3,7 @@ import type { ReportFilters } from '@porchlight/domain';
 import { useSession } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
-import { Chips, Field, SelectField } from '../common';
+import { Chips, Field, SelectField, Text } from '../common';
 import { Sheet } from '../modals';
 import { DateRangeFields, FilterButtons, orBlank, StaffField } from '../reports/FilterFields';
 import { GRADE_OPTIONS } from '../students/options';
@@ -43,7 +43,12 @@ export function ReportFiltersSheet({ filters, onApply, onClose }: ReportFiltersS
         />
       </Field>
       {form.values.year === '' && (
-        <DateRangeFields from={form.field('from')} to={form.field('to')} />
+        <>
+          <DateRangeFields from={form.field('from')} to={form.field('to')} />
+          <Text variant="caption" color="muted">
+            Assignments count by their due date, and attempts by the day they were made.
+          </Text>
+        </>
       )}
       <SelectField
         label="School"

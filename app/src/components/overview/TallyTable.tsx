@@ -31,15 +31,17 @@ const MORE_ROWS = 50;
 
 // Where the figures have no room beside the name, they wrap under it.
 const NAME = 'shrink grow basis-48';
-const FIGURES = 'shrink grow-[2] basis-96 flex-row';
+const FIGURES = 'shrink grow-[2] basis-96 flex-row flex-wrap';
 
 interface TallyTableProps {
   title: string;
   rows: NamedTally[];
+  /** The students referred in all, each counted once. */
+  referred: number;
   onOpen: (records: RecordFilters, row: NamedTally) => void;
 }
 
-export function TallyTable({ title, rows, onOpen }: TallyTableProps) {
+export function TallyTable({ title, rows, referred, onOpen }: TallyTableProps) {
   const [limit, setLimit] = useState(FIRST_ROWS);
   const [order, setOrder] = useState<Column>();
   const sorted = order ? [...rows].sort((a, b) => order.size(b) - order.size(a)) : rows;
@@ -57,7 +59,7 @@ export function TallyTable({ title, rows, onOpen }: TallyTableProps) {
                 key={column.label}
                 aria-label={`Sort by ${column === order ? 'name, not ' : ''}${column.label}`}
                 onPress={() => setOrder(column === order ? undefined : column)}
-                className="min-h-11 flex-1 justify-center"
+                className="min-h-11 grow basis-14 justify-center"
               >
                 <Text
                   variant="caption"
@@ -80,6 +82,7 @@ export function TallyTable({ title, rows, onOpen }: TallyTableProps) {
                 <FigureCell
                   key={label}
                   figure={format?.(row) ?? formatCount(size(row))}
+                  className="grow basis-14"
                   meaning={`${row.name}, ${label}`}
                   onPress={() => onOpen(records, row)}
                 />
@@ -88,6 +91,11 @@ export function TallyTable({ title, rows, onOpen }: TallyTableProps) {
           </View>
         ))}
       </View>
+      {rows.reduce((sum, row) => sum + row.referred, 0) > referred && (
+        <Text variant="caption" color="muted">
+          Some students are in more than one row, so the rows add up to more than the total.
+        </Text>
+      )}
       {rows.length > limit && (
         <Button
           small

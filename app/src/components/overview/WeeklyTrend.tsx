@@ -26,9 +26,11 @@ function axisLabels(weeks: WeekTally[]): string[] {
 
 function Key({ color, label }: { color: string; label: string }) {
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="shrink flex-row items-center gap-2">
       <Dot color={color} />
-      <Text variant="secondary">{label}</Text>
+      <Text variant="secondary" className="shrink">
+        {label}
+      </Text>
     </View>
   );
 }

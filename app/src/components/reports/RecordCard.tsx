@@ -63,7 +63,7 @@ function AttemptRecord({
 }
 
 function AssignmentRecord({ line, names, timeZone, onPress }: LineProps<AssignmentLine>) {
-  const day = (at: string) => formatInstant(timeZone, at, 'MMM D');
+  const day = (at: string) => formatInstant(timeZone, at, 'MMM\u00a0D');
   const contact = line.firstContactAt ? `reached ${day(line.firstContactAt)}` : 'not reached';
   return (
     <DatedCard date={line.dueDate} caption="Due" onPress={onPress}>

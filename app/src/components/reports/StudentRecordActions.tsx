@@ -32,7 +32,7 @@ export function StudentRecordActions({ student, onErased }: StudentRecordActions
         <ServerActionRow
           icon="document-text-outline"
           label="Contact history"
-          detail="A PDF of every year, to print or share."
+          detail="A PDF of every year. Read it before you share it."
           onPress={() => files.history(student.id).catch(toast.failure)}
         />
         <GroupRow

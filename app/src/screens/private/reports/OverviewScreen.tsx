@@ -41,11 +41,13 @@ function Figures(part: FiguresProps) {
           <TallyTable
             title="By advocate"
             rows={overview.advocates}
+            referred={overview.referred}
             onOpen={(records, { id }) => onOpen(records, { advocateId: id })}
           />
           <TallyTable
             title="By school"
             rows={overview.schools}
+            referred={overview.referred}
             onOpen={(records, { id }) => onOpen(records, { school: id })}
           />
         </>
