@@ -5,6 +5,8 @@ import { Tour } from './tour';
 // A fixed count and seed, not a time limit, so that every device gives the same order.
 const SHAKE_UPS = 550;
 const SEED = 1;
+// The way to a shorter order often leads through slightly longer ones.
+const DETOUR_ALLOWED = 1.03;
 // Stands for a pair with no road: longer than any drive, yet small enough to add up exactly.
 const UNREACHABLE_METERS = 1e9;
 
@@ -22,6 +24,14 @@ function nearestNeighbourOrder(meters: number[][]): number[] {
     order.push(nearest);
   }
   return order;
+}
+
+/** Less the shortest way into each stop, which every order pays. So remote stops get tried too. */
+function avoidableMeters(meters: number[][]): number[][] {
+  const least = meters.map((_, to) =>
+    Math.min(...meters.map((row, from) => (from === to ? Infinity : row[to]!))),
+  );
+  return meters.map((row) => row.map((distance, to) => distance - least[to]!));
 }
 
 /** Puts three neighbouring stretches in the opposite order, which no single move undoes. */
@@ -44,15 +54,17 @@ export function planStopOrder(meters: number[][]): number[] {
       Number.isFinite(distance) ? Math.min(distance, UNREACHABLE_METERS) : UNREACHABLE_METERS,
     ),
   );
-  const tour = new Tour(table, nearestNeighbourOrder(table));
+  const tour = new Tour(avoidableMeters(table), nearestNeighbourOrder(table));
   tour.shorten(tour.order);
 
   const random = xoroshiro128plus(SEED);
   let best = { order: tour.order, length: tour.length };
+  let kept = tour.order;
   for (let round = 0; round < SHAKE_UPS; round++) {
     shake(tour, (from, to) => uniformInt(random, from, to));
     if (tour.length < best.length) best = { order: tour.order, length: tour.length };
-    else tour.follow(best.order);
+    if (tour.length <= best.length * DETOUR_ALLOWED) kept = tour.order;
+    else tour.follow(kept);
   }
   return best.order.slice(0, -1);
 }
