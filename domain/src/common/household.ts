@@ -1,5 +1,16 @@
 import { foldText } from './text';
 
+export const SHORT_DIRECTIONS = {
+  north: 'n',
+  south: 's',
+  east: 'e',
+  west: 'w',
+  northeast: 'ne',
+  northwest: 'nw',
+  southeast: 'se',
+  southwest: 'sw',
+};
+
 const SHORT_FORMS = new Map(
   Object.entries({
     street: 'st',
@@ -17,14 +28,7 @@ const SHORT_FORMS = new Map(
     highway: 'hwy',
     trail: 'trl',
     square: 'sq',
-    north: 'n',
-    south: 's',
-    east: 'e',
-    west: 'w',
-    northeast: 'ne',
-    northwest: 'nw',
-    southeast: 'se',
-    southwest: 'sw',
+    ...SHORT_DIRECTIONS,
     apartment: '',
     apt: '',
     unit: '',

@@ -33,11 +33,43 @@ test.each([
     'Full Address\tCity\tZip\tX\tY\n12 N Peña St\tAshby\t61001\t-90.25\t40.5',
   ],
   [
+    'a county, with the city and ZIP code in that column too',
+    'address,the_geom\n"12 N Peña St, Ashby, IL 61001-0417",POINT (-90.25 40.5)',
+  ],
+  [
+    'a county, with no commas in it',
+    'site_address,city,x,y\n12 N Peña St ASHBY IL 61001,Ashby,-90.25,40.5',
+  ],
+  [
+    'a county, with only a ZIP code in it',
+    'address,city,x,y\n12 N Peña St 61001,Ashby,-90.25,40.5',
+  ],
+  [
+    'a county that calls the number the address',
+    'ADDRESS,STREET,INC_MUNI,ZIP,X,Y\n12,N Peña St,City of Ashby,61001,-90.25,40.5',
+  ],
+  [
+    'a county that repeats parts of the street',
+    'number,prefix,street,street_type,city,zip,x,y\n12,N,N Peña St,St,Ashby,61001,-90.25,40.5',
+  ],
+  [
+    'a county with headings of its own for those parts',
+    'FULLADDR,ST_NUM,PD,ST_NAME,TYP,CITY,ZIP,X,Y\n12 N Peña St,12,N,Peña,St,Ashby,61001,-90.25,40.5',
+  ],
+  [
     'a spreadsheet with a title and decimal commas',
     '\ufeffAddress points;;\r\n\r\nNumber;Street;City;ZIP code;Latitude;Longitude\r\n12; N Peña St ;Ashby;61001;40,5;-90,25\r\n;;;;;\r\n',
   ],
 ])('reads a file from %s', (_, csv) => {
   expect(read(csv)).toMatchObject([HOUSE]);
+});
+
+test.each([
+  ['number,suffix,street\n12,A,Elm St', '12 A', 'Elm St'],
+  ['number,street,suffix\n12,Elm,St', '12', 'Elm St'],
+  ['number,street,street type,suffix\n12,Elm,St,NE', '12', 'Elm St NE'],
+])('the suffix in %j is told by its place', (csv, number, street) => {
+  expect(read(`x,y,${csv.replace('\n', '\n-90,40,')}`)).toMatchObject([{ number, street }]);
 });
 
 test('a row may span two slices', () => {

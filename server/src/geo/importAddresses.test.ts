@@ -31,6 +31,16 @@ const COUNTY = `lat,lon,number,street,unit,city,state,zip
 40.081,-90,900,Prairie Lane,Lot 1,Ashby,IL,61001
 40.085,-90,900,Prairie Lane,Lot 80,Ashby,IL,61001
 40.091,-90,W204 N11498,Goldendale Road,,Ashby,IL,61001
+40.092,-90,60,US Highway 80,,Ashby,IL,61001
+40.093,-90,61,Doctor Martin Luther King Junior Way,,Ashby,IL,61001
+40.094,-90,62,N Street,,Ashby,IL,61001
+40.095,-90,63,North Street,,Ashby,IL,61001
+40.096,-90,64,West Avenue,,Ashby,IL,61001
+40.097,-90,65,Greenwood Avenue,,Ashby,IL,61001
+40.098,-90,66,Larch Street,,Ashby,IL,61001
+40.101,-90,70,Quarry Road Lot 1,,Ashby,IL,61001
+40.105,-90,70,Quarry Road Lot 2,,Ashby,IL,61001
+40.801,-90,2,Harbor Way,,Port Washington,NY,11050
 40.901,-90,1,Harbor Way,,Dunmore,MA,2134`;
 
 onBothStores('importing addresses', (server) => {
@@ -72,6 +82,18 @@ onBothStores('importing addresses', (server) => {
     ['50 County Rd 12', 40.071],
     ['900 Prairie Ln #80', 40.085],
     ['W204N11498 Goldendale Rd', 40.091],
+    ['#12 N Elm St (blue house), Ashby, IL 61001 (mom)', 40.001],
+    ['12 N Elm St Second Floor c/o Ana Ruiz, Ashby', 40.001],
+    ['100 Main St 61050 Apt 3', 40.501],
+    ['50 CR 12', 40.071],
+    ['60 U.S. 80', 40.092],
+    ['60 Hwy 80', 40.092],
+    ['61 Dr. MLK Jr. Way', 40.093],
+    ['62 N St', 40.094],
+    ['64 W Ave', 40.096],
+    ['65 Grenwod Ave', 40.097],
+    ['70 Quarry Rd #2', 40.105],
+    ['2 Harbor Way, Port Washington', 40.801],
     ['1 Harbor Way, Dunmore, MA 2134', 40.901],
   ])('"%s" is found', async (address, latitude) => {
     expect(await latitudeOf(county, address)).toBe(latitude);
@@ -96,6 +118,12 @@ onBothStores('importing addresses', (server) => {
     ['200 Main St 61050', 'lies among other ZIP codes'],
     ['5 Pike St, Ashby, OR', 'is in another state'],
     ['52 County Road 14', 'is on another road'],
+    ['50 County Road 12 B', 'is on a branch of the road'],
+    ['60 Hwy 80 Business 61001', 'is on the business loop'],
+    ['5 Pike St 97211 #3', 'has another ZIP code before its unit'],
+    ['62 North St', 'is not on N Street'],
+    ['65 Glenwood Ave', 'is no slip for Greenwood'],
+    ['66 March St', 'is no slip for Larch'],
     ['900 Prairie Ln', 'needs its lot'],
     ['Main St, Ashby', 'has no number'],
     ['PO Box 100, Main St', 'is no house'],
@@ -127,6 +155,8 @@ onBothStores('importing addresses', (server) => {
   test.each([
     ['address,x,y\n1 Oak St,1268834.2,231107.9', /Line 2: .* projected coordinates/],
     ['address,lat,lon\n1 Oak St,-122.3,47.6', /swapped/],
+    ['address,lat,lon\n1 Oak St,-73.7,40.7', /swapped/],
+    ['address,lat,lon\n1 Oak St,40.7,73.7', /minus sign/],
     ['number,street\n1,Oak St', /no "latitude" and "longitude"/],
     ['student_id,grade\n1,5', /no address columns/],
     ['', /no address/],

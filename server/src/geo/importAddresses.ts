@@ -30,11 +30,14 @@ function* slicesOf(file: string): Generator<Uint8Array> {
   }
 }
 
-function* rowsIn(file: string, book: AddressBook, skipped: SkippedRows) {
+function* rowsIn(file: string, book: AddressBook, skipped: SkippedRows, onProgress: OnProgress) {
   let isUsable = false;
   for (const { addresses, problems } of readAddressFile(slicesOf(file))) {
     skipped.skippedRows += problems.length;
     skipped.problems = [...skipped.problems, ...problems].slice(0, PROBLEMS_LISTED);
+    const [first] = addresses;
+    // This shows at a glance whether the columns were understood.
+    if (first && !isUsable) onProgress(`Reading addresses such as ${first.number} ${first.street}`);
     isUsable ||= addresses.length > 0;
     if (!isUsable && skipped.skippedRows > HOPELESS_ROWS) break;
     yield* addresses.flatMap((address) => book.rowsFor(address));
@@ -77,12 +80,11 @@ export async function importAddresses(
   const skipped: SkippedRows = { skippedRows: 0, problems: [] };
   let addresses = 0;
 
-  onProgress('Reading addresses');
   await context.store.transaction(async (scoped) => {
     const db = scoped({ districtId });
     const earlierIds = (await db.geoImports.find({ source: 'addresses' })).map(({ id }) => id);
     await db.geoImports.save([added]);
-    for (const rows of inBatches(rowsIn(file, book, skipped))) {
+    for (const rows of inBatches(rowsIn(file, book, skipped, onProgress))) {
       await removeCorrected(db, earlierIds, rows);
       await db.addressPoints.save(rows);
       addresses += rows.length;

@@ -1,15 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { roundPoint, type AddressPoint, type Point } from '@porchlight/domain';
 import type { AddressPointRow, GeoImportRow, GeoNames, Sightings } from '../rows';
-import { streetAlone, unitKey, zipKey } from './addressParts';
+import { streetAlone, unitIn, unitKey, zipKey } from './addressParts';
 import { cellOf } from './localities';
 import { pointKey } from './readings';
-import { houseNumberKey, nameKey, stateCode, wordsOf } from './words';
+import { houseNumberKey, nameKey, stateCode, streetKey, wordsOf } from './words';
 
 type Cells = Map<string, Set<number>>;
 
 function note(cells: Cells, name: string, point: Point) {
   if (name) cells.set(name, (cells.get(name) ?? new Set<number>()).add(cellOf(point)));
+}
+
+const numberKey = (written: string) => houseNumberKey(wordsOf(written));
+
+/** The same few cities and house numbers come again and again. */
+function remembered(keys: Map<string, string>, written: string, toKey: (text: string) => string) {
+  const key = keys.get(written) ?? toKey(written);
+  keys.set(written, key);
+  return key;
 }
 
 const sightings = (cells: Cells): Sightings =>
@@ -19,6 +28,8 @@ const sightings = (cells: Cells): Sightings =>
 export class AddressBook {
   /** By name as written. `hyphens` is how many more of its numbers have one than do not. */
   private readonly streets = new Map<string, { key: string; hyphens: number }>();
+  private readonly cityKeys = new Map<string, string>();
+  private readonly numberKeys = new Map<string, string>();
   private readonly cities: Cells = new Map();
   private readonly zips: Cells = new Map();
   private readonly towns = new Set<string>();
@@ -29,7 +40,7 @@ export class AddressBook {
   noteStreet(name: string) {
     const known = this.streets.get(name);
     if (known) return known;
-    const street = { key: nameKey(name), hyphens: 0 };
+    const street = { key: streetKey(wordsOf(name)), hyphens: 0 };
     // A copy, since a slice of the file's text would keep all of that in memory.
     this.streets.set(structuredClone(name), street);
     return street;
@@ -49,8 +60,8 @@ export class AddressBook {
     const { districtId, id: importId } = this.source;
     const street = this.noteStreet(streetAlone(address.street));
     const details = {
-      unit: unitKey(address.unit),
-      city: nameKey(address.city),
+      unit: unitKey(address.unit) || unitIn(address.street),
+      city: remembered(this.cityKeys, address.city, nameKey),
       zip: zipKey(address.zip),
       ...roundPoint(address),
     };
@@ -59,7 +70,7 @@ export class AddressBook {
     this.states.add(address.state);
     return address.number
       .split(/[;,]/)
-      .map((number) => houseNumberKey(wordsOf(number)))
+      .map((number) => remembered(this.numberKeys, number, numberKey))
       .filter((number) => /[1-9]/.test(number))
       .map((number) => {
         street.hyphens += /-\d+[a-z]?$/.test(number) ? 1 : -1;

@@ -8,6 +8,8 @@ import { typingErrors } from './words';
 const CELLS_PER_DEGREE = 100;
 const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
 const CITY_REACH_CELLS = 6;
+/** How far into open country a town's addresses go. */
+const COUNTRY_REACH_CELLS = 25;
 const ZIP_REACH_CELLS = 1;
 
 export const cellOf = ({ lat, lng }: Point) =>
@@ -62,9 +64,13 @@ export class Localities {
     states.forEach((state) => this.states.add(state));
   }
 
+  hasCity(name: string): boolean {
+    return this.cities.names.has(name);
+  }
+
   /** The city of the map that this names, perhaps misspelled. */
   cityMeantBy(typed: string): string | undefined {
-    if (this.cities.names.has(typed)) return typed;
+    if (this.hasCity(typed)) return typed;
     const [meant, rival] = [...this.cities.names].filter((name) => typingErrors(typed, name) <= 1);
     return rival ? undefined : meant;
   }
@@ -77,7 +83,7 @@ export class Localities {
       const nearby = this.zips.around(point, ZIP_REACH_CELLS);
       if (nearby.has(zip)) return !city || !point.city || city === point.city;
       if (this.zipRegions.size > 0 && !this.zipRegions.has(zip.slice(0, 3))) return false;
-      if (!city) return nearby.size === 0 && !this.zips.names.has(zip);
+      if (!city) return this.zips.names.size === 0;
     }
     return !city || this.isInCity(city, point);
   }
@@ -85,10 +91,11 @@ export class Localities {
   private isInCity(city: string, point: AddressPointRow): boolean {
     if (point.city) return city === point.city;
     const nearby = this.cities.around(point, CITY_REACH_CELLS);
-    const towns = [...nearby].filter(([name]) => this.towns.has(name));
-    const distance = nearby.get(city) ?? Infinity;
     // Neighbourhoods overlap, but a house belongs to the town that is nearest, if one is near.
-    if (this.towns.has(city)) return towns.every(([, away]) => away >= distance);
-    return nearby.has(city) || this.cities.names.size === 0;
+    if (!this.towns.has(city)) return nearby.has(city) || this.cities.names.size === 0;
+    const towns = [...nearby].filter(([name]) => this.towns.has(name));
+    if (towns.length === 0) return this.cities.around(point, COUNTRY_REACH_CELLS).has(city);
+    const distance = nearby.get(city) ?? Infinity;
+    return towns.every(([, away]) => away >= distance);
   }
 }

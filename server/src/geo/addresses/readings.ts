@@ -3,7 +3,15 @@
 import { addressParts } from './addressParts';
 import type { Gazetteer } from './gazetteer';
 import type { Locality } from './localities';
-import { hasDigit, houseNumberKey, isDirection, isStreetType, keyOf, stateCode } from './words';
+import {
+  hasDigit,
+  houseNumberKey,
+  isDirection,
+  isStreetType,
+  keyOf,
+  stateCode,
+  streetKey,
+} from './words';
 import type { Word } from './words';
 
 const MAX_STREET_WORDS = 8;
@@ -12,7 +20,8 @@ const NUMBER_ENDING = /^([a-z]\d*|\d\/\d|\d{2,3}[a-z]?)$/;
 const PART_OF_HOUSE =
   /^(apt|unit|#|bsmt|basement|rear|front|frnt|back|upper|uppr|lower|lowr|upstairs|downstairs|ph)$/;
 /** After these, a number or a letter names the road. */
-const NUMBERED_ROAD = /^(rd|hwy|rte)$/;
+const NUMBERED_ROAD = /\b(rd|hwy)( \d+)?$/;
+const BRANCH_OF_ROAD = /^(business|bus|alternate|alt)$/;
 
 export interface Reading extends Locality {
   /** As on an address point. */
@@ -28,7 +37,8 @@ interface Division {
 
 export const pointKey = (number: string, street: string) => `${number}|${street}`;
 
-const mayEndStreet = (word: Word) => isStreetType(word) || isDirection(word) || hasDigit(word);
+const mayEndStreet = (word: Word) =>
+  isStreetType(word) || isDirection(word) || hasDigit(word) || BRANCH_OF_ROAD.test(word.spelled);
 
 function divisions(words: Word[]): Division[] {
   const numberLengths = NUMBER_ENDING.test(words[1]?.spelled ?? '') ? [1, 2] : [1];
@@ -43,19 +53,21 @@ function divisions(words: Word[]): Division[] {
 }
 
 /** As in "12 Elm St 3B" or "12 Elm St rear". */
-function isBareUnit(word: Word, streetEnd: Word): boolean {
+function isBareUnit(word: Word, street: Word[]): boolean {
   if (PART_OF_HOUSE.test(word.spelled) || /^\d+[a-z]$/.test(word.spelled)) return true;
-  const namesRoad = word.part === streetEnd.part && NUMBERED_ROAD.test(streetEnd.standard);
-  return /^[a-z]?\d*$/.test(word.spelled) && !isDirection(word) && !namesRoad;
+  const namesRoad = word.part === street.at(-1)?.part && NUMBERED_ROAD.test(keyOf(street));
+  return /^[a-z]?\d{0,4}$/.test(word.spelled) && !isDirection(word) && !namesRoad;
 }
 
 /** The city and state after the street, or null if those words may be more of the street. */
 function localityAfter({ street, rest: all }: Division, { localities }: Gazetteer) {
   const streetEnd = street.at(-1);
-  const first = streetEnd && all.find((word) => !isBareUnit(word, streetEnd));
+  const first = all.find((word) => !isBareUnit(word, street));
   if (!streetEnd || !first) return { city: '', state: '' };
 
   const rest = all.slice(all.indexOf(first));
+  // Port Washington is in no state of that name.
+  if (localities.hasCity(keyOf(rest))) return { city: keyOf(rest), state: '' };
   const stateAt = rest.findIndex((_, at) => stateCode(keyOf(rest.slice(at))));
   const state = stateAt < 0 ? '' : stateCode(keyOf(rest.splice(stateAt)));
   // A building's name may stand between the street and the city, if commas set it apart.
@@ -89,8 +101,10 @@ export function readingsOf(text: string, gazetteer: Gazetteer): Reading[] {
   }
 
   const all = divisions(words);
-  const exists = ({ street }: Division) => streets.has(keyOf(street));
-  const asTyped = all.filter(exists).flatMap((division) => read(division, keyOf(division.street)));
+  const exists = ({ street }: Division) => streets.has(streetKey(street));
+  const asTyped = all
+    .filter(exists)
+    .flatMap((division) => read(division, streetKey(division.street)));
   if (asTyped.length > 0) return asTyped;
   return all
     .filter((division) => !exists(division))

@@ -1,4 +1,4 @@
-import { hasDigit, isDirection, isStreetType, keyOf, typingErrors, wordsOf } from './words';
+import { hasDigit, isDirection, isStreetType, streetKey, typingErrors, wordsOf } from './words';
 import type { Word } from './words';
 
 const MAX_TYPING_ERRORS = 2;
@@ -41,7 +41,7 @@ export class StreetIndex {
 
   add(name: string): void {
     const words = wordsOf(name);
-    this.keys.add(keyOf(words));
+    this.keys.add(streetKey(words));
     for (const signature of [unspacedKey(words), ...signatures(words)]) {
       const alike = this.lookalikes.get(signature);
       if (alike) alike.push(words);
@@ -66,7 +66,7 @@ export class StreetIndex {
     ].filter(({ errors }) => errors <= MAX_TYPING_ERRORS);
     const fewest = Math.min(...guesses.map(({ errors }) => errors));
     const best = guesses.filter(({ errors }) => errors === fewest);
-    const [key, rival] = new Set(best.map(({ words }) => keyOf(words)));
+    const [key, rival] = new Set(best.map(({ words }) => streetKey(words)));
     return rival ? undefined : key;
   }
 }

@@ -1,4 +1,5 @@
 // The map's names and people's typing go through the same steps, so they compare as plain text.
+import { SHORT_DIRECTIONS } from '@porchlight/domain';
 import { distance } from 'fastest-levenshtein';
 import { states } from 'states-us';
 import streetTypes from 'street-types';
@@ -19,16 +20,6 @@ const STREET_TYPES = new Map(
     return [standard, ...others].map((spelling) => [spelling, standard] as const);
   }),
 );
-const DIRECTIONS = {
-  north: 'n',
-  south: 's',
-  east: 'e',
-  west: 'w',
-  northeast: 'ne',
-  northwest: 'nw',
-  southeast: 'se',
-  southwest: 'sw',
-};
 const ORDINALS = (
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth ' +
   'thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth'
@@ -40,10 +31,22 @@ const COMPOUND_ORDINAL = new RegExp(
 );
 const STANDARD_FORMS = new Map([
   ...STREET_TYPES,
-  ...Object.entries({ ...DIRECTIONS, no: 'n', so: 's', saint: 'st', rt: 'rte' }),
+  ...Object.entries({ ...SHORT_DIRECTIONS, no: 'n', so: 's' }),
+  ...Object.entries({ saint: 'st', doctor: 'dr', junior: 'jr' }),
   ...ORDINALS.map((word, index) => [word, String(index + 1)] as const),
   ...TENS.map((word, index) => [word.replace(/y$/, 'ieth'), `${index + 2}0`] as const),
 ]);
+
+/** Phrases that are written in several ways. */
+const PHRASES: [RegExp, string][] = [
+  [/\b(c\.?r|co\.? (rd|road))\b[. -]*(?=\d)/g, 'county road '],
+  [/\b(f\.?m|farm[ -]to[ -]market)\b[. -]*((rd|road)[. ]+)?(?=\d)/g, 'fm road '],
+  [/\b((u\.? ?s\.?|state) )?(highway|hwy|route|rte?)[. -]*(?=\d)/g, 'highway '],
+  [/\b(u\.?s|s\.?r)[. -]+(?=\d)/g, 'highway '],
+  [/\bmlk\b/g, 'martin luther king'],
+  [/\bmc +/g, 'mc'],
+  [/&/g, ' and '],
+];
 
 export const ORDINAL = /^0*(\d+)(st|nd|rd|th)$/;
 
@@ -51,6 +54,14 @@ export const isDirection = ({ standard }: Word) => /^([ns][ew]?|[ew])$/.test(sta
 export const isStreetType = ({ standard }: Word) => STREET_TYPES.has(standard);
 export const hasDigit = ({ standard }: Word) => /\d/.test(standard);
 export const keyOf = (words: Word[]) => words.map(({ standard }) => standard).join(' ');
+
+/** In "E Street" or "Avenue North" the direction is the name, and a town may have both spellings. */
+export function streetKey(words: Word[]): string {
+  const others = words.filter((word) => !isDirection(word));
+  if (!/^(st|ave)$/.test(keyOf(others))) return keyOf(words);
+  const name = words[words.findIndex((word) => !isDirection(word)) - 1] ?? words[1];
+  return words.map((word) => (word === name ? word.spelled : word.standard)).join(' ');
+}
 
 function spellingsIn(text: string): string[] {
   const plain = text
@@ -68,9 +79,9 @@ function spellingsIn(text: string): string[] {
     .replace(
       COMPOUND_ORDINAL,
       (_, tens, ones) => `${TENS.indexOf(tens) + 2}${ORDINALS.indexOf(ones) + 1}th`,
-    )
-    .replace(/\bmc +/g, 'mc');
-  return plain.match(/c\/o\b|\d\/\d|\d+-\d+[a-z]?\b|[\p{L}\d]+|[#,;\n]/gu) ?? [];
+    );
+  const uniform = PHRASES.reduce((sofar, [phrase, form]) => sofar.replace(phrase, form), plain);
+  return uniform.match(/c\/o\b|\d\/\d|\d+-\d+[a-z]?\b|[\p{L}\d]+|[#,;\n]/gu) ?? [];
 }
 
 export function wordsOf(text: string): Word[] {
@@ -120,5 +131,10 @@ export function typingErrors(typed: string, meant: string): number {
   if (edits === 2 && hasSwappedPair(typed, meant)) return 1;
   // Short names are too close to each other: Pine and Pike, Elm and Helm.
   if (meant.length === 4 && (typed.length === 4 || typed[0] !== meant[0])) return Infinity;
-  return edits <= (meant.length < 9 ? 1 : 2) ? edits : Infinity;
+  // Another first letter makes another name: March and Larch.
+  if (typed[0] !== meant[0] && typed !== meant.slice(1)) return Infinity;
+  if (edits === 1) return 1;
+  // So do two changes that bring in a new letter: Glenwood and Greenwood.
+  const isJumbled = [...typed].every((letter) => meant.includes(letter));
+  return edits === 2 && meant.length >= 9 && isJumbled ? 2 : Infinity;
 }
