@@ -3,6 +3,7 @@ import { routerPids } from '@porchlight/dev/testing/routers';
 import { townAddresses, writeTown } from '@porchlight/dev/town/index';
 import { haversineMeters } from '@porchlight/domain';
 import mapColors from '../app/src/platform/map/mapColors.json' with { type: 'json' };
+import palette from '../app/src/theme/palette.json' with { type: 'json' };
 import { expectAccessible } from './accessibility';
 import { test as base, button, expect, input, shown, signIn } from './fixtures';
 import { openRoute, pins, routeOnServer } from './routePage';
@@ -32,8 +33,8 @@ async function addRoute(district) {
   return route;
 }
 
-async function pixelsColored(page, color: string) {
-  const screenshot = (await page.screenshot()).toString('base64');
+async function pixelsColored(page, color: string, options = {}) {
+  const screenshot = (await page.screenshot(options)).toString('base64');
   return page.evaluate(
     async ([png, wanted]) => {
       const image = await createImageBitmap(
@@ -91,6 +92,31 @@ test('without WebGL the pins and the line still draw', async ({ page, district }
   await expect(lines.first()).not.toHaveAttribute('stroke-dasharray');
   await expect(lines.last()).toHaveAttribute('stroke-dasharray');
   await expect(shown(page, CREDIT)).toBeHidden();
+});
+
+test('offline the pins and the line still draw, and the streets return with the network', async ({
+  page,
+  context,
+  district,
+}) => {
+  await page.setViewportSize(TABLET);
+  await openRoute(page, district.advocate, await addRoute(district));
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await context.setOffline(true);
+  await page.reload();
+
+  await expect(pins(page)).toHaveText(['1', '2–3', '4']);
+  const map = page.getByRole('region', { name: 'Route map' });
+  await expect(page.getByTestId('map-lines').locator('polyline')).toHaveCount(0);
+  const withoutPins = { clip: await map.boundingBox(), mask: [pins(page)] };
+  await expect
+    .poll(() => pixelsColored(page, palette.light.accent, withoutPins))
+    .toBeGreaterThan(300);
+
+  await context.setOffline(false);
+  await expect
+    .poll(() => pixelsColored(page, mapColors.light.water), { timeout: 60_000 })
+    .toBeGreaterThan(1000);
 });
 
 test('a pin can be placed by a tap, by an address, or by keyboard', async ({ page, district }) => {

@@ -110,6 +110,7 @@ onBothStores('importing a map', (server) => {
     ['XML that was cut short', () => town.slice(0, 100_000), /damaged or incomplete/],
     ['a PBF that was cut short', () => PBF_START, /damaged or incomplete/],
     ['a garbled PBF', () => Buffer.concat([PBF_START, Buffer.alloc(64, 0x1a)]), /damaged/],
+    ['a node with no position', () => town.replace(/lon="[^"]+"/, ''), /damaged/],
     ['an extract of open country', () => '<osm><node id="1" lat="1" lon="1"/></osm>', /no roads/],
     [
       'a file with its nodes out of order',

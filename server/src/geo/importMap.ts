@@ -7,10 +7,10 @@ import { AddressBook } from './addresses/addressBook';
 import { addressRows } from './extract/addresses';
 import { cutTiles } from './extract/cutTiles';
 import { isRoad } from './extract/drawings';
-import { identifyExtract } from './extract/elements';
+import { identifyExtract, type Extract } from './extract/elements';
 import { readExtract, type Shape } from './extract/readExtract';
 import { applyImport, assertDistrict, inBatches, removeImport } from './importing';
-import type { ImportResult, OnProgress } from './importing';
+import type { ImportResult, ImportSource, OnProgress } from './importing';
 import { mapFolder } from './maps';
 import { buildGraph } from './roads/graph';
 import type { GeoImportRow } from './rows';
@@ -32,22 +32,63 @@ function roadBounds(shapes: Iterable<Shape>): Bounds | null {
   return roads.length > 0 ? { west, south, east, north } : null;
 }
 
-/** Makes it the district's map, in one transaction. */
-function publish({ store }: Context, map: GeoImportRow, shapes: Iterable<Shape>) {
+/** Saves the addresses while the files are built, and makes it the district's map once they are. */
+function publish(
+  { store }: Context,
+  map: Omit<GeoImportRow, 'hasRoads'>,
+  shapes: Iterable<Shape>,
+  files: { graph: Promise<boolean>; tiles: Promise<void> },
+) {
   const { districtId, id } = map;
   return store.transaction(async (scoped) => {
     const db = scoped({ districtId });
     const replaced = await db.geoImports.first({ source: 'map' });
     if (replaced) await removeImport(db, replaced.id);
-    await db.geoImports.save([map]);
+    await db.geoImports.save([{ ...map, hasRoads: false }]);
     const book = new AddressBook(map);
     for (const rows of inBatches(addressRows(shapes, book))) await db.addressPoints.save(rows);
     await db.geoNames.save([{ districtId, id, names: book.names }]);
     const addresses = await db.addressPoints.count({ importId: id });
+    const [hasRoads] = await Promise.all([files.graph, files.tiles]);
+    await db.geoImports.update({ id }, { hasRoads });
     // Mileage may have been claimed for these, so they keep their straight lines.
     await db.routes.update({ state: 'completed', awaitsRoads: true }, { awaitsRoads: false });
-    return { addresses, replacedId: replaced?.id };
+    return { addresses, hasRoads, replacedId: replaced?.id };
   });
+}
+
+/** Valhalla, this process and PostgreSQL all work at once. A failure leaves nothing behind. */
+async function buildMap(
+  context: Context,
+  source: ImportSource,
+  extract: Extract,
+  onProgress: OnProgress,
+) {
+  const folder = mapFolder(context, source.districtId, source.id);
+  await mkdir(folder, { recursive: true });
+  const builder = new AbortController();
+  const graph = buildGraph(extract, folder, builder.signal);
+  let writing: Promise<unknown> = Promise.allSettled([graph]);
+  try {
+    onProgress('Reading the extract');
+    const shapes = await readExtract(extract);
+    const bounds = roadBounds(shapes);
+    if (!bounds) {
+      throw new Error(
+        `${extract.file} has no roads in it. It may be incomplete, or of another area.`,
+      );
+    }
+    onProgress('Building the roads, the street map and the addresses');
+    const tiles = cutTiles(shapes, folder);
+    writing = Promise.allSettled([graph, tiles]);
+    const map = { ...source, bounds, importedAt: context.now() };
+    return await publish(context, map, shapes, { graph, tiles });
+  } catch (error) {
+    builder.abort();
+    await writing;
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+    throw error;
+  }
 }
 
 async function removeOldFolders(districtFolder: string, replacedId?: string): Promise<void> {
@@ -67,39 +108,12 @@ export async function importMap(
 ): Promise<ImportResult & { hasRoads: boolean }> {
   await assertDistrict(context, districtId);
   const extract = await identifyExtract(file);
-  onProgress('Reading the extract');
-  const shapes = await readExtract(extract);
-  const bounds = roadBounds(shapes);
-  if (!bounds)
-    throw new Error(`${file} has no roads in it. It may be incomplete, or of another area.`);
-
-  const map: GeoImportRow = {
-    districtId,
-    id: randomUUID(),
-    source: 'map',
-    importedAt: context.now(),
-    bounds,
-    hasRoads: false,
-  };
-  const folder = mapFolder(context, districtId, map.id);
-  async function prepare() {
-    await mkdir(folder, { recursive: true });
-    onProgress('Building the road graph and the street map');
-    const building = [buildGraph(extract, folder), cutTiles(shapes, folder)] as const;
-    // Both must have stopped writing before a failure removes the folder.
-    await Promise.allSettled(building);
-    [map.hasRoads] = await Promise.all(building);
-    if (!map.hasRoads)
-      onProgress('Valhalla does not run on this machine, so legs stay straight lines');
-    onProgress('Saving addresses');
-    return publish(context, map, shapes);
+  const source: ImportSource = { districtId, id: randomUUID(), source: 'map' };
+  const { replacedId, ...built } = await buildMap(context, source, extract, onProgress);
+  if (!built.hasRoads) {
+    onProgress('Valhalla does not run on this machine, so legs stay straight lines');
   }
-  const { addresses, replacedId } = await prepare().catch(async (error: unknown) => {
-    await rm(folder, { recursive: true, force: true });
-    throw error;
-  });
-
-  const pins = await applyImport(context, map, onProgress);
-  await removeOldFolders(dirname(folder), replacedId);
-  return { addresses, hasRoads: map.hasRoads, ...pins };
+  const pins = await applyImport(context, source, onProgress);
+  await removeOldFolders(dirname(mapFolder(context, districtId, source.id)), replacedId);
+  return { ...built, ...pins };
 }

@@ -9,6 +9,8 @@ const POINTS_PER_STATEMENT = 5000;
 
 export type OnProgress = (step: string) => void;
 
+export type ImportSource = Pick<GeoImportRow, 'districtId' | 'id' | 'source'>;
+
 export interface ImportResult {
   addresses: number;
   students: number;
@@ -38,7 +40,7 @@ export async function removeImport(db: Tables, id: string): Promise<void> {
 /** Gives pins to the students who have none, and then roads to the routes that are not completed. */
 export async function applyImport(
   context: Context,
-  { districtId, id, source }: GeoImportRow,
+  { districtId, id, source }: ImportSource,
   onProgress: OnProgress,
 ): Promise<Omit<ImportResult, 'addresses'>> {
   const { students } = context.store.scoped({ districtId });

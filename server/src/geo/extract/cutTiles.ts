@@ -1,7 +1,8 @@
 // Every tile is cut during the import, so that a server only ever reads a small file.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { fromGeojsonVt, type Feature } from '@maplibre/vt-pbf';
 import { flatten, groupBy, inChunks, TILE_ZOOMS, type FlatPoint } from '@porchlight/domain';
 import geojsonvt from 'geojson-vt';
@@ -19,6 +20,9 @@ const CUTTING = {
 };
 /** In widths of a closest tile. */
 const REACH = { road: 0.5, house: 0.05 };
+const TILES_AT_A_TIME = 16;
+
+const compress = promisify(gzip);
 
 /** Houses far outnumber all else and need no simplifying, so they go straight into their tiles. */
 interface PlannedTile extends Tile {
@@ -77,40 +81,24 @@ class TilePlan {
   }
 }
 
-function cuttersFor(drawings: Drawing[]) {
-  const groups = groupBy(drawings, ({ layer, minZoom }) => `${layer} ${minZoom}`).values();
-  return Array.from(groups, (group) => {
-    const features = group.map(({ feature }) => feature);
-    const { layer, minZoom } = group[0];
-    return { layer, minZoom, index: geojsonvt({ type: 'FeatureCollection', features }, CUTTING) };
-  });
-}
-
-function encodeTile(
-  { z, x, y, outlines, numbers }: PlannedTile,
-  cutters: ReturnType<typeof cuttersFor>,
-) {
-  const layers: Record<string, { features: Feature[] }> = {};
-  function add(layer: string, features: Feature[] = []) {
-    if (features.length > 0)
-      layers[layer] = { features: features.concat(layers[layer]?.features ?? []) };
+function encodeTile({ z, outlines, numbers }: PlannedTile, drawn: Feature[] = []) {
+  const shown = drawn.filter(({ tags }) => Number(tags?.minZoom) <= z);
+  const layers: Record<string, { features: Feature[] }> = {
+    buildings: {
+      features: outlines.map((units) => ({
+        type: 3,
+        tags: {},
+        geometry: [inChunks(units, 2) as [number, number][]],
+      })),
+    },
+    numbers: {
+      features: numbers.map(([x, y, name]) => ({ type: 1, tags: { name }, geometry: [[x, y]] })),
+    },
+  };
+  for (const [layer, features] of groupBy(shown, ({ tags }) => String(tags?.layer))) {
+    layers[layer] = { features };
   }
-  add(
-    'buildings',
-    outlines.map((units) => ({
-      type: 3,
-      tags: {},
-      geometry: [inChunks(units, 2) as [number, number][]],
-    })),
-  );
-  add(
-    'numbers',
-    numbers.map(([east, south, name]) => ({ type: 1, tags: { name }, geometry: [[east, south]] })),
-  );
-  for (const { layer, minZoom, index } of cutters) {
-    if (minZoom <= z) add(layer, index.getTile(z, x, y)?.features as Feature[] | undefined);
-  }
-  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT }));
+  return fromGeojsonVt(layers, { version: 2, extent: EXTENT });
 }
 
 /** Cuts the tiles near a road or a house. Where there is none, a map enlarges a wider tile. */
@@ -124,10 +112,18 @@ export async function cutTiles(shapes: Iterable<Shape>, folder: string): Promise
     plan.addHouse(shape);
     drawings.push(...drawingsOf(shape));
   }
-  const cutters = cuttersFor(drawings.splice(0));
-  for (const tile of plan.tiles.values()) {
+  const cutter = geojsonvt({ type: 'FeatureCollection', features: drawings.splice(0) }, CUTTING);
+
+  async function writeTile(tile: PlannedTile) {
     const file = tileFile(folder, tile);
+    const cut = cutter.getTile(tile.z, tile.x, tile.y);
+    // The cutter keeps every tile that it has made, so each is emptied once it has served.
+    const drawn = cut?.features.splice(0) as Feature[] | undefined;
+    if (cut && tile.z === TILE_ZOOMS.max) cut.source = null;
     await mkdir(dirname(file), { recursive: true });
-    await writeFile(file, encodeTile(tile, cutters));
+    await writeFile(file, await compress(encodeTile(tile, drawn)));
+  }
+  for (const tiles of inChunks([...plan.tiles.values()], TILES_AT_A_TIME)) {
+    await Promise.all(tiles.map(writeTile));
   }
 }

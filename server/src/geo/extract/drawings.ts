@@ -3,13 +3,14 @@ import type { Feature, Geometry } from 'geojson';
 import type { Tags } from './elements';
 import type { Shape } from './readExtract';
 
-export interface Drawing {
-  layer: 'roads' | 'water' | 'streams' | 'grounds' | 'places';
-  minZoom: number;
-  feature: Feature;
-}
+type Layer = 'roads' | 'water' | 'streams' | 'grounds' | 'places';
 
-type Rule = [key: string, values: RegExp, layer: Drawing['layer'], kind: string, minZoom: number];
+export type Drawing = Feature<
+  Geometry,
+  { layer: Layer; minZoom: number; kind: string; name: string }
+>;
+
+type Rule = [key: string, values: RegExp, layer: Layer, kind: string, minZoom: number];
 
 const RULES: Record<Shape['geometry']['type'], Rule[]> = {
   LineString: [
@@ -43,22 +44,24 @@ const ruleFor = (tags: Tags, rules: Rule[]) =>
   rules.find(([key, values]) => tags[key] && values.test(tags[key]));
 
 export const isRoad = ({ tags, geometry }: Shape) =>
-  ruleFor(tags, RULES[geometry.type])?.[2] === 'roads';
+  geometry.type === 'LineString' && ruleFor(tags, RULES.LineString)?.[2] === 'roads';
 
 export function drawingsOf({ tags, geometry, middle }: Shape): Drawing[] {
-  const drawings: Drawing[] = [];
-  const spot: Geometry = { type: 'Point', coordinates: [middle.lng, middle.lat] };
-  const draw = (layer: Drawing['layer'], minZoom: number, shape: Geometry, properties = {}) =>
-    drawings.push({ layer, minZoom, feature: { type: 'Feature', geometry: shape, properties } });
-
-  const { name = '' } = tags;
   const rule = ruleFor(tags, RULES[geometry.type]);
-  if (!rule) return drawings;
+  if (!rule) return [];
 
   const [, , layer, kind, minZoom] = rule;
-  draw(layer, minZoom, geometry, { kind, name });
-  if (name && (layer === 'water' || layer === 'grounds')) {
-    draw('places', AREA_NAME_ZOOM, spot, { kind, name });
-  }
-  return drawings;
+  const { name = '' } = tags;
+  const drawing: Drawing = {
+    type: 'Feature',
+    geometry,
+    properties: { layer, minZoom, kind, name },
+  };
+  if (!name || geometry.type !== 'MultiPolygon') return [drawing];
+  const label: Drawing = {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [middle.lng, middle.lat] },
+    properties: { layer: 'places', minZoom: AREA_NAME_ZOOM, kind, name },
+  };
+  return [drawing, label];
 }

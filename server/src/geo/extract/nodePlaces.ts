@@ -11,6 +11,8 @@ export class NodePlaces {
   isSorted = true;
 
   add(id: number, [lng, lat]: Position): void {
+    const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+    if (!isOnEarth) throw new Error(`Node ${id} has no valid position.`);
     if (this.count === this.ids.length) this.grow();
     if (id < (this.ids[this.count - 1] ?? id)) this.isSorted = false;
     this.ids[this.count] = id;

@@ -22,7 +22,8 @@ function middleOf({ type, coordinates }: Geometry): Point {
   const toPoint = ([lng = 0, lat = 0]: number[] = []) => ({ lat, lng });
   if (type === 'Point') return toPoint(coordinates);
   if (type === 'LineString') return toPoint(coordinates[coordinates.length >> 1]);
-  return centerOf(boundsOf(coordinates.flatMap(([outline = []]) => outline.map(toPoint))));
+  // Of the first part, since the middle of several may lie in none of them.
+  return centerOf(boundsOf(coordinates[0]?.[0]?.map(toPoint) ?? []));
 }
 
 /** The tagged things in an extract. Each walk makes their geometry anew, as it is too big to keep. */

@@ -16,7 +16,8 @@ interface Cell {
   time: number | null;
 }
 
-const toLocation = ({ lat, lng }: Point) => ({ lat, lon: lng });
+// A point at the pole makes Valhalla fail the whole question, where it should find no road.
+const toLocation = ({ lat, lng }: Point) => ({ lat: Math.min(lat, 89), lon: lng });
 const toMeters = (kilometers: number) => Math.round(kilometers * 1000);
 
 /** Valhalla's own refusals have a number: no road nearby, no way through, too far apart. */

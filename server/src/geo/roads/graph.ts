@@ -25,7 +25,11 @@ async function findBuilder(): Promise<string> {
 }
 
 /** Builds the router's graph. Answers false on a machine that Valhalla has no binary for. */
-export async function buildGraph({ file, format }: Extract, mapFolder: string): Promise<boolean> {
+export async function buildGraph(
+  { file, format }: Extract,
+  mapFolder: string,
+  signal: AbortSignal,
+): Promise<boolean> {
   const builder = await findBuilder().catch(() => null);
   if (!builder) return false;
 
@@ -36,12 +40,14 @@ export async function buildGraph({ file, format }: Extract, mapFolder: string): 
   ];
   await symlink(resolve(file), input);
   await writeFile(settings, JSON.stringify(valhallaConfig(mapFolder)));
-  await run(builder, ['--config', settings, input], { cwd: mapFolder }).catch(
-    (cause: ExecException) => {
-      const detail = cause.stderr?.trim() || `Valhalla ended with ${cause.signal ?? cause.code}.`;
-      throw new Error(`The roads in ${file} could not be prepared. ${detail}`, { cause });
-    },
-  );
+  await run(builder, ['--config', settings, input], {
+    cwd: mapFolder,
+    signal,
+    killSignal: 'SIGKILL',
+  }).catch((cause: ExecException) => {
+    const detail = cause.stderr?.trim() || `Valhalla ended with ${cause.signal ?? cause.code}.`;
+    throw new Error(`The roads in ${file} could not be prepared. ${detail}`, { cause });
+  });
   await Promise.all([rm(input), rm(settings)]);
   return true;
 }

@@ -78,6 +78,11 @@ onBothStores('roads', (server) => {
     ]);
   });
 
+  test('so does a point at the pole', async () => {
+    const found = await legs(NEIGHBOR, WEST_BANK, { lat: 90, lng: 180 });
+    expect(found.map(({ approximate }) => approximate)).toEqual([false, true]);
+  });
+
   test('a full table is all roads, and a longer list is refused', async () => {
     const points = Array.from({ length: 51 }, (_, index) => HOUSES[index * 71]);
     const { meters, approximate } = await matrix(...points);
