@@ -91,8 +91,9 @@ test('a day from planning to mileage, half of it offline, with three taps at a d
 
     await chooseForStop(page, 'Fay', 'Go here next');
     await expect(nextStop(page)).toContainText('Fay');
-    await onCard('Arrived').click();
+    await stopCard(page, 'Fay').getByRole('button', { name: 'Arrived' }).click();
     await recordContact(page);
+    await expect(shown(page, 'Next stop')).toBeInViewport();
     await expect(stopCard(page, 'Fay')).toContainText('Waiting to send');
 
     await standAt(page, milesNorth(5));
@@ -155,7 +156,8 @@ test('a stop takes the time entered, and is done by an outcome from the assignme
   const route = await district.addRoute([ana, ben], { started: true });
   await openRoute(page, district.advocate, route);
   await nextStop(page).getByRole('button', { name: 'Arrived' }).click();
-  await input(page, 'Attempt date and time').fill('2025-03-12T10:00');
+  await input(page, 'Attempt date and time: date').fill('2025-03-12');
+  await input(page, 'Attempt date and time: time').fill('10:00');
   await recordNoAnswer(page);
   await chooseForStop(page, 'Ben', 'Open the assignment');
   await button(page, 'Complete').click();

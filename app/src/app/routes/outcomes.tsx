@@ -1,7 +1,7 @@
 import { check, field, isClosed, isOnlyKnock, mayRevise } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { toast } from '../../components/common';
 import { useAssignment } from '../../hooks/door/useAssignment';
 import { useCorrectionForm } from '../../hooks/door/useCorrectionForm';
@@ -42,16 +42,23 @@ const AssignmentPage = ({ route }: PageProps<'Assignment'>) => (
   <AssignmentPane id={route.params.id} />
 );
 
-function OutcomeEditor({ subject, isLate }: { subject: OutcomeSubject; isLate: boolean }) {
+const nextPaint = () => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
+
+// Saving changes the assignment, which is no reason to draw the whole form again.
+const OutcomeEditor = memo(function OutcomeEditor(props: {
+  subject: OutcomeSubject;
+  isLate: boolean;
+}) {
   const { goBack, isFocused } = useNavigation();
   const online = useOnline();
-  const form = useOutcomeForm(subject, () => {
+  const form = useOutcomeForm(props.subject, async () => {
     toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.');
     // The confirmation gets a frame of its own, ahead of the slower work of drawing the last page.
-    requestAnimationFrame(() => setTimeout(() => isFocused() && goBack()));
+    await nextPaint();
+    if (isFocused()) goBack();
   });
-  return <OutcomeScreen subject={subject} form={form} isLate={isLate} />;
-}
+  return <OutcomeScreen {...props} form={form} />;
+});
 
 function Outcome({ params }: { params: StackParams['Outcome'] }) {
   const { subject, isLate, ...loading } = useOutcomeSubject(params);

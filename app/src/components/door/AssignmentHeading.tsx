@@ -6,13 +6,13 @@ import {
   happenedAt,
   isFollowUpDue,
   isOverdue,
-  studentName,
 } from '@porchlight/domain';
 import type { AssignmentDetail } from '@porchlight/domain';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
-import { Avatar, Pill, StatusPill, Text, WaitingPill } from '../common';
+import { Pill, StatusPill, Text, WaitingPill } from '../common';
+import { StudentHeading } from '../students/StudentHeading';
 
 export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail }) {
   const today = useToday();
@@ -21,20 +21,13 @@ export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail
   const last = assignment.attempts.filter(({ voided }) => !voided).at(-1);
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={studentName(student)} />
-        <View className="flex-1">
-          <Text variant="name" heading={2}>
-            {studentName(student)}
-          </Text>
-          <Text variant="secondary" color="muted">
-            {gradeLabel(assignment.grade)} · {assignment.school}
-          </Text>
-          <Text variant="secondary" color="muted" selectable>
-            Student ID {student.studentNumber}
-          </Text>
-        </View>
-      </View>
+      <StudentHeading
+        student={student}
+        lines={[
+          `${gradeLabel(assignment.grade)} · ${assignment.school}`,
+          `Student ID ${student.studentNumber}`,
+        ]}
+      />
       <View className="flex-row flex-wrap gap-2">
         <StatusPill status={assignment.status} />
         {isOverdue(assignment, today) && <Pill label="Overdue" tone="danger" />}

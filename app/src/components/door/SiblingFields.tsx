@@ -62,7 +62,7 @@ export function SiblingFields({ form, sibling, index }: SiblingFieldsProps) {
         <Button
           small
           look="tinted"
-          label={`Add notes about ${child}`}
+          label={`Add notes about ${sibling.student.firstName}`}
           onPress={() => setNoting(true)}
         />
       )}

@@ -15,7 +15,7 @@ import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
 import { NavigateButton } from '../door/NavigateButton';
 import { addressAt, DoorBadge } from './DoorCard';
-import { doorName, doorNumber } from './wording';
+import { doorNumber, shortDoorName } from './wording';
 
 function Fact({ icon, label, values }: { icon: IconName; label: string; values: string[] }) {
   const text = unique(values).filter(Boolean).join(', ');
@@ -75,7 +75,7 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
           {!sharedPoint(door) && (
             <Pill tone="warning" icon="location-outline" label="No location" />
           )}
-          <Text>{doorName(visits)}</Text>
+          <Text numberOfLines={2}>{shortDoorName(visits)}</Text>
           <Fact
             icon="person-outline"
             label="Guardian:"

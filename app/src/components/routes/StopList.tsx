@@ -1,4 +1,12 @@
-import { lazy, Suspense, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import {
+  lazy,
+  Suspense,
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { holds, type DoorActions, type DoorRow } from '../../hooks/routes/useDoors';
@@ -34,6 +42,10 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
   const rows = useDeferredValue(latest.rows, latest.rows.slice(0, ROWS_ON_A_SCREEN));
   const mode = useDeferredValue(latest.mode);
   const [scroller, setScroller] = useState<ScrollView | null>(null);
+  // Refs are cleared while another page covers this one, and the rows must outlast that.
+  const keepScroller = useCallback((view: ScrollView | null) => {
+    if (view) setScroller(view);
+  }, []);
   const animated = !useReducedMotion();
   const heights = useRef(new Map<string, number>());
   const noteHeight = (key: string, { nativeEvent }: LayoutChangeEvent) =>
@@ -66,7 +78,7 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
   const Rows = mode === 'reading' ? StopRows : DraggableStopRows;
   return (
     <ScrollView
-      ref={setScroller}
+      ref={keepScroller}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4"
     >

@@ -1,4 +1,4 @@
-import { formatDate, studentName, unique } from '@porchlight/domain';
+import { formatDate, groupBy, studentName, unique } from '@porchlight/domain';
 import type { AssignmentWithStudent, Door, PlainDate, Route, RouteInput } from '@porchlight/domain';
 
 export const shortDay = (date: PlainDate) => formatDate(date, 'ddd, MMM D');
@@ -19,4 +19,14 @@ export function doorName(visits: AssignmentWithStudent[]): string {
   return (
     unique(visits.map(({ student }) => studentName(student))).join(', ') || 'Details not available'
   );
+}
+
+/** A shared last name once: "Ana & Ben Example". */
+export function shortDoorName(visits: AssignmentWithStudent[]): string {
+  return [...groupBy(visits, ({ student }) => student.lastName)]
+    .map(([lastName, family]) => {
+      const firstName = unique(family.map(({ student }) => student.firstName)).join(' & ');
+      return studentName({ firstName, lastName });
+    })
+    .join(', ');
 }

@@ -21,7 +21,7 @@ function startingEntry(subject: OutcomeSubject, timeZone: string): Unfinished<Ou
   return { ...blank, ...outcomeOf(payload, timeZone), byPhone: payload.byPhone ?? false };
 }
 
-export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => void) {
+export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => Promise<void>) {
   const client = useClient();
   const { assignment, draft, attemptId, route, arrivedAt, refused } = subject;
   const blank = startingEntry(subject, useSession().district.timeZone);
@@ -38,7 +38,7 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => void) {
     });
     await writer.finish(async () => {
       await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
-      onSaved();
+      await onSaved();
     });
   });
 

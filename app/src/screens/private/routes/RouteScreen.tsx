@@ -74,7 +74,6 @@ export function RouteScreen({
           mode={mode}
           selected={selected}
           actions={actions}
-
           header={
             <>
               {next && <NextStopCard key={nextId} row={next} actions={actions} />}

@@ -1,11 +1,12 @@
-import { studentName, type AssignmentDetail, type Student } from '@porchlight/domain';
+import type { AssignmentDetail, Student } from '@porchlight/domain';
 import { View } from 'react-native';
-import { Avatar, Button, IconButton, Text } from '../../../components/common';
+import { Button, IconButton } from '../../../components/common';
 import { DoorWarnings } from '../../../components/door/DoorWarnings';
 import { StudentRecordActions } from '../../../components/reports/StudentRecordActions';
 import { FamilyGroup } from '../../../components/students/FamilyGroup';
 import { HomeGroup } from '../../../components/students/HomeGroup';
 import { studentSummary } from '../../../components/students/StudentCard';
+import { StudentHeading } from '../../../components/students/StudentHeading';
 import { WorkByYear } from '../../../components/students/WorkByYear';
 import type { StudentWork } from '../../../hooks/students/useStudentWork';
 import { useOfflineReason } from '../../../hooks/useClient';
@@ -42,17 +43,7 @@ export function StudentScreen({
       }
     >
       <PageScroll full>
-        <View className="flex-row items-center gap-3">
-          <Avatar name={studentName(student)} />
-          <View className="flex-1">
-            <Text variant="name" heading={2}>
-              {studentName(student)}
-            </Text>
-            <Text variant="secondary" color="muted">
-              {studentSummary(student)}
-            </Text>
-          </View>
-        </View>
+        <StudentHeading student={student} lines={[studentSummary(student)]} />
         <View className="flex-row flex-wrap gap-x-6 gap-y-5">
           <View className="flex-1 basis-80 gap-4">
             <DoorWarnings student={student} />

@@ -1,0 +1,21 @@
+import { studentName, type Student } from '@porchlight/domain';
+import { View } from 'react-native';
+import { Avatar, Text } from '../common';
+
+export function StudentHeading({ student, lines }: { student: Student; lines: string[] }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Avatar name={studentName(student)} />
+      <View className="flex-1">
+        <Text variant="name" heading={2}>
+          {studentName(student)}
+        </Text>
+        {lines.map((line) => (
+          <Text key={line} variant="secondary" color="muted" selectable>
+            {line}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
