@@ -161,3 +161,23 @@ test('a browser holds no readable record, key or token, and can sign out offline
   await context.setOffline(false);
   await expect.poll(sessions).toHaveLength(1);
 });
+
+test('a browser that has lost its key says that unsent work cannot be read', async ({
+  page,
+  district,
+}) => {
+  await openAssignment(page, district.advocate, await district.assign());
+  await button(page, 'Complete').click();
+  await recordContact(page);
+  await page.goto('/api/health');
+  await page.evaluate(
+    () => new Promise((done) => (indexedDB.deleteDatabase('porchlight').onsuccess = () => done())),
+  );
+
+  await signIn(page, district.advocate);
+  await page.goto('/attention');
+  await expect(shown(page, 'Some changes may not have been sent')).toBeVisible();
+  await button(page, 'Dismiss').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(shown(page, 'Nothing needs attention')).toBeVisible();
+});

@@ -120,3 +120,14 @@ test('a re-entry in new words is not called saved when its late note was filed m
     phone.record(visit, { ...outcome, notes: 'First, and more' }, { replaces }),
   ).rejects.toMatchObject({ code: 'already_filed' });
 });
+
+test('a note that is re-entered twice and refused again waits once', async () => {
+  const { district, visit, phone } = await withVisits(1);
+  const outcome = noAnswer({ id: randomUUID(), notes: 'Once' });
+  await ok(district.edit(visit, CLOSING));
+  await phone.record(visit, outcome);
+  const replaces = phone.queue.refused[0].change.id;
+  await phone.record(visit, outcome, { replaces });
+  await phone.record(visit, outcome, { replaces });
+  expect(phone.queue.refused).toMatchObject([{ change: { payload: { notes: 'Once' } } }]);
+});

@@ -22,6 +22,13 @@ function corrected(refused: RefusedChange, { payload }: Change<'revision'>): Ref
   return [{ ...refused, change: { ...change, payload: outcome } }];
 }
 
+/** A note can be re-entered twice, from two tabs, and only its latest verdict counts. */
+const isSameNote = (a: Change, b: Change) =>
+  a.entity === 'attempt' &&
+  b.entity === 'attempt' &&
+  attemptIdOf(a) === attemptIdOf(b) &&
+  a.payload.notes === b.payload.notes;
+
 /** Takes the answered changes out of the queue, and puts the refused ones in Needs attention. */
 export function withVerdicts(
   { pending, refused }: OutboxContents,
@@ -31,9 +38,11 @@ export function withVerdicts(
   const verdicts = byId(results);
   for (const change of pending) {
     const verdict = verdicts.get(change.id);
-    if (verdict?.error) {
+    if (!verdict) continue;
+    refused = refused.filter((earlier) => !isSameNote(earlier.change, change));
+    if (verdict.error) {
       refused = [...refused, { change, error: verdict.error, refusedAt: now }];
-    } else if (verdict && change.entity === 'revision') {
+    } else if (change.entity === 'revision') {
       refused = refused.flatMap((one) => corrected(one, change));
     }
   }
