@@ -100,6 +100,25 @@ test('Today leads to overdue work and follow-ups of any year or type, and to the
   await expect(page).toHaveURL(/\/routes\/./);
 });
 
+test('Tab follows a long list in order, and Back returns to the same place', async ({
+  page,
+  district,
+}) => {
+  const names = Array.from({ length: 40 }, (_, index) => `Row${index + 10}`);
+  await Promise.all(names.map((lastName) => district.assign({ student: { lastName } })));
+  await signIn(page, district.advocate);
+  await cards(page).first().focus();
+  for (const name of names.slice(1, 35)) {
+    const next = cards(page).filter({ hasText: name });
+    await next.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(next).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
+  await button(page, 'Back').click();
+  await expect(cards(page).filter({ hasText: names[34] })).toBeInViewport();
+});
+
 test('new work is marked until it is opened', async ({ page, district }) => {
   await signIn(page, district.advocate);
   await expect(shown(page, 'Nothing assigned yet')).toBeVisible();

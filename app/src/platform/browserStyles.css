@@ -39,3 +39,21 @@ option {
 :is(input, textarea)[dir]::placeholder {
   color: var(--muted);
 }
+
+/* React Native's defaults, for plain.web.tsx. `:where` lets any class override them. */
+:where(.plain-box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.plain-text) {
+  position: relative;
+  display: inline;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}

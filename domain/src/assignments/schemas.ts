@@ -16,7 +16,7 @@ export const statusField = field.oneOf(Object.keys(STATUS_LABELS)).label('Status
 export const closeNoteField = field.text(2000).empty(Joi.valid('', null)).label('Note');
 
 export const assignmentSchema = Joi.object<AssignmentInput>({
-  id: field.id(),
+  id: field.id().empty(null),
   ...assignmentFields,
 }).fork(Object.keys(assignmentFields), (schema) => schema.empty(null).required());
 

@@ -1,10 +1,9 @@
 import { gradeLabel, isOverdue, studentName, TYPE_LABELS } from '@porchlight/domain';
 import type { AssignmentDetail } from '@porchlight/domain';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
-import { DatedCard, Pill, StatusPill, Text } from '../common';
+import { Box, DatedCard, Pill, StatusPill, Text } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
 
 interface AssignmentCardProps {
@@ -42,7 +41,7 @@ export const AssignmentCard = memo(function AssignmentCard({
       <Text variant="secondary" color="muted">
         {[gradeLabel(grade), school].filter(Boolean).join(' · ')}
       </Text>
-      <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
+      <Box className="mt-1 flex-row flex-wrap items-center gap-1.5">
         <StatusPill status={status} />
         <AssignmentMarks assignment={assignment} today={today} />
         {withType && <Pill label={TYPE_LABELS[type]} />}
@@ -51,7 +50,7 @@ export const AssignmentCard = memo(function AssignmentCard({
             {advocateName}
           </Text>
         )}
-      </View>
+      </Box>
     </DatedCard>
   );
 });

@@ -1,15 +1,13 @@
 import { SORT_LABELS, type AssignmentDetail, type AssignmentSort } from '@porchlight/domain';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, RefreshControl, useWindowDimensions, View } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
-import { useIsScrolled } from '../../hooks/assignments/useIsScrolled';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import type { Selection } from '../../hooks/assignments/useSelection';
 import { useSession } from '../../hooks/useClient';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { useToday } from '../../hooks/useToday';
-import { Icon, Text, Touchable } from '../common';
+import { Box, Icon, List, Text, Touchable } from '../common';
 import { cellStyle, columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
 
@@ -27,9 +25,6 @@ interface AssignmentTableProps {
 const TICK_WIDTH = 36;
 const EDGES_WIDTH = 14;
 
-// A new search then refills the rows on the screen, which is far quicker than replacing them.
-const byPlace = (_: AssignmentDetail, index: number) => String(index);
-
 interface SortHeaderProps {
   sort: AssignmentSort;
   size: ColumnSize;
@@ -44,7 +39,7 @@ const SortHeader = memo(function SortHeader({
   const isSorted = chosen.sort === sort;
   const direction = chosen.descending ? 'descending' : 'ascending';
   return (
-    <View role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={cellStyle(size)}>
+    <Box role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={cellStyle(size)}>
       <Touchable
         aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
         onPress={() => change({ sort, descending: (isSorted && !chosen.descending) || undefined })}
@@ -57,7 +52,7 @@ const SortHeader = memo(function SortHeader({
           <Icon name={chosen.descending ? 'arrow-down' : 'arrow-up'} size={14} color="accent" />
         )}
       </Touchable>
-    </View>
+    </Box>
   );
 });
 
@@ -73,18 +68,14 @@ export function AssignmentTable({
 }: AssignmentTableProps) {
   const { district, isCoordinator } = useSession();
   const today = useToday();
-  const refresh = useSingleFlight(list.refresh);
   const room =
     (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useWindowDimensions().fontScale;
   const columns = useMemo(() => columnsFor(room, isCoordinator), [room, isCoordinator]);
-  const { isScrolled, onScroll } = useIsScrolled();
-  const rows = useRef<FlatList>(null);
-  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [listView.view]);
 
   if (!list.items?.length) return empty;
   return (
-    <View role="table" aria-label="Assignments" className="flex-1">
-      <View role="row" className="flex-row items-center border-b border-line pl-3">
+    <Box role="table" aria-label="Assignments" className="flex-1">
+      <Box role="row" className="flex-row items-center border-b border-line pl-3">
         {isCoordinator && (
           <TickCell
             role="columnheader"
@@ -102,18 +93,14 @@ export function AssignmentTable({
             settings={listView.settings}
           />
         ))}
-      </View>
-      {/* Not a FlashList: it reuses rows out of order, and Tab would follow that order. */}
-      <FlatList
-        ref={rows}
+      </Box>
+      <List
+        flush
+        refills
         data={list.items}
-        keyExtractor={byPlace}
-        windowSize={isScrolled ? 5 : 1.5}
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={10}
-        onScroll={onScroll}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+        drawDistance={300}
+        topFor={listView.view}
+        onRefresh={list.refresh}
         onEndReached={list.loadMore}
         renderItem={({ item }) => (
           <TableRow
@@ -130,6 +117,6 @@ export function AssignmentTable({
           />
         )}
       />
-    </View>
+    </Box>
   );
 }

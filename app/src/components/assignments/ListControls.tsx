@@ -1,8 +1,7 @@
 import type { AssignmentType } from '@porchlight/domain';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
-import { IconButton, optionsOf, SearchField, Segments } from '../common';
+import { Box, IconButton, optionsOf, SearchField, Segments } from '../common';
 import { FiltersSheet } from './FiltersSheet';
 import { YearPicker } from './YearPicker';
 
@@ -10,17 +9,17 @@ const TYPES = optionsOf<AssignmentType>({ home_visit: 'Home Visits', phone_call:
 
 const TypeAndYear = memo(function TypeAndYear({ settings }: { settings: ListSettings }) {
   return (
-    <View className="shrink grow basis-80 flex-row flex-wrap gap-2">
-      <View className="shrink grow basis-52">
+    <Box className="shrink grow basis-80 flex-row flex-wrap gap-2">
+      <Box className="shrink grow basis-52">
         <Segments
           label="Type"
           options={TYPES}
           value={settings.chosen.type}
           onChange={(type) => settings.change({ type })}
         />
-      </View>
+      </Box>
       <YearPicker settings={settings} />
-    </View>
+    </Box>
   );
 });
 
@@ -43,19 +42,19 @@ const FiltersButton = memo(function FiltersButton({ settings }: { settings: List
 /** Type, year, search and Filters: two rows on a phone, one where there is room. */
 export function ListControls({ listView: { view, settings, search } }: { listView: ListView }) {
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
+    <Box className="flex-row flex-wrap items-center gap-2">
       <TypeAndYear settings={settings} />
-      <View className="shrink grow-[4] basis-64 flex-row items-center gap-2">
-        <View className="flex-1">
+      <Box className="shrink grow-[4] basis-64 flex-row items-center gap-2">
+        <Box className="flex-1">
           <SearchField
             label="Search assignments"
             placeholder="Student name or ID"
             value={view.q}
             onChange={search}
           />
-        </View>
+        </Box>
         <FiltersButton settings={settings} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { AssignmentView } from '@porchlight/domain';
 import { useState } from 'react';
 import { useOfflineReason } from '../../hooks/useClient';
-import { Button, GroupRow, IconButton } from '../common';
-import { Sheet } from '../modals';
+import { Button, IconButton } from '../common';
+import { ActionSheet } from '../modals';
 import { ExportSheet } from '../reports/ExportSheet';
 
 interface ListMenuProps {
@@ -16,16 +16,13 @@ interface ListMenuProps {
 
 /** What a coordinator can do with the whole list. */
 export function ListMenu({ view, spread, onAssignFromFile, onSelect }: ListMenuProps) {
-  const offlineReason = useOfflineReason();
+  const disabledBecause = useOfflineReason();
   const [isOpen, setOpen] = useState(false);
   const [isExporting, setExporting] = useState(false);
   const { sort, descending, ...filters } = view;
-  function close(then?: () => void) {
-    setOpen(false);
-    setExporting(false);
-    then?.();
-  }
-  const exportSheet = isExporting && <ExportSheet filters={filters} onClose={() => close()} />;
+  const exportSheet = isExporting && (
+    <ExportSheet filters={filters} onClose={() => setExporting(false)} />
+  );
 
   if (spread) {
     return (
@@ -52,30 +49,35 @@ export function ListMenu({ view, spread, onAssignFromFile, onSelect }: ListMenuP
     <>
       <IconButton icon="ellipsis-horizontal" label="More" onPress={() => setOpen(true)} />
       {isOpen && (
-        <Sheet title="Assignments" onClose={() => close()}>
-          {onSelect && (
-            <GroupRow
-              icon="checkbox-outline"
-              label="Select several"
-              detail={offlineReason ?? 'Reassign, change due date or close.'}
-              onPress={() => close(onSelect)}
-            />
-          )}
-          <GroupRow
-            icon="document-attach-outline"
-            label="Assign from a file"
-            detail={offlineReason ?? 'Many referrals at once.'}
-            onPress={() => close(onAssignFromFile)}
-          />
-          <GroupRow
-            icon="download-outline"
-            label="Export"
-            detail={offlineReason ?? 'This list, as a spreadsheet.'}
-            onPress={() => setExporting(true)}
-          />
-          {exportSheet}
-        </Sheet>
+        <ActionSheet
+          title="Assignments"
+          onClose={() => setOpen(false)}
+          actions={[
+            onSelect !== undefined && {
+              icon: 'checkbox-outline',
+              label: 'Select several',
+              detail: 'Reassign, change due date or close.',
+              disabledBecause,
+              onPress: onSelect,
+            },
+            {
+              icon: 'document-attach-outline',
+              label: 'Assign from a file',
+              detail: 'Many referrals at once.',
+              disabledBecause,
+              onPress: onAssignFromFile,
+            },
+            {
+              icon: 'download-outline',
+              label: 'Export',
+              detail: 'This list, as a spreadsheet.',
+              disabledBecause,
+              onPress: () => setExporting(true),
+            },
+          ]}
+        />
       )}
+      {exportSheet}
     </>
   );
 }

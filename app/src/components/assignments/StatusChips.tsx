@@ -1,9 +1,8 @@
 import { STATUS_LABELS, type AssignmentStatus, type StatusCounts } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
-import { Text, Touchable } from '../common';
+import { Box, Text, Touchable } from '../common';
 
 interface StatusChipProps {
   status: AssignmentStatus;
@@ -22,7 +21,7 @@ const StatusChip = memo(function StatusChip({ status, count, isChosen, change }:
       aria-label={figure ? `${label}, ${figure}` : label}
       onPress={() => change({ status: isChosen ? undefined : status })}
       className={clsx(
-        'min-h-12 grow basis-[4.5rem] items-center rounded-[14px] border px-0.5 py-1',
+        'min-h-12 grow basis-18 items-center rounded-[14px] border px-0.5 py-1',
         isChosen ? 'border-accent-solid bg-accent-solid' : 'border-line bg-fill',
       )}
     >
@@ -49,7 +48,7 @@ interface StatusChipsProps {
 /** With none chosen the list shows every status. */
 export function StatusChips({ counts, listView: { view, settings }, className }: StatusChipsProps) {
   return (
-    <View
+    <Box
       role="group"
       aria-label="Status"
       className={clsx('flex-row flex-wrap content-stretch gap-2', className)}
@@ -63,6 +62,6 @@ export function StatusChips({ counts, listView: { view, settings }, className }:
           change={settings.change}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -7,9 +7,9 @@ import {
 } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
-import { Pill, StatusPill, Text, Tick, Touchable } from '../common';
+import { Box, Pill, StatusPill, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
 import { cellStyle, STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
 
@@ -22,7 +22,7 @@ interface TickCellProps {
 
 export function TickCell({ role, label, checked, onPress }: TickCellProps) {
   return (
-    <View role={role} className="-ml-2">
+    <Box role={role} className="-ml-2">
       <Touchable
         role="checkbox"
         aria-label={label}
@@ -32,7 +32,7 @@ export function TickCell({ role, label, checked, onPress }: TickCellProps) {
       >
         <Tick checked={checked} />
       </Touchable>
-    </View>
+    </Box>
   );
 }
 
@@ -76,7 +76,7 @@ export const TableRow = memo(function TableRow({
         isOpen ? 'bg-fill' : 'hover:bg-fill active:bg-fill',
       )}
     >
-      {isOpen && <View className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
+      {isOpen && <Box className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
       {checked !== undefined && (
         <TickCell
           role="cell"
@@ -85,7 +85,7 @@ export const TableRow = memo(function TableRow({
           onPress={() => onToggle(assignment)}
         />
       )}
-      <View
+      <Box
         role="cell"
         style={cellStyle(STUDENT_COLUMN)}
         className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2"
@@ -106,11 +106,11 @@ export const TableRow = memo(function TableRow({
         {!has('status') && <StatusPill status={status} />}
         {!has('dueDate') && <Pill label={`Due ${formatDate(dueDate, 'MMM D')}`} />}
         <AssignmentMarks assignment={assignment} today={today} />
-      </View>
+      </Box>
       {columns.map(({ sort, Cell, ...size }) => (
-        <View key={sort} role="cell" style={cellStyle(size)} className="py-1 pr-2">
+        <Box key={sort} role="cell" style={cellStyle(size)} className="py-1 pr-2">
           <Cell {...cell} />
-        </View>
+        </Box>
       ))}
     </Pressable>
   );

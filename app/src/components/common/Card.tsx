@@ -1,7 +1,7 @@
 import { formatDate, type PlainDate } from '@porchlight/domain';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Tick } from './Toggles';
@@ -35,7 +35,7 @@ export function Card({ children, onPress, selected, checked, flush, className }:
       {children}
     </Touchable>
   ) : (
-    <View className={classes}>{children}</View>
+    <Box className={classes}>{children}</Box>
   );
 }
 
@@ -54,18 +54,18 @@ interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selec
 export function DatedCard({ date, caption, late, children, ...card }: DatedCardProps) {
   return (
     <Card {...card} flush className="flex-row items-center py-3">
-      <View className="min-w-[76px] gap-1 pl-3.5 pr-1">
+      <Box className="min-w-[76px] gap-1 pl-3.5 pr-1">
         <Text variant="label">{formatDate(date, 'MMM D')}</Text>
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
           {caption ?? date.slice(0, 4)}
         </Text>
-      </View>
-      <View className="w-[3px] self-stretch rounded-full bg-accent" />
-      <View className="flex-1 gap-0.5 pl-3 pr-1">{children}</View>
+      </Box>
+      <Box className="w-[3px] self-stretch rounded-full bg-accent" />
+      <Box className="flex-1 gap-0.5 pl-3 pr-1">{children}</Box>
       {card.onPress && (
-        <View className="pr-3">
+        <Box className="pr-3">
           <CardMark checked={card.checked} />
-        </View>
+        </Box>
       )}
     </Card>
   );

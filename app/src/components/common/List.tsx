@@ -1,30 +1,41 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { memo } from 'react';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { Box } from '../../platform/plain';
+import { VirtualList } from '../../platform/VirtualList';
+import type { VirtualListProps } from '../../platform/virtualList.types';
 import { toast } from './toast';
 
-interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh' | 'refreshing'> {
+interface ListProps<Item> extends Omit<VirtualListProps<Item>, 'keyExtractor' | 'refreshing'> {
   /** Pull to refresh spins until its promise settles. */
   onRefresh?: () => Promise<unknown>;
+  /** Rows touch each other and the edges. */
+  flush?: boolean;
+  /** New data refills the rows on the screen, which is far quicker. For rows with no state. */
+  refills?: boolean;
 }
 
-// The last row must scroll clear of the round "+" button.
-const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 96 };
-// Otherwise the list holds on to a row, and hides what a new filter puts above it.
-const START_AT_TOP = { disabled: true };
+const SPACED = {
+  ItemSeparatorComponent: memo(function Gap() {
+    return <Box className="h-3" />;
+  }),
+  // The last row must scroll clear of the round "+" button.
+  contentContainerStyle: { paddingLeft: 16, paddingRight: 16, paddingBottom: 96 },
+};
 
-const Gap = () => <View className="h-3" />;
 const idOf = (item: { id: string }) => item.id;
+const placeOf = (_: unknown, index: number) => String(index);
 
-export function List<Item extends { id: string }>({ onRefresh, ...props }: ListProps<Item>) {
+export function List<Item extends { id: string }>({
+  onRefresh,
+  flush,
+  refills,
+  ...props
+}: ListProps<Item>) {
   const refresh = useSingleFlight(() => onRefresh?.());
   return (
-    <FlashList
-      keyExtractor={idOf}
-      ItemSeparatorComponent={Gap}
-      contentContainerStyle={CONTENT_PADDING}
-      maintainVisibleContentPosition={START_AT_TOP}
-      keyboardShouldPersistTaps="handled"
+    <VirtualList<Item>
+      keyExtractor={refills ? placeOf : idOf}
+      {...(!flush && SPACED)}
       {...(onRefresh && {
         refreshing: refresh.busy,
         onRefresh: () => void refresh.run().catch(toast.failure),

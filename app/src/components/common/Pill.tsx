@@ -1,8 +1,8 @@
 import { STATUS_LABELS, type AssignmentStatus } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useQueue } from '../../hooks/useClient';
+import { Box } from '../../platform/plain';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ interface PillProps {
 
 export const Pill = memo(function Pill({ label, tone = 'muted', icon }: PillProps) {
   return (
-    <View
+    <Box
       className={clsx(
         'max-w-full flex-row items-center gap-1 self-start rounded-full px-3 py-1',
         TINT_CLASSES[tone],
@@ -25,7 +25,7 @@ export const Pill = memo(function Pill({ label, tone = 'muted', icon }: PillProp
       <Text variant="badge" color={tone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });
 

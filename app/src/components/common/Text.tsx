@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { PlainText } from '../../platform/plain';
 
 const VARIANTS = {
   hero: 'font-bold text-4xl',
@@ -38,7 +39,7 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', heading, className, ...props }: TextProps) {
   return (
-    <NativeText
+    <PlainText
       className={clsx(VARIANTS[variant], COLORS[color], className)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}

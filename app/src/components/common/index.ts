@@ -1,3 +1,4 @@
+export { Box } from '../../platform/plain';
 export * from './AddButton';
 export * from './Avatar';
 export * from './Banner';

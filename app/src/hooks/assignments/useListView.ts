@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { AssignmentsParams } from '../navigation';
 import { useToday } from '../useToday';
+import { usePromptParams } from './usePromptParams';
 
 /** As a year or a type. */
 export const ALL = 'all';
@@ -39,11 +40,12 @@ const keyOf = (view: AssignmentView) => JSON.stringify(view, Object.keys(setting
 const useSteady = <Value>(value: Value) => useShallow((latest: Value) => latest)(value);
 
 export function useListView(
-  params: AssignmentsParams | undefined,
-  setParams: (changes: AssignmentsParams) => void,
+  pageParams: AssignmentsParams | undefined,
+  setPageParams: (changes: AssignmentsParams) => void,
 ) {
+  const [params, setParams] = usePromptParams(pageParams, setPageParams);
   const currentYear = academicYearOf(useToday());
-  const linked = useMemo(() => viewOf(params ?? {}, currentYear), [params, currentYear]);
+  const linked = useMemo(() => viewOf(params, currentYear), [params, currentYear]);
   // A link from another page brings its own filters, which an earlier search must not narrow.
   const [search, setSearch] = useState({ text: '', under: '' });
   const q = search.under === keyOf(linked) ? search.text : '';

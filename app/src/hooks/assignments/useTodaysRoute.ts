@@ -1,4 +1,4 @@
-import type { Route } from '@porchlight/domain';
+import { pendingStops, type Route } from '@porchlight/domain';
 import { useOwnRoutes } from '../routes/useOwnRoutes';
 import { useToday } from '../useToday';
 
@@ -8,10 +8,13 @@ export function useTodaysRoute(): Route | undefined {
   const routes = useOwnRoutes();
   const todays = routes.filter(({ date }) => date === today);
   const isUnderWay = ({ state }: Route) => state === 'in_progress';
+  // A route that was started and then moved whole to a later day is not today's.
+  const isLeftOver = (route: Route) =>
+    route.date < today || pendingStops(route).length < route.stops.length;
   return (
     todays.find(isUnderWay) ??
     todays.find(({ state }) => state === 'draft') ??
-    routes.find(isUnderWay) ??
+    routes.filter(isUnderWay).find(isLeftOver) ??
     todays[0]
   );
 }

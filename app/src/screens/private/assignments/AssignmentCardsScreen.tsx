@@ -1,6 +1,5 @@
 import type { AssignmentDetail } from '@porchlight/domain';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 import { ActiveFilters } from '../../../components/assignments/ActiveFilters';
 import { AssignmentCard } from '../../../components/assignments/AssignmentCard';
 import { ListControls } from '../../../components/assignments/ListControls';
@@ -10,8 +9,7 @@ import { ListNotices } from '../../../components/assignments/ListNotices';
 import { SelectionBar } from '../../../components/assignments/SelectionBar';
 import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
-import { AddButton, List } from '../../../components/common';
-import { useIsScrolled } from '../../../hooks/assignments/useIsScrolled';
+import { AddButton, Box, List } from '../../../components/common';
 import { PageFrame, TabHeader } from '../../../layouts';
 import type { ListScreenProps } from './listScreenProps';
 
@@ -19,8 +17,8 @@ import type { ListScreenProps } from './listScreenProps';
 function Header({ greeting, list, listView, selection, routeLink, assigning }: ListScreenProps) {
   const { view, settings } = listView;
   return (
-    <View className="gap-2 pb-3">
-      <View className="-mx-4 -mb-2">
+    <Box className="gap-2 pb-3">
+      <Box className="-mx-4 -mb-2">
         <TabHeader
           lead={greeting}
           title="Assignments"
@@ -34,7 +32,7 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
             )
           }
         />
-      </View>
+      </Box>
       <TodayStrip
         summary={list.summary}
         settings={settings}
@@ -45,13 +43,12 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
       <StatusChips counts={list.counts} listView={listView} />
       <ActiveFilters settings={settings} />
       <ListNotices list={list} listView={listView} />
-    </View>
+    </Box>
   );
 }
 
 export function AssignmentCardsScreen(props: ListScreenProps) {
   const { list, listView, selection, assigning, onOpen } = props;
-  const { isScrolled, onScroll } = useIsScrolled();
   const ticked = selection.isActive ? selection.ids : undefined;
   const onPress = selection.isActive ? selection.toggle : onOpen;
   const withType = !listView.view.type;
@@ -69,14 +66,14 @@ export function AssignmentCardsScreen(props: ListScreenProps) {
   return (
     <PageFrame aboveTabBar>
       <List
+        refills
         data={list.items}
         renderItem={renderItem}
         ListHeaderComponent={<Header {...props} />}
         ListEmptyComponent={
           <ListEmpty list={list} listView={listView} onAssignFromFile={assigning?.onFromFile} />
         }
-        drawDistance={isScrolled ? 250 : 50}
-        onScroll={onScroll}
+        drawDistance={300}
         onRefresh={list.refresh}
         onEndReached={list.loadMore}
         onEndReachedThreshold={2}

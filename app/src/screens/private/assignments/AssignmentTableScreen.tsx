@@ -127,7 +127,7 @@ export function AssignmentTableScreen({
                 openId={openId}
                 onOpen={onOpen}
                 empty={
-                  <ScrollView contentContainerClassName="grow">
+                  <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
                     <ListEmpty
                       list={list}
                       listView={listView}

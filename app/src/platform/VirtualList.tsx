@@ -1,0 +1,19 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import type { VirtualListProps } from './virtualList.types';
+
+// Otherwise the list holds on to a row, and hides what a new filter puts above it.
+const START_AT_TOP = { disabled: true };
+
+export function VirtualList<Item>({ topFor, ...props }: VirtualListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [topFor]);
+  return (
+    <FlashList
+      ref={list}
+      maintainVisibleContentPosition={START_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
