@@ -1,6 +1,6 @@
 import { byId, refuse, visitIdsOf, type AssignmentDetail, type Route } from '@porchlight/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useClient, useSession, useWork } from '../useClient';
+import { useClient, useQueue, useSession, useWork } from '../useClient';
 
 export interface RouteDetail {
   route: Route;
@@ -16,6 +16,7 @@ interface Loading {
 function useOwnRoute(id: string): Loading {
   const client = useClient();
   const ready = useWork((work) => work.ready);
+  const firstSyncFailure = useQueue((queue) => (ready ? null : queue.failure));
   const route = useWork((work) => work.routes.get(id));
   const visits = useWork((work) => work.assignments);
   const named = visitIdsOf(route?.stops.filter(({ withdrawn }) => !withdrawn) ?? []);
@@ -28,7 +29,7 @@ function useOwnRoute(id: string): Loading {
   });
   return {
     detail: route && { route, visits },
-    error: ready && !route ? refuse.notFound('route') : earlier.error,
+    error: ready && !route ? refuse.notFound('route') : (firstSyncFailure ?? earlier.error),
     refetch: () => client.syncNow(),
   };
 }
