@@ -2,7 +2,15 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { promisify } from 'node:util';
-import { apiAt, freePort, noAnswer, ok, REPOSITORY, spawnServer } from '@porchlight/dev/testing';
+import {
+  apiAt,
+  freePort,
+  newEmail,
+  noAnswer,
+  ok,
+  REPOSITORY,
+  spawnServer,
+} from '@porchlight/dev/testing';
 import { expect, test } from './fixtures';
 
 test('`npm start` stops on a wrong setting, and names it', async ({ production }) => {
@@ -33,9 +41,45 @@ test('a second process shares the work, and finishes a request in flight when to
   await once(upload, 'continue');
   const exited = second.stop();
   await expect(() => expect(apiAt(url).get('/health')).rejects.toThrow()).toPass();
+  // npm passes on a signal that the server has already had from the terminal.
+  void second.stop();
   const [reply] = await once(upload.end(JSON.stringify(noAnswer())), 'response');
 
   expect(reply.resume().statusCode).toBe(201);
   expect(await exited).toEqual([0, null]);
   expect((await ok(advocate.get(`/assignments/${id}`))).attemptCount).toBe(1);
+});
+
+test('create-user invites nobody until it knows the address to link to', async ({
+  production,
+  district,
+}) => {
+  const { coordinator, id } = district;
+  const env = { ...production.env, PUBLIC_URL: '' };
+  const email = newEmail('advocate');
+  const args = [
+    'create-user',
+    `--district=${id}`,
+    '--role=advocate',
+    '--name=Ira',
+    `--email=${email}`,
+  ];
+  const invited = promisify(execFile)(process.execPath, ['server/dist/admin.js', ...args], {
+    cwd: REPOSITORY,
+    env,
+  });
+  await expect(invited).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('PUBLIC_URL is required'),
+  });
+  expect(JSON.stringify(await ok(coordinator.get('/users')))).not.toContain(email);
+});
+
+test('no page can be framed or made to run another site’s script', async ({ production }) => {
+  for (const path of ['/', '/team']) {
+    const { headers } = await fetch(production.url + path);
+    expect(headers.get('content-security-policy')).toMatch(
+      /script-src 'self';.*frame-ancestors 'none'/,
+    );
+  }
 });

@@ -26,6 +26,13 @@ test.each(['http://localhost:3000', 'http://127.0.0.1', 'http://[::1]:8080'])(
   },
 );
 
+test.each(['loopback', '10.0.0.0/8, 192.0.2.7,fd00::/8'])(
+  'trusts the proxies %s',
+  (TRUST_PROXY) => {
+    expect(read({ TRUST_PROXY }).trustProxy).toBe(TRUST_PROXY);
+  },
+);
+
 test.each([
   ['DATABASE_URL', undefined],
   ['DATABASE_URL', 'mysql://porchlight:hunter2@db.example'],
@@ -38,6 +45,9 @@ test.each([
   ['PORT', 'eighty'],
   ['HOST', 'not a host'],
   ['TRUST_PROXY', 'sometimes'],
+  ['TRUST_PROXY', '10.0.0.5:443'],
+  ['TRUST_PROXY', 'loopback, 10.0.0.0/33'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
 ])('names %s when it is %j, without quoting a password', (name, value) => {
   expect(() => read({ [name]: value })).toThrow(new RegExp(`^${name} (?!.*hunter2)`));
 });

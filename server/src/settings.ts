@@ -14,8 +14,8 @@ export interface ProcessSettings extends Settings {
   databaseUrl: string;
   host: string;
   port: number;
-  smtpUrl?: string;
-  mailFrom?: string;
+  smtpUrl: string;
+  mailFrom: string;
 }
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -40,6 +40,17 @@ const publicUrl = address(['https:', 'http:'], 'https://porchlight.district.org'
   },
 );
 
+const proxy = Joi.string()
+  .ip({ version: ['ipv4', 'ipv6'] })
+  .pattern(/\/0+$/, { invert: true })
+  .allow('loopback', 'linklocal', 'uniquelocal');
+
+const proxies = Joi.string().custom((value: string, helpers) =>
+  value.split(',').some((one) => proxy.validate(one.trim()).error)
+    ? helpers.message({ custom: '{#label} must be a list of proxy addresses, or loopback' })
+    : value,
+);
+
 const fields = {
   DATABASE_URL: address(['postgres:', 'postgresql:'], 'postgres://user:password@host/database'),
   HOST: Joi.string().hostname().default('127.0.0.1'),
@@ -48,23 +59,18 @@ const fields = {
   SMTP_URL: address(['smtp:', 'smtps:'], 'smtps://user:password@mail.district.org'),
   MAIL_FROM: Joi.string().pattern(/^[^\r\n]+@[^\r\n]+$/),
   DATA_DIR: Joi.string().default('.data'),
-  TRUST_PROXY: Joi.alternatives(
-    Joi.boolean(),
-    Joi.string().pattern(/^((loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:/]+)(, ?|$))+$/i),
-  )
-    .default(false)
-    .messages({
-      'alternatives.match': '{#label} must be a list of proxy addresses, or loopback',
-    }),
+  TRUST_PROXY: Joi.alternatives(Joi.boolean(), proxies).default(false),
 };
+
+export type SettingName = keyof typeof fields;
+
+/** What it takes to send a mail with the right link in it. */
+export const MAIL_SETTINGS: SettingName[] = ['PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM'];
 
 const schema = Joi.object(fields).fork(Object.keys(fields), (setting) => setting.empty(''));
 
-/** Throws a message that names every setting that is missing or wrong. */
-export function readSettings(
-  env: NodeJS.ProcessEnv,
-  required: (keyof typeof fields)[],
-): ProcessSettings {
+/** Throws a message that names each missing or wrong setting. Require all that will be used. */
+export function readSettings(env: NodeJS.ProcessEnv, required: SettingName[]): ProcessSettings {
   const checked = check(
     schema.fork(required, (setting) => setting.required()),
     { ...env },
@@ -75,7 +81,7 @@ export function readSettings(
     databaseUrl: value.DATABASE_URL,
     host: value.HOST,
     port: value.PORT,
-    publicUrl: value.PUBLIC_URL ?? `http://localhost:${value.PORT}`,
+    publicUrl: value.PUBLIC_URL,
     smtpUrl: value.SMTP_URL,
     mailFrom: value.MAIL_FROM,
     dataDir: resolve(value.DATA_DIR),

@@ -32,6 +32,18 @@ const anything = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
 );
 
+/** Often with few of its optional fields: among many, one is nearly always refused. */
+function objectOf(fields, required: string[]) {
+  const optional = fields.filter(([key]) => !required.includes(key));
+  const always = fields.filter(([key]) => required.includes(key));
+  return fc
+    .oneof(
+      { weight: 3, arbitrary: fc.subarray(optional, { maxLength: Math.min(3, optional.length) }) },
+      { weight: 1, arbitrary: fc.subarray(optional) },
+    )
+    .chain((chosen) => fc.record(Object.fromEntries([...always, ...chosen])));
+}
+
 /** Real ids, by the name of the field or of the path segment that takes them. */
 type KnownIds = Record<string, string[]>;
 
@@ -54,6 +66,7 @@ function textFor(
       .map((parts) => parts.join(''));
   if (format === 'email') return fc.emailAddress();
   if (format === 'uuid' || pattern.includes('[0-9a-f]{8}')) return idFor(name, ids);
+  if (name === 'code') return fc.stringMatching(/^\d{6}$/);
   if (name === 'year') return fc.constantFrom(...YEARS);
   if (pattern) return fc.stringMatching(new RegExp(pattern));
   return fc.string({
@@ -76,7 +89,7 @@ function wellFormed(schema, name: string, ids: KnownIds) {
         valueFor(field, key, ids),
       ]);
       return fields.length > 0
-        ? fc.record(Object.fromEntries(fields), { requiredKeys: required })
+        ? objectOf(fields, required)
         : fc.dictionary(fc.constantFrom(...AWKWARD_TEXT), anything);
     }
     case 'array':
@@ -113,9 +126,9 @@ export function requestsFor(path: string, { parameters = [], requestBody }, ids:
   return fc
     .record({
       segments: fc.tuple(...segments),
-      query: fc.record(
-        Object.fromEntries(inQuery.map(({ name, schema }) => [name, valueFor(schema, name, ids)])),
-        { requiredKeys: inQuery.filter(({ required }) => required).map(({ name }) => name) },
+      query: objectOf(
+        inQuery.map(({ name, schema }) => [name, valueFor(schema, name, ids)]),
+        inQuery.filter(({ required }) => required).map(({ name }) => name),
       ),
       body: requestBody
         ? valueFor(requestBody.content['application/json'].schema, '', ids)

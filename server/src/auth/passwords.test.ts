@@ -105,6 +105,11 @@ onBothStores('passwords', (server) => {
     expect((await confirm(email, code, 'x7#kQp2m')).status).toBe(204);
   });
 
+  test('a password is not judged for someone without the code', async () => {
+    const { body } = await confirm(newEmail('nobody'), '000000', 'password1234');
+    expect(Object.keys(body.error.fields)).toEqual(['code']);
+  });
+
   test('a password keeps its spaces, and its accents match however they are encoded', async () => {
     const { email, id } = (await server.addDistrict()).advocate;
     const password = ' el niño come piñas 🍍 ';

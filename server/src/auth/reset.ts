@@ -62,8 +62,9 @@ export async function confirmReset(
   { email, code, password }: ResetConfirmation,
   source: Required<Source>,
 ): Promise<void> {
-  const passwordHash = await hashNewPassword(password, email);
+  // The code first: judging a password holds up the whole process, so a stranger cannot ask for it.
   const { user, hash } = await atEvenPace(matchCode(context, email, code));
+  const passwordHash = await hashNewPassword(password, email);
   await write(context, { user, scope: scopeOf(user) }, async ({ db, audit }) => {
     if ((await db.codes.remove({ id: user.id, hash })) === 0) throw wrongCode();
     await db.users.update({ id: user.id }, { passwordHash });

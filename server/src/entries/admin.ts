@@ -19,7 +19,7 @@ await runEntry(async () => {
     options: command.options,
     allowPositionals: true,
   });
-  const settings = readSettings(process.env, ['DATABASE_URL']);
+  const settings = readSettings(process.env, ['DATABASE_URL', ...(command.needs?.(values) ?? [])]);
   const store = await openPostgresStore(settings.databaseUrl);
   const context = createContext({
     store,

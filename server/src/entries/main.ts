@@ -3,19 +3,17 @@ import closeWithGrace from 'close-with-grace';
 import { createServer } from '../createServer';
 import { smtpMailer } from '../mail/mailer';
 import { runEntry } from '../runEntry';
-import { readSettings } from '../settings';
+import { MAIL_SETTINGS, readSettings } from '../settings';
 import { openPostgresStore } from '../store/postgresStore';
 
 // Long enough for a year's export to finish.
 const SHUTDOWN_GRACE_MS = 30_000;
+// Under `npm start` these can arrive twice, directly and through npm. Left to close-with-grace, the
+// second would cut the requests in flight.
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
 await runEntry(async () => {
-  const settings = readSettings(process.env, [
-    'DATABASE_URL',
-    'PUBLIC_URL',
-    'SMTP_URL',
-    'MAIL_FROM',
-  ]);
+  const settings = readSettings(process.env, ['DATABASE_URL', ...MAIL_SETTINGS]);
   const store = await openPostgresStore(settings.databaseUrl);
   const { server } = await createServer({
     store,
@@ -27,9 +25,12 @@ await runEntry(async () => {
   await server.listen({ host: settings.host, port: settings.port }).catch((error: Error) => {
     throw new Error(`HOST and PORT cannot be listened on: ${error.message}`);
   });
-  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
-    if (err) server.log.error({ err }, 'stopping after a fault');
+  const grace = { delay: SHUTDOWN_GRACE_MS, logger: server.log, skip: [...STOP_SIGNALS] };
+  const { close } = closeWithGrace(grace, async ({ err }) => {
+    if (err) server.log.error({ err, during: 'running, so the server is stopping' });
     await server.close();
     await store.close();
   });
+  await new Promise((told) => STOP_SIGNALS.forEach((signal) => process.on(signal, told)));
+  close();
 });

@@ -10,6 +10,8 @@ import { importMap } from '../geo/importMap';
 import { describeMap } from '../geo/maps';
 
 const SECRET = 'Hushhush';
+// Shared by design: the feed's position, and the hours at which families answer.
+const DISTRICT_WIDE = ['cursor', 'answerTimes'];
 
 /** One of every kind of record for this advocate, with `word` in all their personal values. */
 async function casework(district, advocate, word) {
@@ -110,6 +112,27 @@ onBothStores('access', (server) => {
     return world;
   }
   let worldForReading;
+
+  // A count or a total holds no name to look for.
+  test('nothing that an outsider can read moves when someone else is given work', async () => {
+    const { home, target, outsiders } = await buildWorld();
+    const reads = outsiders.flatMap(([outsider, own]) =>
+      ACCESS_RULES.filter(({ access }) => ['staff', outsider.user.role].includes(access))
+        // The outsider's own exports add to their audit log.
+        .filter(({ route }) => route.startsWith('GET') && route !== 'GET /audit')
+        .flatMap(({ callsFor }) => callsFor(target, own))
+        .map(([path]) => async () => {
+          const { body } = await outsider.get(path);
+          return JSON.stringify([path, body], (key, value) =>
+            DISTRICT_WIDE.includes(key) ? undefined : value,
+          );
+        }),
+    );
+    const readAll = () => Promise.all(reads.map((read) => read()));
+    const before = await readAll();
+    await casework(home, await home.addUser('advocate'), SECRET);
+    expect(await readAll()).toEqual(before);
+  });
 
   test.each(ACCESS_RULES)(
     '$route is for its own $access alone',

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import type { Context } from '../context';
 import { endpoints } from '../features';
+import { API_HEADERS } from './browserSafety';
 import { describeApi } from './description';
 import { serveEndpoint } from './endpoint';
 import { limitRates } from './limits';
@@ -32,7 +33,7 @@ export async function serveApi(api: FastifyInstance, context: Context): Promise<
     return checked.fields ? { error: refuse.invalid(checked.fields) } : checked;
   });
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers(API_HEADERS);
     done();
   });
   api.addHook('onRoute', ({ config, url }) => {

@@ -5,8 +5,24 @@ import type { FastifyInstance } from 'fastify';
 const SELF = "'self'";
 const NONE = "'none'";
 
+/** Data is no page: it is never kept, and may load nothing. */
+export const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': `default-src ${NONE};frame-ancestors ${NONE}`,
+};
+
+// No current browser needs these, and every poll over mobile data would carry them.
+const OBSOLETE_HEADERS = {
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+} as const;
+
 export async function protectBrowsers(server: FastifyInstance, publicUrl: string): Promise<void> {
   await server.register(helmet, {
+    ...OBSOLETE_HEADERS,
     frameguard: { action: 'deny' },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -26,7 +42,7 @@ export async function protectBrowsers(server: FastifyInstance, publicUrl: string
     },
   });
   await server.register(cors, {
-    origin: [publicUrl],
+    origin: (origin, allow) => allow(null, origin === publicUrl),
     credentials: true,
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['content-disposition', 'retry-after'],

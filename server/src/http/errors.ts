@@ -1,8 +1,10 @@
 import { Refusal, refuse } from '@porchlight/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { API_HEADERS } from './browserSafety';
 
-// PostgreSQL's classes for a lost connection and a shutdown, and the socket's own codes.
-const DATABASE_AWAY = /^(08|57P|53300|55000|ECONN|EPIPE|ETIMEDOUT)/;
+// PostgreSQL's classes for a lost connection and a shutdown, and the network's own codes: a
+// restarting container takes its name and its address with it.
+const DATABASE_AWAY = /^(08|57P|53300|55000|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 // The driver raises these without a code.
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered|timeout exceeded)/;
 const BROKEN_KEY = ['23503', '23505'];
@@ -36,7 +38,7 @@ export function answerError(
   void reply
     .code(status)
     .type('application/json')
-    .header('cache-control', 'no-store')
+    .headers(API_HEADERS)
     .removeHeader('content-disposition')
     .send({ error: body, current });
 }

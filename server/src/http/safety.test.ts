@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { runSql } from '@porchlight/dev/databases';
 import { contact, ok } from '@porchlight/dev/testing';
 import { startTestServer } from '@porchlight/dev/testing/testServer';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 const log: string[] = [];
 let server, district;
@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test('no reply can be cached, framed or made to run another site’s script', async () => {
+test('no reply can be cached, framed or made to run a script', async () => {
   const replies = [
     district.advocate.get('/sync'),
     server.nobody.get('/sync'),
@@ -22,8 +22,8 @@ test('no reply can be cached, framed or made to run another site’s script', as
   for (const { headers } of await Promise.all(replies)) {
     expect(headers.get('cache-control')).toBe('no-store');
     expect(headers.get('x-content-type-options')).toBe('nosniff');
-    expect(headers.get('content-security-policy')).toMatch(
-      /script-src 'self';.*frame-ancestors 'none'/,
+    expect(headers.get('content-security-policy')).toBe(
+      "default-src 'none';frame-ancestors 'none'",
     );
   }
 });
@@ -36,6 +36,23 @@ test('only the public address may read replies from a browser', async () => {
   expect(await allowed('http://localhost')).toBe('http://localhost');
   expect(await allowed('https://elsewhere.example')).toBeNull();
 });
+
+test('a poll that finds nothing is under 1,000 bytes with its headers', async () => {
+  const { cursor } = await ok(district.advocate.get('/sync'));
+  const { headers, bytes } = await district.advocate.get(`/sync?since=${cursor}`);
+  const lines = ['HTTP/1.1 200 OK', ...[...headers].map((pair) => pair.join(': ')), '', bytes];
+  expect(lines.join('\r\n').length).toBeLessThan(1000);
+});
+
+test.each(['ECONNREFUSED', 'EHOSTUNREACH', 'ENOTFOUND', '57P03'])(
+  'a database that fails with %s is away, not faulty',
+  async (code) => {
+    vi.spyOn(server.context.store, 'ping').mockRejectedValueOnce(
+      Object.assign(new Error(), { code }),
+    );
+    expect((await server.nobody.get('/health')).status).toBe(503);
+  },
+);
 
 test('a body or a batch past its limit is refused', async () => {
   const tooLarge = await district.coordinator.post('/students', { address: 'x'.repeat(300_000) });

@@ -23,7 +23,6 @@ export function smtpMailer(settings: Pick<ProcessSettings, 'smtpUrl' | 'mailFrom
   const { smtpUrl: url, mailFrom: from } = settings;
   return {
     async send(mail) {
-      if (!url || !from) throw new Error('SMTP_URL and MAIL_FROM are not both set.');
       await createTransport({ url, ...TIMEOUTS }).sendMail({ ...mail, from });
     },
   };

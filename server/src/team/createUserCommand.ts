@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import { field, invitationSchema, validate, type Invitation } from '@porchlight/domain';
 import type { AdminCommand } from '../feature';
 import { sendDueMail } from '../mail/outbox';
+import { MAIL_SETTINGS } from '../settings';
 import { createUser } from './createUser';
 
 const optionsSchema = invitationSchema
@@ -24,6 +25,7 @@ export const createUserCommand: AdminCommand = {
     name: { type: 'string' },
     'password-stdin': { type: 'boolean' },
   },
+  needs: (options) => (options['password-stdin'] ? [] : MAIL_SETTINGS),
   async run(context, options) {
     const { district: districtId, ...person } = validate(optionsSchema, options);
     const password = options['password-stdin'] ? await readPassword() : undefined;
