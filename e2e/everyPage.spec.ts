@@ -7,7 +7,7 @@ import {
   setTextSize,
   wordsThatDoNotFit,
 } from './accessibility';
-import { button, expect, signIn, test } from './fixtures';
+import { button, expect, openTab, shown, signIn, test } from './fixtures';
 import { PHONE, TABLET } from './viewports';
 
 const FAILURE = { error: { code: 'internal', message: 'Something went wrong. Try again.' } };
@@ -52,7 +52,8 @@ for (const role of ['advocate', 'coordinator']) {
     let reply: Promise<'fail' | 'drop'>;
     await signIn(page, demo[role]);
     const pages = await tour(page, baseURL, role);
-    await expect(pages[0].content.first()).toBeVisible();
+    await openTab(page, 'Profile');
+    await expect(shown(page, 'Up to date')).toBeVisible();
     await page.route('**/api/**', async (route) =>
       (await reply) === 'fail' ? route.fulfill({ status: 500, json: FAILURE }) : route.abort(),
     );
