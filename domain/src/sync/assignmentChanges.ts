@@ -31,6 +31,11 @@ export function putStudent(work: WorkingSet, student: Student): void {
   }
 }
 
+/** A caller who sends the whole attempt back sends its id too, which names no revision. */
+export function identifiedRevision(payload: ChangePayloads['revision'], changeId: string) {
+  return { ...payload, id: payload.id && payload.id !== payload.attemptId ? payload.id : changeId };
+}
+
 export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 'proposal'> = {
   attempt(context, payload, changeId) {
     const input = { ...payload, id: payload.id ?? changeId };
@@ -43,9 +48,7 @@ export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 
 
   revision(context, payload, changeId) {
     const assignment = heldAssignment(context, payload.assignmentId);
-    // A caller who sends the whole attempt back sends its id too, which names no revision.
-    const id = payload.id && payload.id !== payload.attemptId ? payload.id : changeId;
-    const revised = reviseAttempt(assignment, { ...payload, id }, context);
+    const revised = reviseAttempt(assignment, identifiedRevision(payload, changeId), context);
     const before = assignment.attempts.find((attempt) => attempt.id === payload.attemptId);
     for (const route of context.routes.values()) {
       if (before) putRoute(context, followRevision(route, before, revised, context.timeZone));

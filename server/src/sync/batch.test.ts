@@ -74,12 +74,12 @@ onBothStores('queued changes', (server) => {
 
   test('a record sent again under a new change id is stored and audited once', async () => {
     const { district, advocate, visit } = await withVisit();
-    const id = randomUUID();
+    const [id, revisionId] = [randomUUID(), randomUUID()];
     const changes = () => [
       change('route', { id, name: 'Monday', date: today() }),
       outcomeOn(visit, { id }),
       change('revision', {
-        id,
+        id: revisionId,
         assignmentId: visit.id,
         attemptId: id,
         reason: 'Slip',

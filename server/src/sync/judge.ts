@@ -2,6 +2,7 @@
 // notes. The rules themselves are the domain's.
 import {
   applyChange,
+  identifiedRevision,
   newAttempt,
   outcomeOf,
   recordsNamedBy,
@@ -112,7 +113,7 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
 /** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
 function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
   const { entries, records, work, changedLateNotes } = hearing;
-  const input = { ...change.payload, id: change.payload.id ?? change.id };
+  const input = identifiedRevision(change.payload, change.id);
   const note = lateNoteWith(hearing, input.attemptId);
   const attempt = records.attempts.get(input.attemptId) ?? note?.attempt;
   if (attempt?.revisions.some(({ id, by }) => id === input.id && by === work.user.id)) return;
