@@ -1,4 +1,5 @@
 import { SORT_LABELS, type AssignmentDetail, type AssignmentSort } from '@porchlight/domain';
+import clsx from 'clsx';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
@@ -72,10 +73,14 @@ export function AssignmentTable({
     (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useWindowDimensions().fontScale;
   const columns = useMemo(() => columnsFor(room, isCoordinator), [room, isCoordinator]);
 
-  if (!list.items?.length) return empty;
+  // It stays mounted while empty, so that the rows come back without being measured again.
+  const hasRows = Boolean(list.items?.length);
   return (
-    <Box role="table" aria-label="Assignments" className="flex-1">
-      <Box role="row" className="flex-row items-center border-b border-line pl-3">
+    <Box {...(hasRows && { role: 'table', 'aria-label': 'Assignments' })} className="flex-1">
+      <Box
+        role="row"
+        className={clsx('flex-row items-center border-b border-line pl-3', !hasRows && 'hidden')}
+      >
         {isCoordinator && (
           <TickCell
             role="columnheader"
@@ -98,6 +103,7 @@ export function AssignmentTable({
         flush
         refills
         data={list.items}
+        ListEmptyComponent={empty}
         drawDistance={300}
         topFor={listView.view}
         onRefresh={list.refresh}

@@ -1,5 +1,5 @@
 import { useState, type ComponentType } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { ActiveFilters } from '../../../components/assignments/ActiveFilters';
 import { AssignmentTable } from '../../../components/assignments/AssignmentTable';
 import { ListControls } from '../../../components/assignments/ListControls';
@@ -127,13 +127,11 @@ export function AssignmentTableScreen({
                 openId={openId}
                 onOpen={onOpen}
                 empty={
-                  <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-                    <ListEmpty
-                      list={list}
-                      listView={listView}
-                      onAssignFromFile={assigning?.onFromFile}
-                    />
-                  </ScrollView>
+                  <ListEmpty
+                    list={list}
+                    listView={listView}
+                    onAssignFromFile={assigning?.onFromFile}
+                  />
                 }
               />
             </View>
