@@ -16,7 +16,9 @@ import { seedDemo } from './seed/seedDemo';
 const ERROR_LEVEL = 50;
 
 function lanAddress(): string {
-  const found = Object.values(networkInterfaces()).flat().find((card) => card?.family === 'IPv4' && !card.internal);
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find((card) => card?.family === 'IPv4' && !card.internal);
   if (!found) throw new Error('--lan needs a network, and this computer is on none.');
   return found.address;
 }
@@ -37,10 +39,15 @@ await runEntry(async () => {
   const webPort = await getPort({ port: 8081 });
   const [webUrl, apiUrl] = [`http://localhost:${webPort}`, `http://localhost:${apiPort}`];
 
-  const { store, kind, dataDir, isSeeded, markSeeded } = await openDevStore({ fresh, map: mapFile ?? '' });
+  const { store, kind, dataDir, isSeeded, markSeeded } = await openDevStore({
+    fresh,
+    map: mapFile ?? '',
+  });
   const { server, context } = await createServer({
     store,
-    mailer: { send: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`) },
+    mailer: {
+      send: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
+    },
     settings: { publicUrl: webUrl, dataDir, trustProxy: false },
     logTo: { write: (line) => JSON.parse(line).level >= ERROR_LEVEL && console.error(line) },
   });
@@ -53,7 +60,13 @@ await runEntry(async () => {
 
   const expo = spawn(
     process.execPath,
-    [createRequire(import.meta.url).resolve('expo/bin/cli'), 'start', '--web', lan ? '--lan' : '--localhost', `--port=${webPort}`],
+    [
+      createRequire(import.meta.url).resolve('expo/bin/cli'),
+      'start',
+      '--web',
+      lan ? '--lan' : '--localhost',
+      `--port=${webPort}`,
+    ],
     {
       cwd: new URL('..', import.meta.url),
       stdio: ['ignore', 'inherit', 'inherit'],

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, newStudent, type PlainDate, type Point, type Student, type User } from '@porchlight/domain';
+import {
+  addDays,
+  newStudent,
+  type PlainDate,
+  type Point,
+  type Student,
+  type User,
+} from '@porchlight/domain';
 import type { Chance } from './chance';
 import { FIRST_NAMES, LANGUAGES, NAME_ENDS, NAME_STARTS } from './words';
 
@@ -33,13 +40,27 @@ function makeFamily(chance: Chance, { address, ...pin }: Home, today: PlainDate)
     guardianPhone: phone(),
     address: isRural ? `${chance.between(100, 9999)} Old Quarry Track` : address,
     homeLanguage: chance.pick(LANGUAGES),
-    contacts: chance.percent(25) ? [{ name: adult(), relationship: 'Grandparent', phone: phone(), doNotContact: chance.percent(20) }] : [],
-    safetyNote: chance.percent(8) ? { text: 'Large dog loose in the yard. Phone from the gate.', date: addDays(today, -40) } : null,
+    contacts: chance.percent(25)
+      ? [
+          {
+            name: adult(),
+            relationship: 'Grandparent',
+            phone: phone(),
+            doNotContact: chance.percent(20),
+          },
+        ]
+      : [],
+    safetyNote: chance.percent(8)
+      ? { text: 'Large dog loose in the yard. Phone from the gate.', date: addDays(today, -40) }
+      : null,
   };
 }
 
 /** Families of one to three children, siblings side by side. */
-export function makeStudents(chance: Chance, { count, homes, campuses, coordinator, today }: Enrollment): Student[] {
+export function makeStudents(
+  chance: Chance,
+  { count, homes, campuses, coordinator, today }: Enrollment,
+): Student[] {
   const students: Student[] = [];
   let vacant: Home[] = [];
   while (students.length < count) {
@@ -49,11 +70,24 @@ export function makeStudents(chance: Chance, { count, homes, campuses, coordinat
     const { pin, ...family } = makeFamily(chance, home, today);
     const campus = chance.pick(campuses);
     const eldest = chance.between(0, FIRST_NAMES.length - 3);
-    for (const firstName of FIRST_NAMES.slice(eldest, eldest + chance.pick([1, 1, 1, 1, 1, 1, 2, 3]))) {
+    for (const firstName of FIRST_NAMES.slice(
+      eldest,
+      eldest + chance.pick([1, 1, 1, 1, 1, 1, 2, 3]),
+    )) {
       const grade = chance.between(0, 12);
       const studentNumber = String(FIRST_NUMBER + students.length);
-      const input = { ...family, studentNumber, firstName, grade, school: schoolFor(grade, campus, campuses) };
-      const origin = { id: randomUUID(), districtId: coordinator.districtId, createdBy: coordinator.id };
+      const input = {
+        ...family,
+        studentNumber,
+        firstName,
+        grade,
+        school: schoolFor(grade, campus, campuses),
+      };
+      const origin = {
+        id: randomUUID(),
+        districtId: coordinator.districtId,
+        createdBy: coordinator.id,
+      };
       students.push(newStudent(input, origin, pin));
     }
   }

@@ -12,7 +12,9 @@ export const NAME_STARTS = words(`
   Acorn Amber Birch Bramble Brisa Cedar Cielo Clover Dew Ember Fern Finch Hazel Juniper Lark Luna
   Maple Meadow Moss Nube Pebble Piñon Plum Río Robin Sage Sol Thistle Willow Yarrow`);
 
-export const NAME_ENDS = words('bell bourne brook dale fall field glen hollow mar mere monte vale verde wick');
+export const NAME_ENDS = words(
+  'bell bourne brook dale fall field glen hollow mar mere monte vale verde wick',
+);
 
 export const LANGUAGES = words('English English English Spanish Spanish Vietnamese Arabic');
 
@@ -28,8 +30,10 @@ export const REFERRAL_REASONS = [
 export const CONTACT_NOTES: Record<AbsenceReason, string> = {
   illness: 'Asthma has flared up. The family will bring a care plan to the school nurse.',
   transportation: 'The car broke down and the stop is two miles away. Asked for a bus pass.',
-  housing: 'Staying with relatives after losing their apartment. Told them about the housing liaison.',
-  family_care: 'Has been minding a younger brother on early shifts. Shared before-school care options.',
+  housing:
+    'Staying with relatives after losing their apartment. Told them about the housing liaison.',
+  family_care:
+    'Has been minding a younger brother on early shifts. Shared before-school care options.',
   disengagement: 'Feels too far behind in math to go back. Agreed to meet the counselor this week.',
   other: 'The family was away for a funeral and did not know whom to tell.',
 };

@@ -11,17 +11,15 @@ export async function listDevices(
   { user, scope, sessionId }: Caller,
   { cursor, limit }: PageRequest,
 ): Promise<Page<SignedInDevice>> {
-  const sessions = await context.store
-    .scoped(scope)
-    .sessions.find(
-      { userId: user.id, expiresAt: { gt: context.now() } },
-      {
-        orderBy: ['createdAt', 'id'],
-        descending: true,
-        after: readCursor(cursor),
-        limit: limit + 1,
-      },
-    );
+  const sessions = await context.store.scoped(scope).sessions.find(
+    { userId: user.id, expiresAt: { gt: context.now() } },
+    {
+      orderBy: ['createdAt', 'id'],
+      descending: true,
+      after: readCursor(cursor),
+      limit: limit + 1,
+    },
+  );
   const devices = sessions.map(({ id, device, createdAt, refreshedAt }) => ({
     id,
     name: device,
