@@ -7,3 +7,7 @@ export interface BoxProps {
   style?: { flexBasis: number; flexGrow: number; flexShrink: number };
   children?: ReactNode;
 }
+
+export interface TapBoxProps extends BoxProps {
+  onPress: () => void;
+}

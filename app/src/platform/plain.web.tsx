@@ -2,10 +2,21 @@
 // times as much as the element itself. These skip that; browserStyles.css has their defaults.
 import clsx from 'clsx';
 import { Text, type TextProps } from 'react-native';
-import type { BoxProps } from './plain.types';
+import type { BoxProps, TapBoxProps } from './plain.types';
 
 export function Box({ className, ...props }: BoxProps) {
   return <div className={clsx('plain-box', className)} {...props} />;
+}
+
+export function TapBox({ className, onPress, ...props }: TapBoxProps) {
+  return (
+    <div
+      tabIndex={-1}
+      onClick={onPress}
+      className={clsx('plain-box cursor-pointer outline-none', className)}
+      {...props}
+    />
+  );
 }
 
 export function PlainText(props: TextProps) {

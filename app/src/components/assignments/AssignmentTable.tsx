@@ -104,7 +104,7 @@ export function AssignmentTable({
         refills
         data={list.items}
         ListEmptyComponent={empty}
-        drawDistance={300}
+        drawDistance={200}
         topFor={listView.view}
         onRefresh={list.refresh}
         onEndReached={list.loadMore}

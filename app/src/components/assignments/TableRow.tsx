@@ -7,9 +7,8 @@ import {
 } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { Pressable } from 'react-native';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
-import { Box, Pill, StatusPill, Text, Tick, Touchable } from '../common';
+import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
 import { cellStyle, STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
 
@@ -65,14 +64,11 @@ export const TableRow = memo(function TableRow({
   const facts = has('school') ? [`ID ${student.studentNumber}`] : [gradeLabel(grade), school];
   const open = () => onOpen(assignment);
   return (
-    // The whole row takes a click; the keyboard and screen readers use the name's button.
-    <Pressable
+    <TapBox
       role="row"
-      accessible={false}
-      tabIndex={-1}
       onPress={open}
       className={clsx(
-        'min-h-14 flex-row items-center border-b border-line pl-3 web:outline-none',
+        'min-h-14 flex-row items-center border-b border-line pl-3',
         isOpen ? 'bg-fill' : 'hover:bg-fill active:bg-fill',
       )}
     >
@@ -112,6 +108,6 @@ export const TableRow = memo(function TableRow({
           <Cell {...cell} />
         </Box>
       ))}
-    </Pressable>
+    </TapBox>
   );
 });

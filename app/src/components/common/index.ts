@@ -1,4 +1,4 @@
-export { Box } from '../../platform/plain';
+export { Box, TapBox } from '../../platform/plain';
 export * from './AddButton';
 export * from './Avatar';
 export * from './Banner';
