@@ -20,5 +20,3 @@ export function useStudentSelection() {
     clear: () => update(() => NOBODY),
   };
 }
-
-export type StudentSelection = ReturnType<typeof useStudentSelection>;
