@@ -6,8 +6,9 @@ import { onBothStores } from '@porchlight/dev/testing/onBothStores';
 import { noSignal, TestPhone } from '@porchlight/dev/testing/testPhone';
 import { expect, test } from 'vitest';
 
-// Every personal value of the student to be erased has one of these in it.
-const PERSONAL = /.{0,60}(zzq|555-0177|41\.7171|120\.7171).{0,20}/gi;
+// Every personal value of the student to be erased has one of these in it. They are long,
+// because the tables also hold random tokens, which spell any short word sooner or later.
+const PERSONAL = /.{0,60}(quillzyx|202-555-0177|41\.7171|120\.7171).{0,20}/gi;
 
 const TABLES = [
   'students',
@@ -41,50 +42,58 @@ async function studentWithAPast(server) {
   const { coordinator, advocate, assign, addRoute, edit } = district;
   const pastHolder = await district.addUser('advocate');
   const student = await district.addStudent({
-    studentNumber: 'ZZQ1',
-    firstName: 'Zzqana',
-    lastName: 'Zzqruíz',
-    school: 'Zzq Home School',
-    guardianName: 'Zzqmother',
+    studentNumber: 'QUILLZYX1',
+    firstName: 'Quillzyxana',
+    lastName: 'Quillzyxruíz',
+    school: 'Quillzyx Home School',
+    guardianName: 'Quillzyxmother',
     guardianPhone: '202-555-0177',
-    address: '1 Zzq Lane',
+    address: '1 Quillzyx Lane',
     lat: 41.7171,
     lng: -120.7171,
-    safetyNote: { text: 'Zzq dog', date: '2025-01-01' },
+    safetyNote: { text: 'Quillzyx dog', date: '2025-01-01' },
   });
-  const theirs = { studentId: student.id, referralReason: 'Zzq referral' };
+  const theirs = { studentId: student.id, referralReason: 'Quillzyx referral' };
   const [visit, open] = [await assign(theirs), await assign({ ...theirs, dueDate: '2023-03-03' })];
   const moved = await assign({ ...theirs, advocateId: pastHolder.id });
   const sibling = await assign({
-    referralReason: 'Minds Zzqana',
-    student: { lat: 41.5, lng: -120.5, safetyNote: { text: 'Zzqana bites', date: '2025-01-01' } },
+    referralReason: 'Minds Quillzyxana',
+    student: {
+      lat: 41.5,
+      lng: -120.5,
+      safetyNote: { text: 'Quillzyxana bites', date: '2025-01-01' },
+    },
   });
-  await assign({ referralReason: 'Skips with ZZQANA ZZQRUIZ' });
-  await ok(record(advocate, await assign(), noAnswer({ notes: 'Ask\nZzqana Zzqruíz' })));
+  await assign({ referralReason: 'Skips with QUILLZYXANA QUILLZYXRUIZ' });
+  await ok(record(advocate, await assign(), noAnswer({ notes: 'Ask\nQuillzyxana Quillzyxruíz' })));
 
-  const route = await addRoute([visit, sibling], { started: true, name: 'Zzqana first' });
+  const route = await addRoute([visit, sibling], { started: true, name: 'Quillzyxana first' });
   const atDoor = { routeId: route.id, doorId: randomUUID() };
   const attempt = await ok(
     record(
       advocate,
       visit,
-      contact({ ...atDoor, personContacted: 'Zzqmother', notes: 'Zzq note' }),
+      contact({ ...atDoor, personContacted: 'Quillzyxmother', notes: 'Quillzyx note' }),
     ),
   );
   await ok(
-    record(advocate, sibling, contact({ ...atDoor, notes: 'Stays home with zzqana Zzqruiz.' })),
+    record(
+      advocate,
+      sibling,
+      contact({ ...atDoor, notes: 'Stays home with quillzyxana Quillzyxruiz.' }),
+    ),
   );
   await ok(
     advocate.post(`/assignments/${visit.id}/attempts/${attempt.id}/revisions`, {
-      reason: 'Zzq slip',
-      notes: 'Zzq better',
+      reason: 'Quillzyx slip',
+      notes: 'Quillzyx better',
     }),
   );
   const { stops } = await ok(advocate.patch(`/routes/${route.id}`, { state: 'completed' }));
   const db = server.context.store.scoped({ districtId: district.id });
   await db.routes.update(
     { id: route.id },
-    { stops: stops.map((stop) => ({ ...stop, polyline: 'zzq' })) },
+    { stops: stops.map((stop) => ({ ...stop, polyline: 'quillzyx' })) },
   );
   await db.replacedDetails.save([
     {
@@ -92,22 +101,22 @@ async function studentWithAPast(server) {
       id: randomUUID(),
       studentId: student.id,
       field: 'address',
-      value: '2 Zzq Court',
+      value: '2 Quillzyx Court',
     },
   ]);
 
   const draft = await addRoute([]);
   await ok(
     advocate.post(`/routes/${draft.id}/import`, {
-      stops: [{ assignmentId: open.id, address: '3 Zzq Motel' }],
+      stops: [{ assignmentId: open.id, address: '3 Quillzyx Motel' }],
     }),
   );
   await addRoute([moved], { by: pastHolder, started: true });
   const oldPhone = await TestPhone.signedIn(server.url, pastHolder);
   await ok(edit(moved, { advocateId: advocate.id }));
-  await oldPhone.record(moved, noAnswer({ notes: 'Zzq late note' }));
-  await ok(edit(moved, { status: 'pending_closed', closeNote: 'Zzq moved away' }));
-  await ok(coordinator.get('/exports/attempts.csv?q=zzqana'));
+  await oldPhone.record(moved, noAnswer({ notes: 'Quillzyx late note' }));
+  await ok(edit(moved, { status: 'pending_closed', closeNote: 'Quillzyx moved away' }));
+  await ok(coordinator.get('/exports/attempts.csv?q=quillzyxana'));
 
   const erase = () => ok(coordinator.delete(`/students/${student.id}`));
   return { ...district, student, open, sibling, route, oldPhone, erase };
@@ -116,7 +125,7 @@ async function studentWithAPast(server) {
 onBothStores('erasing a student', (server) => {
   test('leaves nothing of theirs in any table, and only the fact in the log', async () => {
     const { id, coordinator, student, erase } = await studentWithAPast(server);
-    expect(await everythingStored(server, id)).toMatch(/Zzq late note/);
+    expect(await everythingStored(server, id)).toMatch(/Quillzyx late note/);
     await erase();
 
     expect((await everythingStored(server, id)).match(PERSONAL)).toBeNull();
@@ -170,11 +179,11 @@ onBothStores('erasing a student', (server) => {
     const { id, advocate, student, open, oldPhone, erase } = await studentWithAPast(server);
     const phone = await TestPhone.signedIn(server.url, advocate);
     phone.network = noSignal;
-    await phone.record(open, noAnswer({ studentId: student.id, notes: 'Zzq queued' }));
+    await phone.record(open, noAnswer({ studentId: student.id, notes: 'Quillzyx queued' }));
     await erase();
 
     for (const device of [phone, oldPhone]) {
-      expect(await device.storedText()).toMatch(/Zzq/);
+      expect(await device.storedText()).toMatch(/Quillzyx/);
       await device.sync();
       expect((await device.storedText()).match(PERSONAL)).toBeNull();
       expect(device.queue.pending).toEqual([]);
