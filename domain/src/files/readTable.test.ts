@@ -200,6 +200,28 @@ describe('a workbook', () => {
     expect(rows[0].dueDate).toBe('2027-01-15');
   });
 
+  test('from a reporting tool may lie anywhere in its archive, and write a value twice', async () => {
+    const link = (kind, path) =>
+      `<Relationship Id="to-${kind}" Type="x/${kind}" Target="${path}"/>`;
+    const parts = {
+      '_rels/.rels': link('officeDocument', '/report/book.xml'),
+      'report/book.xml': '<workbook><sheet name="Report" ns2:id="to-worksheet"/></workbook>',
+      'report/_rels/book.xml.rels': `<Relationships>${link('worksheet', 'data.xml')}${link('sharedStrings', 'words.xml')}</Relationships>`,
+      'report/words.xml': '<sst><si><t>student_id</t></si></sst>',
+      'report\\data.xml': `<sheetData><row><c t="s"><v>0</v></c></row>
+        <row><c t="inlineStr"><v>4512</v><is><t>4512</t></is></c></row></sheetData>`,
+    };
+    expect((await readReferralFile(workbookFromXml({}, parts))).rows).toEqual([
+      { line: 2, studentNumber: '4512' },
+    ]);
+  });
+
+  test('with a password, or from before 2007, is refused as such', async () => {
+    const bytes = Buffer.from('d0cf11e0a1b11ae10000', 'hex');
+    await expect(readRosterFile(bytes)).rejects.toThrow('has a password');
+    expect(() => readRouteFile(bytes)).toThrow('This is a workbook');
+  });
+
   test('is read from the sheet with students, and tells of any other', async () => {
     const sheets = {
       Notes: [['Ask the office']],

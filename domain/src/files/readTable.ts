@@ -5,14 +5,18 @@ import { TableBuilder } from './TableBuilder';
 import { textRows } from './textRows';
 import type { Table, TableKind } from './types';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 3, 4];
+const startsWith = (signature: number[]) => (bytes: Uint8Array) =>
+  signature.every((byte, at) => bytes[at] === byte);
 
-const isZip = (bytes: Uint8Array) => ZIP_SIGNATURE.every((byte, at) => bytes[at] === byte);
+const isZip = startsWith([0x50, 0x4b, 3, 4]);
+const isOldOrLockedWorkbook = startsWith([0xd0, 0xcf, 0x11, 0xe0]);
 
 /** For a small file that must be CSV. */
 export function readTextTable(bytes: Uint8Array, kind: TableKind): Table {
   if (bytes.length > kind.maxBytes) throw fileTooLarge(kind.maxBytes);
-  if (isZip(bytes)) throw unreadableFile(`This is a workbook, not a CSV file. ${SAVE_AS_CSV}`);
+  if (isZip(bytes) || isOldOrLockedWorkbook(bytes)) {
+    throw unreadableFile(`This is a workbook, not a CSV file. ${SAVE_AS_CSV}`);
+  }
   const table = new TableBuilder(kind, 'text');
   for (const rows of textRows(bytes, kind)) table.add(rows);
   return table.finish();
@@ -44,6 +48,9 @@ async function readWorkbookTable(bytes: Uint8Array, kind: TableKind): Promise<Ta
 export async function readTable(bytes: Uint8Array, kind: TableKind): Promise<Table> {
   if (bytes.length > kind.maxBytes) throw fileTooLarge(kind.maxBytes);
   if (isZip(bytes)) return readWorkbookTable(bytes, kind);
+  if (isOldOrLockedWorkbook(bytes)) {
+    throw unreadableFile(`This workbook has a password, or is an old .xls file. ${SAVE_AS_CSV}`);
+  }
   const table = new TableBuilder(kind, 'text');
   const pause = pacer();
   for (const rows of textRows(bytes, kind)) {

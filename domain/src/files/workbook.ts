@@ -5,6 +5,7 @@ import type { Row } from './types';
 import {
   damagedWorkbook,
   hugeWorkbook,
+  readLinks,
   readPart,
   type Attributes,
   type PartReader,
@@ -43,7 +44,8 @@ function textReader(
   let [text, inValue, inGuide] = ['', false, false];
   return {
     open(tag) {
-      if (tag === holder) text = '';
+      // Some programs write a cell's text twice: as its value, and again inline.
+      if (tag === holder || tag === 'is') text = '';
       if (tag === 'rPh') inGuide = true;
       inValue = !inGuide && (tag === 'v' || tag === 't');
     },
@@ -59,11 +61,11 @@ function textReader(
   };
 }
 
-async function readFormats(bytes: Uint8Array): Promise<string[]> {
+async function readFormats(bytes: Uint8Array, path: string): Promise<string[]> {
   const codes = new Map(BUILT_IN_DATE_FORMATS.map((id) => [id, 'yyyy-mm-dd']));
   const formats: string[] = [];
   let inCellStyles = false;
-  await readPart(bytes, 'xl/styles.xml', {
+  await readPart(bytes, path, {
     open(tag, attributes) {
       const { numFmtId = '', formatCode = '' } = attributes;
       if (tag === 'numFmt') codes.set(numFmtId, formatCode.replace(/".*?"|\[.*?]/g, ''));
@@ -127,31 +129,27 @@ function sheetReader(workbook: Workbook, onRow: (row: Row) => void): PartReader 
 
 /** The visible sheets, in the order of their tabs. */
 export async function openWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
-  const paths = new Map<string | undefined, string>();
-  await readPart(bytes, 'xl/_rels/workbook.xml.rels', {
-    open(_, attributes) {
-      const { Id, Target = '' } = attributes;
-      paths.set(Id, Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`);
-    },
-  });
+  const bookPath = (await readLinks(bytes, '')).get('officeDocument') ?? 'xl/workbook.xml';
+  const links = await readLinks(bytes, bookPath);
   const workbook: Workbook = {
     bytes,
     strings: [],
-    formats: await readFormats(bytes),
+    formats: await readFormats(bytes, links.get('styles') ?? 'xl/styles.xml'),
     dayOffset: 0,
   };
   const tabs: { name: string; path: string }[] = [];
-  await readPart(bytes, 'xl/workbook.xml', {
+  await readPart(bytes, bookPath, {
     open(tag, attributes) {
-      const { name = '', state = 'visible', date1904, 'r:id': id } = attributes;
+      const { name = '', state = 'visible', date1904 } = attributes;
       if (date1904 === '1' || date1904 === 'true') workbook.dayOffset = DAYS_FROM_1900_TO_1904;
-      if (tag === 'sheet' && state === 'visible') tabs.push({ name, path: paths.get(id) ?? '' });
+      const [, id = ''] = Object.entries(attributes).find(([key]) => key.endsWith(':id')) ?? [];
+      if (tag === 'sheet' && state === 'visible') tabs.push({ name, path: links.get(id) ?? '' });
     },
   });
   if (tabs.length === 0) throw damagedWorkbook();
   await readPart(
     bytes,
-    'xl/sharedStrings.xml',
+    links.get('sharedStrings') ?? 'xl/sharedStrings.xml',
     textReader('si', (text) => workbook.strings.push(text)),
   );
 

@@ -47,7 +47,7 @@ export async function readPart(bytes: Uint8Array, path: string, reader: PartRead
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const part = { found: false, ended: false, unpacked: 0 };
   const zip = new Unzip((file) => {
-    if (file.name.toLowerCase() !== path.toLowerCase()) return;
+    if (file.name.replaceAll('\\', '/').toLowerCase() !== path.toLowerCase()) return;
     assertAllowed(file.originalSize ?? 0);
     part.found = true;
     file.ondata = (error, data, isLast) => {
@@ -72,4 +72,18 @@ export async function readPart(bytes: Uint8Array, path: string, reader: PartRead
     await pause();
   }
   if (part.found) throw damagedWorkbook();
+}
+
+/** The paths of the files that this one refers to, each under its id and under its kind. */
+export async function readLinks(bytes: Uint8Array, path: string): Promise<Map<string, string>> {
+  const folder = path.slice(0, path.lastIndexOf('/') + 1);
+  const links = new Map<string, string>();
+  await readPart(bytes, `${folder}_rels/${path.slice(folder.length)}.rels`, {
+    open(_, { Id, Type = '', Target }) {
+      if (!Id || !Target) return;
+      const linked = Target.startsWith('/') ? Target.slice(1) : folder + Target;
+      links.set(Id, linked).set(Type.slice(Type.lastIndexOf('/') + 1), linked);
+    },
+  });
+  return links;
 }
