@@ -40,6 +40,9 @@ const COUNTY = `lat,lon,number,street,unit,city,state,zip
 40.098,-90,66,Larch Street,,Ashby,IL,61001
 40.101,-90,70,Quarry Road Lot 1,,Ashby,IL,61001
 40.105,-90,70,Quarry Road Lot 2,,Ashby,IL,61001
+40.111,-90,20,State Street West,,Darby,IL,
+40.121,-90,21,State Street,,Darby,IL,
+40.131,-90,22,State Street,,Front Royal,IL,
 40.801,-90,2,Harbor Way,,Port Washington,NY,11050
 40.901,-90,1,Harbor Way,,Dunmore,MA,2134`;
 
@@ -93,7 +96,16 @@ onBothStores('importing addresses', (server) => {
     ['64 W Ave', 40.096],
     ['65 Grenwod Ave', 40.097],
     ['70 Quarry Rd #2', 40.105],
+    ['12 N Elm St 2FL, Ashby', 40.001],
+    ['12 N Elm St Pvt House Ashby IL', 40.001],
+    ['12 N Elm St P.O. Box 44, Ashby', 40.001],
+    ['32 45 th Ave', 40.013],
+    ['32 45Ave', 40.013],
+    ['5Pike St', 40.031],
+    ['21 State St Upper, Darby', 40.121],
+    ['22 State St Front Royal IL', 40.131],
     ['2 Harbor Way, Port Washington', 40.801],
+    ['2 Harbor Way Port Washington N.Y. 11050', 40.801],
     ['1 Harbor Way, Dunmore, MA 2134', 40.901],
   ])('"%s" is found', async (address, latitude) => {
     expect(await latitudeOf(county, address)).toBe(latitude);
@@ -117,6 +129,8 @@ onBothStores('importing addresses', (server) => {
     ['200 Main St, West Burton', 'lies near another town'],
     ['200 Main St 61050', 'lies among other ZIP codes'],
     ['5 Pike St, Ashby, OR', 'is in another state'],
+    ['21 State St, Upper Darby, IL', 'is not upstairs in Darby'],
+    ['20 State St, West Darby, IL', 'is not on State Street West'],
     ['52 County Road 14', 'is on another road'],
     ['50 County Road 12 B', 'is on a branch of the road'],
     ['60 Hwy 80 Business 61001', 'is on the business loop'],

@@ -33,8 +33,10 @@ export interface GeoNames {
   hyphenatedStreets: string[];
   cities: Sightings;
   zips: Sightings;
-  /** The cities that are towns in their own right, not neighbourhoods. */
+  counties: Sightings;
+  /** The cities that the map marks as places. The others are named only by addresses. */
   towns: string[];
+  neighbourhoods: string[];
   states: string[];
 }
 

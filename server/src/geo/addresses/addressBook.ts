@@ -32,7 +32,9 @@ export class AddressBook {
   private readonly numberKeys = new Map<string, string>();
   private readonly cities: Cells = new Map();
   private readonly zips: Cells = new Map();
+  private readonly counties: Cells = new Map();
   private readonly towns = new Set<string>();
+  private readonly neighbourhoods = new Set<string>();
   private readonly states = new Set<string>();
 
   constructor(private readonly source: Pick<GeoImportRow, 'districtId' | 'id'>) {}
@@ -50,9 +52,14 @@ export class AddressBook {
     note(this.zips, zipKey(zip), point);
   }
 
+  /** As roads carry it: "Queens, NY". */
+  noteCounty(county: string, point: Point): void {
+    note(this.counties, remembered(this.cityKeys, county.replace(/,.*/, ''), nameKey), point);
+  }
+
   notePlace(name: string, point: Point, isTown: boolean): void {
     note(this.cities, nameKey(name), point);
-    if (isTown) this.towns.add(nameKey(name));
+    (isTown ? this.towns : this.neighbourhoods).add(nameKey(name));
   }
 
   /** A row for each number, since a building may have several: "12;14". */
@@ -93,7 +100,9 @@ export class AddressBook {
         .map(({ key }) => key),
       cities: sightings(this.cities),
       zips: sightings(this.zips),
+      counties: sightings(this.counties),
       towns: [...this.towns],
+      neighbourhoods: [...this.neighbourhoods],
       states: Array.from(this.states, (state) => stateCode(nameKey(state))).filter(Boolean),
     };
   }

@@ -8,11 +8,11 @@ const NUMBER_SIGN = /^(#|no\.?) ?(?=\d+ [a-z])/i;
 /** Of two words at most, or it might swallow the city. */
 const CARE_OF = /\bc\/o( [^\s,\d]+){1,2}(?=,|$)/i;
 
-const UNIT_MARK = String.raw`(?:#|\b(?:apt|apartment|unit|ste|suite|lot|spc?|space|trlr|trailer|bldg|building|fl|flr|floor|rm|room|box|pmb)(?![a-z]))`;
+const UNIT_MARK = String.raw`(?:#|\b(?:apt|apartment|unit|ste|suite|lot|spc?|space|trlr|trailer|bldg|building|fl|flr|floor|rm|room|(?:p\.? ?o\.? ?)?box|pmb)(?![a-z]))`;
 const UNIT_NAME = String.raw`(?:no\b\.?\s*)?([a-z]{0,2}-?\d+(?:-?[a-z\d]+| [a-d]\b)?|[a-z])\b`;
 /** "Apt 3B", "Unit #A-1" or "2nd floor". "Box Canyon Road" and "Miami FL" hold none. */
 const UNIT = new RegExp(
-  String.raw`${UNIT_MARK}[\s.:#]*${UNIT_NAME}|\b(?:(\d)(?:st|nd|rd|th)|first|second|third|ground|top) (?:fl|flr|floor)\b`,
+  String.raw`${UNIT_MARK}[\s.:#]*${UNIT_NAME}|\b(?:(\d)(?:st|nd|rd|th)?|first|second|third|ground|top) ?(?:fl|flr|floor)\b`,
   'gi',
 );
 /** It comes last, but for a unit or a remark in parentheses. */
@@ -20,8 +20,8 @@ const ZIP = new RegExp(
   String.raw`(?<!^|\d)(\d{5})([ -]*\d{4})?(?=\W*$|[\s,]*(?:\(|${UNIT_MARK}[\s.:#]*${UNIT_NAME}))`,
   'i',
 );
-/** Words that lead in something other than the house: "c/o Ana Ruiz", "PO Box 7". */
-const PREAMBLE = /^(c\/o|care|attn|po|p)$/;
+/** Words that lead in something other than the house: "c/o Ana Ruiz". */
+const PREAMBLE = /^(c\/o|care|attn)$/;
 
 export interface AddressParts {
   /** From the house number on, without the unit and the ZIP code. */

@@ -21,3 +21,24 @@ test.each([
   localities.add(book.names);
   expect(localities.holds({ ...NOWHERE, ...typed }, point)).toBe(expected);
 });
+
+test.each([
+  ['hollis', 40, true],
+  ['queens', 40, true],
+  ['brooklyn', 40, false],
+  ['nassau', 40, false],
+  ['mineola', 40.1, true],
+  ['nassau', 40.1, false],
+])('"%s" names the place of a house at latitude %d: %s', (city, lat, expected) => {
+  const book = new AddressBook({ districtId: '', id: '' });
+  const house = { ...NOWHERE, number: '1', street: 'Main St', unit: '', lat, lng: -90 };
+  book.notePlace('Hollis', { lat: 40.02, lng: -90 }, false);
+  book.noteCounty('Queens, NY', { lat: 40, lng: -90 });
+  book.notePlace('Mineola', { lat: 40.12, lng: -90 }, true);
+  book.noteCounty('Nassau, NY', { lat: 40.1, lng: -90 });
+  book.rowsFor({ ...house, number: '2', city: 'Brooklyn', lat: 40 });
+  const [point] = book.rowsFor(house);
+  const localities = new Localities();
+  localities.add(book.names);
+  expect(localities.holds({ ...NOWHERE, city }, point)).toBe(expected);
+});

@@ -10,7 +10,8 @@ const CELLS_PER_ROW = 360 * CELLS_PER_DEGREE;
 const CITY_REACH_CELLS = 6;
 /** How far into open country a town's addresses go. */
 const COUNTRY_REACH_CELLS = 25;
-const ZIP_REACH_CELLS = 1;
+const NEXT_DOOR_CELLS = 1;
+const STRAY_CELLS = 2;
 
 export const cellOf = ({ lat, lng }: Point) =>
   Math.floor((lat + 90) * CELLS_PER_DEGREE) * CELLS_PER_ROW +
@@ -23,12 +24,13 @@ export interface Locality {
 }
 
 class NameGrid {
-  readonly names = new Set<string>();
+  /** In how many cells each name was seen. */
+  readonly cellCounts = new Map<string, number>();
   private readonly cells = new Map<number, string[]>();
 
   add(sightings: Sightings): void {
     for (const [name, cells] of sightings) {
-      this.names.add(name);
+      this.cellCounts.set(name, cells.length + (this.cellCounts.get(name) ?? 0));
       for (const cell of cells) this.cells.set(cell, [name, ...(this.cells.get(cell) ?? [])]);
     }
   }
@@ -51,27 +53,33 @@ class NameGrid {
 export class Localities {
   private readonly cities = new NameGrid();
   private readonly zips = new NameGrid();
+  private readonly counties = new NameGrid();
   /** The first three digits of each ZIP code, which name a region. */
   private readonly zipRegions = new Set<string>();
   private readonly towns = new Set<string>();
+  private readonly neighbourhoods = new Set<string>();
   private readonly states = new Set<string>();
 
-  add({ cities, zips, towns, states }: GeoNames): void {
+  add({ cities, zips, counties, towns, neighbourhoods, states }: GeoNames): void {
     this.cities.add(cities);
     this.zips.add(zips);
+    this.counties.add(counties);
     zips.forEach(([zip]) => this.zipRegions.add(zip.slice(0, 3)));
     towns.forEach((town) => this.towns.add(town));
+    neighbourhoods.forEach((name) => this.neighbourhoods.add(name));
     states.forEach((state) => this.states.add(state));
   }
 
   hasCity(name: string): boolean {
-    return this.cities.names.has(name);
+    return this.cities.cellCounts.has(name);
   }
 
   /** The city of the map that this names, perhaps misspelled. */
   cityMeantBy(typed: string): string | undefined {
     if (this.hasCity(typed)) return typed;
-    const [meant, rival] = [...this.cities.names].filter((name) => typingErrors(typed, name) <= 1);
+    const [meant, rival] = [...this.cities.cellCounts.keys()].filter(
+      (name) => typingErrors(typed, name) <= 1,
+    );
     return rival ? undefined : meant;
   }
 
@@ -80,22 +88,34 @@ export class Localities {
     if (zip && point.zip) return zip === point.zip;
     if (state && this.states.size > 0 && !this.states.has(state)) return false;
     if (zip) {
-      const nearby = this.zips.around(point, ZIP_REACH_CELLS);
+      const nearby = this.zips.around(point, NEXT_DOOR_CELLS);
       if (nearby.has(zip)) return !city || !point.city || city === point.city;
       if (this.zipRegions.size > 0 && !this.zipRegions.has(zip.slice(0, 3))) return false;
-      if (!city) return this.zips.names.size === 0;
+      if (!city) return this.zips.cellCounts.size === 0;
     }
     return !city || this.isInCity(city, point);
   }
 
   private isInCity(city: string, point: AddressPointRow): boolean {
     if (point.city) return city === point.city;
+    if (this.cities.cellCounts.size === 0) return true;
     const nearby = this.cities.around(point, CITY_REACH_CELLS);
-    // Neighbourhoods overlap, but a house belongs to the town that is nearest, if one is near.
-    if (!this.towns.has(city)) return nearby.has(city) || this.cities.names.size === 0;
     const towns = [...nearby].filter(([name]) => this.towns.has(name));
-    if (towns.length === 0) return this.cities.around(point, COUNTRY_REACH_CELLS).has(city);
-    const distance = nearby.get(city) ?? Infinity;
-    return towns.every(([, away]) => away >= distance);
+    if (this.towns.has(city)) {
+      // Neighbourhoods overlap, but a house belongs to the town that is nearest, if one is near.
+      if (towns.length === 0) return this.cities.around(point, COUNTRY_REACH_CELLS).has(city);
+      const distance = nearby.get(city) ?? Infinity;
+      return towns.every(([, away]) => away >= distance);
+    }
+    // Where there are no towns, people write the county: Queens, or Arlington.
+    if (towns.length === 0 && this.counties.around(point, NEXT_DOOR_CELLS).has(city)) return true;
+    const trusted = [...nearby.keys()].filter((name) => !this.isStray(name));
+    return trusted.length > 0 ? trusted.includes(city) : nearby.has(city);
+  }
+
+  /** A city that only an address or two name may be a mapper's mistake. */
+  private isStray(city: string): boolean {
+    const isMarked = this.towns.has(city) || this.neighbourhoods.has(city);
+    return !isMarked && (this.cities.cellCounts.get(city) ?? 0) <= STRAY_CELLS;
   }
 }

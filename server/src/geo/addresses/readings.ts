@@ -2,7 +2,7 @@
 // every way to divide the words is tried against the names that the district really has.
 import { addressParts } from './addressParts';
 import type { Gazetteer } from './gazetteer';
-import type { Locality } from './localities';
+import type { Localities, Locality } from './localities';
 import {
   hasDigit,
   houseNumberKey,
@@ -18,7 +18,8 @@ const MAX_STREET_WORDS = 8;
 /** "12 B", "12 1/2", "88 49" or "W204 N11498". */
 const NUMBER_ENDING = /^([a-z]\d*|\d\/\d|\d{2,3}[a-z]?)$/;
 const PART_OF_HOUSE =
-  /^(apt|unit|#|bsmt|basement|rear|front|frnt|back|upper|uppr|lower|lowr|upstairs|downstairs|ph)$/;
+  /^(apt|unit|#|bsmt|basement|rear|front|frnt|back|upper|uppr|lower|lowr|upstairs|downstairs|ph|left|right|side|door|level|garage|pvt|private|house)$/;
+const PLACE_PREFIX = /^(upper|lower)$/;
 /** After these, a number or a letter names the road. */
 const NUMBERED_ROAD = /\b(rd|hwy)( \d+)?$/;
 const BRANCH_OF_ROAD = /^(business|bus|alternate|alt)$/;
@@ -40,13 +41,20 @@ export const pointKey = (number: string, street: string) => `${number}|${street}
 const mayEndStreet = (word: Word) =>
   isStreetType(word) || isDirection(word) || hasDigit(word) || BRANCH_OF_ROAD.test(word.spelled);
 
+/** In "45th Ave, N.E." it does. In "Main St, West Burton" the direction begins the city. */
+const endsStreetAfterComma = (word: Word, next?: Word) =>
+  isDirection(word) && (word.standard.length === 2 || next?.part !== word.part);
+
 function divisions(words: Word[]): Division[] {
   const numberLengths = NUMBER_ENDING.test(words[1]?.spelled ?? '') ? [1, 2] : [1];
   return numberLengths.flatMap((start) => {
     const number = houseNumberKey(words.slice(0, start));
     return words
       .slice(start, start + MAX_STREET_WORDS)
-      .filter((word) => word.part === words[start]?.part || isDirection(word))
+      .filter(
+        (word, at) =>
+          word.part === words[start]?.part || endsStreetAfterComma(word, words[start + at + 1]),
+      )
       .map((last) => words.indexOf(last) + 1)
       .map((end) => ({ number, street: words.slice(start, end), rest: words.slice(end) }));
   });
@@ -59,17 +67,32 @@ function isBareUnit(word: Word, street: Word[]): boolean {
   return /^[a-z]?\d{0,4}$/.test(word.spelled) && !isDirection(word) && !namesRoad;
 }
 
+function splitState(words: Word[], localities: Localities): [before: Word[], state: string] {
+  const at = words.findIndex((_, from) => stateCode(keyOf(words.slice(from))));
+  // Port Washington is in no state of that name.
+  if (at < 0 || localities.hasCity(keyOf(words))) return [words, ''];
+  return [words.slice(0, at), stateCode(keyOf(words.slice(at)))];
+}
+
+function withoutBareUnit({ street, rest }: Division, localities: Localities): Word[] {
+  const place = rest.find((word) => !isBareUnit(word, street));
+  if (!place) return [];
+  // Upper Darby is not upstairs in Darby.
+  const beginsPlace = (word: Word, at: number) =>
+    word === place ||
+    localities.hasCity(keyOf(splitState(rest.slice(at), localities)[0])) ||
+    (PLACE_PREFIX.test(word.spelled) && word.part === place.part && word.part !== street[0]?.part);
+  return rest.slice(rest.findIndex(beginsPlace));
+}
+
 /** The city and state after the street, or null if those words may be more of the street. */
-function localityAfter({ street, rest: all }: Division, { localities }: Gazetteer) {
-  const streetEnd = street.at(-1);
-  const first = all.find((word) => !isBareUnit(word, street));
+function localityAfter(division: Division, { localities }: Gazetteer) {
+  const { street } = division;
+  const place = withoutBareUnit(division, localities);
+  const [streetEnd, first] = [street.at(-1), place[0]];
   if (!streetEnd || !first) return { city: '', state: '' };
 
-  const rest = all.slice(all.indexOf(first));
-  // Port Washington is in no state of that name.
-  if (localities.hasCity(keyOf(rest))) return { city: keyOf(rest), state: '' };
-  const stateAt = rest.findIndex((_, at) => stateCode(keyOf(rest.slice(at))));
-  const state = stateAt < 0 ? '' : stateCode(keyOf(rest.splice(stateAt)));
+  const [rest, state] = splitState(place, localities);
   // A building's name may stand between the street and the city, if commas set it apart.
   const isSetApart = first.part !== streetEnd.part;
   const city = isSetApart ? rest.filter(({ part }) => part === rest.at(-1)?.part) : rest;

@@ -46,6 +46,10 @@ const PHRASES: [RegExp, string][] = [
   [/\bmlk\b/g, 'martin luther king'],
   [/\bmc +/g, 'mc'],
   [/&/g, ' and '],
+  // "N.Y." at the end, "50 th", "50thSt" and "109Ave".
+  [/\b([a-z])\. ?([a-z])\W*$/, '$1$2'],
+  [/(\d) (nd|th)\b(?= [a-z])/g, '$1$2'],
+  [/\d(st|nd|rd|th)(?=st|ave|pl|rd|dr)|\d(?=[a-z]{3})/g, '$& '],
 ];
 
 export const ORDINAL = /^0*(\d+)(st|nd|rd|th)$/;

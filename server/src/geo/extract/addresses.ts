@@ -21,12 +21,13 @@ export function addressOf({ tags, middle }: Shape): AddressPoint | null {
 /** The extract's address points. Its roads and places go into the book by name. */
 export function* addressRows(shapes: Iterable<Shape>, book: AddressBook) {
   for (const shape of shapes) {
-    const { name, place = '', 'tiger:zip_left': zip } = shape.tags;
+    const { name, place = '', 'tiger:zip_left': zip, 'tiger:county': county } = shape.tags;
     const isTown = TOWN.test(place);
     if (name && (isTown || PART_OF_TOWN.test(place))) book.notePlace(name, shape.middle, isTown);
     // A street with no houses on the map still exists, so it is no misspelling of another.
     if (name && isRoad(shape)) book.noteStreet(name);
     if (zip) book.noteZip(zip, shape.middle);
+    if (county) book.noteCounty(county, shape.middle);
     const address = addressOf(shape);
     if (address) yield* book.rowsFor(address);
   }

@@ -6,7 +6,7 @@ import { isRing, joinWays, polygonsOf } from './rings';
 
 const TAG_KEYS = [
   ...['name', 'type', 'highway', 'building', 'place', 'natural', 'waterway', 'landuse'],
-  ...['leisure', 'amenity', 'tiger:zip_left'],
+  ...['leisure', 'amenity', 'tiger:zip_left', 'tiger:county'],
   ...['housenumber', 'street', 'unit', 'city', 'state', 'postcode'].map((part) => `addr:${part}`),
 ];
 
