@@ -15,12 +15,4 @@ export const authQueries = (db: Tables): AuthQueries => ({
   },
 
   holdAllowance: async (ifNew) => (await db.allowances.first({ id: ifNew.id })) ?? ifNew,
-
-  async addCodeTries(id, tries) {
-    const code = await db.codes.first({ id, triesLeft: { gte: -tries } });
-    if (!code) return undefined;
-    const { triesLeft } = code;
-    const [changed] = await db.codes.update({ id, triesLeft }, { triesLeft: triesLeft + tries });
-    return changed ?? this.addCodeTries(id, tries);
-  },
 });

@@ -1,7 +1,7 @@
 import { refuse, type PasswordChange } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
 import { write } from '../writing/write';
-import { guessesFrom, tryPassword } from './guessing';
+import { guessesFrom, markFamiliar, tryGuess, type Source } from './guessing';
 import { hashNewPassword } from './passwords';
 
 const wrongPassword = () =>
@@ -12,11 +12,12 @@ export async function changePassword(
   context: Context,
   caller: Caller,
   { currentPassword, password }: PasswordChange,
+  source: Source,
 ): Promise<void> {
   const { id, email } = caller.user;
   const user = await context.store.scoped(caller.scope).users.first({ id });
-  const allowances = [guessesFrom(email, caller.sessionId)];
-  const matches = await tryPassword(context, allowances, user?.passwordHash, currentPassword);
+  const allowances = [guessesFrom('password', email, caller.sessionId)];
+  const matches = await tryGuess(context, allowances, user?.passwordHash, currentPassword);
   if (!user || !matches) throw wrongPassword();
 
   const passwordHash = await hashNewPassword(password, email);
@@ -30,4 +31,5 @@ export async function changePassword(
     await db.codes.remove({ id });
     audit({ action: 'user.change_password', recordId: id });
   });
+  await markFamiliar(context, { email, passwordHash }, source);
 }

@@ -42,5 +42,5 @@ function privateCookie(baseName: string, lifetimeMs: number) {
 
 export const refreshCookie = privateCookie('porchlight_refresh', LIFETIMES.session);
 
-/** Marks a device on which a mailed code was entered. It opens nothing by itself. */
+/** Marks a device that someone has signed in on. It opens nothing by itself. */
 export const deviceCookie = privateCookie('porchlight_device', LIFETIMES.familiarSource);

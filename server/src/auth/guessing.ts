@@ -1,71 +1,83 @@
-// Slows the guessing of one account's password. Counts are kept by the address typed, whether or
-// not it has an account, and never by network alone: a whole school shares one.
-import { countOf, refuse } from '@porchlight/domain';
+// Slows the guessing of one account's password or mailed code. Counts are kept by the address typed,
+// whether or not it has an account, and never by network alone: a whole school shares one.
+import { refuse } from '@porchlight/domain';
 import type { Context } from '../context';
+import { TooSoon } from '../http/tooSoon';
 import { EVERY_DISTRICT } from '../store/types';
 import { keyOf, spend, type Allowance } from './allowances';
-import { after, LIFETIMES, RATES, SECOND } from './limits';
+import { after, LIFETIMES, RATES } from './limits';
 import { secretMatches } from './passwords';
+
+type Secret = keyof typeof RATES.guesses;
 
 /** Where a guess comes from. */
 export interface Source {
   network: string;
   /** Something that only one device holds. */
-  deviceKey?: string;
+  deviceKey: string;
 }
 
-/** From now on, strangers' guesses do not count against this network or device. */
-export function markFamiliar(context: Context, email: string, place: string): Promise<void> {
+/** An address without an account has no hash. */
+interface Target {
+  email: string;
+  passwordHash?: string | null;
+}
+
+// Tied to the password, so that a new one also forgets the places of whoever knew the old.
+const familiarKey = ({ passwordHash }: Target, place: string) => keyOf(passwordHash ?? '', place);
+
+/** From now on, guesses made elsewhere do not count against this device or its network. */
+export function markFamiliar(context: Context, user: Target, source: Source): Promise<void> {
   const expiresAt = after(context.now(), LIFETIMES.familiarSource);
+  const ids = [source.deviceKey, source.network].map((place) => familiarKey(user, place));
   const { familiarSources } = context.store.scoped(EVERY_DISTRICT);
-  return familiarSources.save([{ id: keyOf(email, place), expiresAt }]);
+  return familiarSources.save(ids.map((id) => ({ id, expiresAt })));
 }
 
-export const guessesFrom = (email: string, place: string): Allowance => ({
-  id: keyOf(email, place),
-  ...RATES.guessesFromOneSource,
+const tooManyWrong = (secret: Secret) => (waitMs: number) =>
+  new TooSoon(`Too many wrong ${secret}s.`, waitMs);
+
+export const guessesFrom = (secret: Secret, email: string, place: string): Allowance => ({
+  id: keyOf(secret, email, place),
+  ...RATES.guesses[secret].fromOneSource,
+  refusal: tooManyWrong(secret),
 });
 
-const guessesFromStrangers = (email: string): Allowance => ({
-  id: keyOf('strangers', email),
-  ...RATES.guessesFromStrangers,
-});
-
-export async function guessesAllowed(context: Context, email: string, source: Source) {
+export async function guessesAllowed(
+  context: Context,
+  secret: Secret,
+  target: Target,
+  { deviceKey, network }: Source,
+): Promise<Allowance[]> {
   const { familiarSources } = context.store.scoped(EVERY_DISTRICT);
-  const { network, deviceKey } = source;
-  for (const place of deviceKey ? [deviceKey, network] : [network]) {
-    const own = guessesFrom(email, place);
-    if (await familiarSources.first({ id: own.id, expiresAt: { gt: context.now() } })) return [own];
+  const from = (place: string) => guessesFrom(secret, target.email, place);
+  for (const place of [deviceKey, network]) {
+    const mark = { id: familiarKey(target, place), expiresAt: { gt: context.now() } };
+    if (await familiarSources.first(mark)) return [from(place)];
   }
-  return [guessesFrom(email, network), guessesFromStrangers(email)];
+  return [from(network), { ...from('strangers'), ...RATES.guesses[secret].fromStrangers }];
 }
 
-/** For someone who has just proved that the mailbox is theirs: they can sign in at once. */
-export async function trustAfresh(context: Context, email: string, source: Required<Source>) {
-  await markFamiliar(context, email, source.network);
-  await markFamiliar(context, email, source.deviceKey);
-  const { id } = guessesFrom(email, source.network);
-  await context.store.scoped(EVERY_DISTRICT).allowances.remove({ id });
-}
+export const wrongCode = () =>
+  refuse.invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
 
-async function spendOrRefuse(context: Context, allowances: Allowance[], cost: 0 | 1) {
-  const waitMs = await spend(context, allowances, cost);
-  if (waitMs === 0) return;
-  const wait = countOf(Math.ceil(waitMs / SECOND), 'second');
-  throw refuse.tooOften(`Too many wrong passwords. Try again in ${wait}, or reset your password.`);
-}
+/** Refill it with each new code. */
+export const triesAtCode = (email: string): Allowance => ({
+  id: keyOf('tries', email),
+  ...RATES.triesAtOneCode,
+  refusal: wrongCode,
+});
 
-/** Only a wrong password is counted. */
-export async function tryPassword(
+/** Only a wrong guess is counted. */
+export async function tryGuess(
   context: Context,
   allowances: Allowance[],
-  passwordHash: string | null | undefined,
-  password: string,
+  hash: string | null | undefined,
+  guess: string,
 ): Promise<boolean> {
-  await spendOrRefuse(context, allowances, 0);
-  const matches = await secretMatches(passwordHash, password);
+  await spend(context, allowances, 0);
+  const matches = await secretMatches(hash, guess);
   // Asked again, so that of many guesses sent at once only the first few learn their verdict.
-  await spendOrRefuse(context, allowances, matches ? 0 : 1);
+  await spend(context, allowances, matches ? 0 : 1);
   return matches;
 }

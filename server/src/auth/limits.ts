@@ -3,7 +3,8 @@ import type { Instant } from '@porchlight/domain';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
-export const DAY = 24 * 60 * MINUTE;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 export const LIFETIMES = {
   accessToken: 15 * MINUTE,
@@ -12,7 +13,8 @@ export const LIFETIMES = {
   resetCode: 10 * MINUTE,
   invitation: 7 * DAY,
   unsentMail: 3 * DAY,
-  familiarSource: 180 * DAY,
+  // Longer than a session, so that a device is still known when it has to sign in again.
+  familiarSource: 365 * DAY,
 };
 
 /** `burst` at once, and then one more each time that `refillMs` has passed. */
@@ -22,13 +24,20 @@ export interface Rate {
 }
 
 export const RATES = {
-  guessesFromOneSource: { burst: 8, refillMs: MINUTE },
-  // It refills faster than one source can spend it, so a lone stranger never empties it.
-  guessesFromStrangers: { burst: 16, refillMs: 50 * SECOND },
-  codes: { burst: 5, refillMs: 30 * MINUTE },
-} satisfies Record<string, Rate>;
-
-export const TRIES_PER_CODE = 5;
+  // Strangers' allowance refills faster than one source's, so a lone stranger never empties it.
+  guesses: {
+    password: {
+      fromOneSource: { burst: 8, refillMs: MINUTE },
+      fromStrangers: { burst: 16, refillMs: 50 * SECOND },
+    },
+    code: {
+      fromOneSource: { burst: 10, refillMs: 4 * HOUR },
+      fromStrangers: { burst: 15, refillMs: 3 * HOUR },
+    },
+  },
+  triesAtOneCode: { burst: 5, refillMs: DAY },
+  newCodes: { burst: 5, refillMs: 30 * MINUTE },
+};
 
 export const after = (start: Instant, ms: number): Instant =>
   new Date(Date.parse(start) + ms).toISOString();

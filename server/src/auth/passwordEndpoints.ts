@@ -6,10 +6,8 @@ import {
 } from '@porchlight/domain';
 import { endpoint } from '../http/endpoint';
 import { changePassword } from './changePassword';
-import { deviceCookie } from './cookies';
 import { checkCode, confirmReset, requestReset } from './reset';
-import { deviceKeyOf, networkOf } from './source';
-import { randomToken } from './tokens';
+import { withSource } from './source';
 
 export const passwordEndpoints = [
   endpoint({
@@ -31,7 +29,7 @@ export const passwordEndpoints = [
     access: 'public',
     body: resetCodeSchema,
     status: 204,
-    handle: ({ context, body }) => checkCode(context, body.email, body.code),
+    handle: (call) => withSource(call, (source) => checkCode(call.context, call.body, source)),
   }),
   endpoint({
     method: 'POST',
@@ -40,13 +38,7 @@ export const passwordEndpoints = [
     access: 'public',
     body: resetSchema,
     status: 204,
-    async handle(call) {
-      const { context, body, request } = call;
-      const mark = randomToken();
-      const source = { network: networkOf(request.ip), deviceKey: deviceKeyOf(mark) };
-      await confirmReset(context, body, source);
-      deviceCookie(call).set(mark);
-    },
+    handle: (call) => withSource(call, (source) => confirmReset(call.context, call.body, source)),
   }),
   endpoint({
     method: 'POST',
@@ -55,6 +47,7 @@ export const passwordEndpoints = [
     access: 'staff',
     body: passwordChangeSchema,
     status: 204,
-    handle: ({ context, caller, body }) => changePassword(context, caller, body),
+    handle: (call) =>
+      withSource(call, (source) => changePassword(call.context, call.caller, call.body, source)),
   }),
 ];

@@ -1,12 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { refuse, type ResetConfirmation } from '@porchlight/domain';
+import type { ResetConfirmation } from '@porchlight/domain';
 import { scopeOf, type Context } from '../context';
+import { TooSoon } from '../http/tooSoon';
 import { queueCode, sendDueMail } from '../mail/outbox';
 import { write } from '../writing/write';
-import { keyOf, spend } from './allowances';
-import { trustAfresh, type Source } from './guessing';
+import { keyOf, refill, spend } from './allowances';
+import {
+  guessesAllowed,
+  guessesFrom,
+  markFamiliar,
+  triesAtCode,
+  tryGuess,
+  wrongCode,
+  type Source,
+} from './guessing';
 import { RATES } from './limits';
-import { hashNewPassword, secretMatches } from './passwords';
+import { hashNewPassword } from './passwords';
 import { findActiveUser } from './signIn';
 
 // A real account costs a few more queries. Waiting far longer than they take hides them.
@@ -17,10 +26,21 @@ function atEvenPace<Result>(work: Promise<Result>): Promise<Result> {
   return work.finally(() => floor);
 }
 
+/** Counted apart by who asks, so that a stranger cannot stop a coordinator's invitations. */
+export async function allowNewCode(
+  context: Context,
+  email: string,
+  asker: 'anyone' | 'coordinator',
+) {
+  const refusal = (waitMs: number) => new TooSoon('Several codes have just gone out.', waitMs);
+  await spend(context, [{ id: keyOf(asker, email), ...RATES.newCodes, refusal }], 1);
+  await refill(context, triesAtCode(email));
+}
+
 async function queueReset(context: Context, email: string) {
-  const waitMs = await spend(context, [{ id: keyOf('codes', email), ...RATES.codes }], 1);
+  await allowNewCode(context, email, 'anyone');
   const user = await findActiveUser(context, email);
-  if (!user || waitMs > 0) return undefined;
+  if (!user) return undefined;
   await context.store.transaction((scoped) =>
     queueCode(scoped(scopeOf(user)), user, context.now()),
   );
@@ -29,41 +49,37 @@ async function queueReset(context: Context, email: string) {
 
 /** Past the limit nothing is sent, and the last code stays good. */
 export async function requestReset(context: Context, email: string): Promise<void> {
-  const user = await atEvenPace(queueReset(context, email));
+  const user = await atEvenPace(queueReset(context, email)).catch((error: unknown) => {
+    if (!(error instanceof TooSoon)) throw error;
+  });
   if (user) setImmediate(() => sendDueMail(context, user.id));
 }
 
-/** The try is taken before the code is compared, so guesses sent at once gain nothing. */
-async function takeTry(context: Context, email: string) {
+type CodeGuess = Omit<ResetConfirmation, 'password'>;
+
+async function matchCode(context: Context, { email, code }: CodeGuess, source: Source) {
   const user = await findActiveUser(context, email);
-  if (!user) return undefined;
-  const { auth } = context.store.scoped(scopeOf(user)).queries;
-  const code = await auth.addCodeTries(user.id, -1);
-  return code && code.expiresAt > context.now() ? { user, hash: code.hash } : undefined;
-}
-
-const wrongCode = () =>
-  refuse.invalid({ code: 'That code is wrong or has expired. Check it, or ask for a new one.' });
-
-async function matchCode(context: Context, email: string, code: string) {
-  const tried = await takeTry(context, email);
-  if (!(await secretMatches(tried?.hash, code)) || !tried) throw wrongCode();
-  await context.store.scoped(scopeOf(tried.user)).queries.auth.addCodeTries(tried.user.id, 1);
-  return tried;
+  const live = { expiresAt: { gt: context.now() } };
+  const sent =
+    user && (await context.store.scoped(scopeOf(user)).codes.first({ id: user.id, ...live }));
+  const allowances = await guessesAllowed(context, 'code', user ?? { email }, source);
+  const matches = await tryGuess(context, [...allowances, triesAtCode(email)], sent?.hash, code);
+  if (!sent || !matches) throw wrongCode();
+  return { user, hash: sent.hash };
 }
 
 /** Refuses a wrong code and leaves a right one unspent, so that the app can ask for it first. */
-export async function checkCode(context: Context, email: string, code: string): Promise<void> {
-  await atEvenPace(matchCode(context, email, code));
+export async function checkCode(context: Context, guess: CodeGuess, source: Source): Promise<void> {
+  await atEvenPace(matchCode(context, guess, source));
 }
 
 export async function confirmReset(
   context: Context,
   { email, code, password }: ResetConfirmation,
-  source: Required<Source>,
+  source: Source,
 ): Promise<void> {
   // The code first: judging a password holds up the whole process, so a stranger cannot ask for it.
-  const { user, hash } = await atEvenPace(matchCode(context, email, code));
+  const { user, hash } = await atEvenPace(matchCode(context, { email, code }, source));
   const passwordHash = await hashNewPassword(password, email);
   await write(context, { user, scope: scopeOf(user) }, async ({ db, audit }) => {
     if ((await db.codes.remove({ id: user.id, hash })) === 0) throw wrongCode();
@@ -72,5 +88,8 @@ export async function confirmReset(
     const action = user.passwordHash ? 'user.reset_password' : 'user.accept_invitation';
     audit({ action, recordId: user.id });
   });
-  await trustAfresh(context, email, source);
+  // They have proved that the mailbox is theirs, so they can sign in at once.
+  await markFamiliar(context, { email, passwordHash }, source);
+  await refill(context, guessesFrom('password', email, source.deviceKey));
+  await refill(context, guessesFrom('password', email, source.network));
 }

@@ -35,7 +35,6 @@ export interface CodeRow {
   id: string;
   /** Null until its mail is written. */
   hash: string | null;
-  triesLeft: number;
   expiresAt: Instant;
 }
 

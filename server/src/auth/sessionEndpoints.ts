@@ -6,7 +6,7 @@ import { assertOwnSite, refreshCookie, type Exchange } from './cookies';
 import { listDevices, signOutDevice } from './devices';
 import { findSession, refreshSession, signOut, type IssuedTokens } from './sessions';
 import { signIn } from './signIn';
-import { deviceName, sourceOf } from './source';
+import { deviceName, withSource } from './source';
 
 function withCookie(exchange: Exchange, { refreshToken, ...rest }: IssuedTokens): SessionTokens {
   refreshCookie(exchange).set(refreshToken);
@@ -24,8 +24,10 @@ export const sessionEndpoints = [
       const { context, body, request } = call;
       if (body.cookie) assertOwnSite(call);
       const device = deviceName(request.headers['user-agent']);
-      const tokens = await signIn(context, body, sourceOf(call), device);
-      return body.cookie ? withCookie(call, tokens) : tokens;
+      return withSource(call, async (source) => {
+        const tokens = await signIn(context, body, source, device);
+        return body.cookie ? withCookie(call, tokens) : tokens;
+      });
     },
   }),
   endpoint({

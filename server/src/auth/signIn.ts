@@ -1,7 +1,7 @@
 import { refuse, type Credentials } from '@porchlight/domain';
 import type { Context } from '../context';
 import { EVERY_DISTRICT } from '../store/types';
-import { guessesAllowed, markFamiliar, tryPassword, type Source } from './guessing';
+import { guessesAllowed, markFamiliar, tryGuess, type Source } from './guessing';
 import { startSession, type IssuedTokens } from './sessions';
 
 const wrongCredentials = () =>
@@ -19,11 +19,11 @@ export async function signIn(
   source: Source,
   device: string,
 ): Promise<IssuedTokens> {
-  const allowances = await guessesAllowed(context, email, source);
   const user = await findActiveUser(context, email);
-  const matches = await tryPassword(context, allowances, user?.passwordHash, password);
+  const allowances = await guessesAllowed(context, 'password', user ?? { email }, source);
+  const matches = await tryGuess(context, allowances, user?.passwordHash, password);
   if (!user || !matches) throw wrongCredentials();
-  await markFamiliar(context, email, source.network);
+  await markFamiliar(context, user, source);
 
   const { districtId, id, passwordHash } = user;
   return context.store.transaction(async (scoped) => {

@@ -3,6 +3,7 @@ import Bowser from 'bowser';
 import ipaddr from 'ipaddr.js';
 import { deviceCookie, type Exchange } from './cookies';
 import type { Source } from './guessing';
+import { randomToken } from './tokens';
 
 // The phone app's requests carry only the name of the system's HTTP library.
 const PHONE_APPS: [RegExp, string][] = [
@@ -19,15 +20,23 @@ export function deviceName(userAgent = ''): string {
 }
 
 /** One IPv6 customer has a whole /64 to pick addresses from. */
-export function networkOf(ip: string): string {
+function networkOf(ip: string): string {
   if (!ipaddr.isValid(ip)) return 'unknown';
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
-/** The prefix keeps a made-up cookie from passing for a familiar network. */
-export const deviceKeyOf = (cookie: string) => `device ${cookie}`;
-
-export function sourceOf(exchange: Exchange): Source {
-  const cookie = deviceCookie(exchange).read();
-  return { network: networkOf(exchange.request.ip), deviceKey: cookie && deviceKeyOf(cookie) };
+/** Once `prove` has succeeded, the device keeps the cookie by which it was known. */
+export async function withSource<Result>(
+  exchange: Exchange,
+  prove: (source: Source) => Promise<Result>,
+): Promise<Result> {
+  const cookie = deviceCookie(exchange);
+  const mark = cookie.read() || randomToken();
+  // The prefix keeps a made-up cookie from passing for a familiar network.
+  const result = await prove({
+    network: networkOf(exchange.request.ip),
+    deviceKey: `device ${mark}`,
+  });
+  cookie.set(mark);
+  return result;
 }

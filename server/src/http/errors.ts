@@ -1,6 +1,7 @@
 import { Refusal, refuse } from '@porchlight/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { API_HEADERS } from './browserSafety';
+import { TooSoon } from './tooSoon';
 
 // PostgreSQL's classes for a lost connection and a shutdown, and the network's own codes: a
 // restarting container takes its name and its address with it.
@@ -35,6 +36,7 @@ export function answerError(
 ): void {
   const { status, body, current } = asRefusal(error);
   if (status >= 500) request.log.error({ err: error });
+  if (error instanceof TooSoon) reply.header('retry-after', error.waitSeconds);
   void reply
     .code(status)
     .type('application/json')

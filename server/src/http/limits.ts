@@ -10,8 +10,9 @@ const PER_USER = 30_000;
 const PER_USER_WHEN_COSTLY = 300;
 
 const COSTLY = /^\/(exports|reports)\/|^\/geo\/(legs|matrix)$|\.pdf$/;
-// Polling these costs no more than checking a limit would.
-const UNLIMITED = ['GET /health', 'GET /sync'];
+// Polling costs no more than checking a limit would. A limit on refreshing would let one stranger
+// cut off every signed-in device behind the same address.
+const UNLIMITED = ['GET /health', 'GET /sync', 'POST /auth/refresh'];
 
 export function rateLimitFor(method: string, url: string, isPublic: boolean) {
   if (UNLIMITED.includes(`${method} ${url}`)) return false;

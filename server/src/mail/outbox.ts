@@ -2,7 +2,7 @@
 // waits in the database as plain text, and a mail held up by an outage still has its full lifetime.
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, type Instant, type User } from '@porchlight/domain';
-import { after, LIFETIMES, MINUTE, msBetween, SECOND, TRIES_PER_CODE } from '../auth/limits';
+import { after, LIFETIMES, MINUTE, msBetween, SECOND } from '../auth/limits';
 import { hashSecret } from '../auth/passwords';
 import type { OutboxRow } from '../auth/rows';
 import type { CoreContext } from '../context';
@@ -18,7 +18,7 @@ const retryDelay = (waitedMs: number) => Math.min(2 * SECOND + waitedMs / 4, 5 *
 /** Ends the user's last code and owes them another. Call it inside a transaction. */
 export async function queueCode(db: Db, { districtId, id }: User, now: Instant): Promise<void> {
   const expiresAt = after(now, LIFETIMES.unsentMail);
-  await db.codes.save([{ districtId, id, hash: null, triesLeft: TRIES_PER_CODE, expiresAt }]);
+  await db.codes.save([{ districtId, id, hash: null, expiresAt }]);
   await db.outbox.save([{ districtId, id, queuedAt: now, dueAt: now }]);
 }
 

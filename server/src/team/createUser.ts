@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal, refuse, type Invitation, type User } from '@porchlight/domain';
+import { refill } from '../auth/allowances';
+import { triesAtCode } from '../auth/guessing';
 import { hashNewPassword } from '../auth/passwords';
 import type { Context } from '../context';
 import { queueCode } from '../mail/outbox';
@@ -25,6 +27,8 @@ export async function createUser(
 ): Promise<User> {
   const passwordHash = password === undefined ? null : await hashNewPassword(password, email);
   const inUse = await context.store.scoped(EVERY_DISTRICT).users.first({ email });
+  // Tries are counted before an address has an account, and must not cost it its invitation.
+  if (!inUse) await refill(context, triesAtCode(email));
   return write(context, { user: invitedBy, scope: { districtId } }, async ({ db, now, audit }) => {
     const sameEmail = await db.users.first({ email });
     if (sameEmail?.id === id) return toUser(sameEmail);

@@ -7,8 +7,7 @@ import {
 import type { Invitation, User, UserEdit } from '@porchlight/domain';
 import { editMany } from '../assignments/bulk';
 import { getActiveAdvocate } from '../assignments/service';
-import { keyOf, spend } from '../auth/allowances';
-import { RATES } from '../auth/limits';
+import { allowNewCode } from '../auth/reset';
 import type { Caller, Context } from '../context';
 import { queueCode, sendDueMail } from '../mail/outbox';
 import type { Tables } from '../store/types';
@@ -38,9 +37,7 @@ export async function resendInvitation(context: Context, caller: Caller, id: str
       : 'Reactivate them first.';
     throw refuse.conflict('not_invited', message, toUser(user));
   }
-  if ((await spend(context, [{ id: keyOf('invitations', user.email), ...RATES.codes }], 1)) > 0) {
-    throw refuse.tooOften('Several invitations have just gone out. Try again in half an hour.');
-  }
+  await allowNewCode(context, user.email, 'coordinator');
   await write(context, caller, async ({ db, now, audit }) => {
     await queueCode(db, user, now);
     audit({ action: 'user.invite', recordId: id });

@@ -34,10 +34,12 @@ onBothStores('the team', (server) => {
       overdueCount: 0,
     });
 
-    server.clock.aheadMs = 8 * DAY;
-    expect((await accept(person.email, code)).status).toBe(422);
+    const { email: latecomer } = await ok(coordinator.post('/users', newcomer()));
+    const lateCode = await takeCode(server.mails, latecomer);
     server.clock.aheadMs = 6 * DAY;
     expect((await accept(person.email, code)).status).toBe(204);
+    server.clock.aheadMs = 8 * DAY;
+    expect((await accept(latecomer, lateCode)).status).toBe(422);
     server.clock.aheadMs = 0;
     expect((await signInAt(server.url, person.email, PASSWORD)).user).toEqual(first.body);
     expect((await memberOf(coordinator, person)).invited).toBe(false);

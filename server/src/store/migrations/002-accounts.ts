@@ -41,7 +41,6 @@ create table codes (
   "districtId" uuid not null,
   id uuid not null,
   hash text,
-  "triesLeft" integer not null,
   "expiresAt" timestamptz not null,
   primary key ("districtId", id),
   foreign key ("districtId", id) references users
