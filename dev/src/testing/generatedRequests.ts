@@ -1,5 +1,5 @@
-// Requests made from an OpenAPI operation: mostly well formed, so that they get past validation to
-// the code behind it, with awkward values mixed in at every level.
+// Requests made from an OpenAPI operation. Some are made up whole, with awkward values at every
+// level; the rest change one value in a call that works, and so reach the code behind its checks.
 import fc from 'fast-check';
 
 const AWKWARD_TEXT = [
@@ -113,32 +113,57 @@ function wellFormed(schema, name: string, ids: KnownIds) {
 export const valueFor = (schema, name: string, ids: KnownIds) =>
   mostly(wellFormed(schema, name, ids), anything);
 
-export function requestsFor(path: string, { parameters = [], requestBody }, ids: KnownIds) {
-  const inQuery = parameters.filter((parameter) => parameter.in === 'query');
-  const segments = path
-    .replace('/api', '')
+function withOneChange(sample, schema, name: string, ids: KnownIds) {
+  if (Array.isArray(sample) && sample.length > 0 && schema.items) {
+    return withOneChange(sample[0], schema.items, name, ids).map((item) => sample.with(0, item));
+  }
+  const fields = Object.entries(schema.properties ?? {});
+  if (!sample || fields.length === 0) return fc.oneof(wellFormed(schema, name, ids), anything);
+  return fc.oneof(
+    ...fields.map(([key, field]) =>
+      withOneChange(sample[key], field, key, ids).map((value) => ({ ...sample, [key]: value })),
+    ),
+  );
+}
+
+function pathFor(template: string, ids: KnownIds) {
+  const segments = template
     .split('/')
     .map((segment, index, all) =>
-      segment.startsWith('{')
+      segment.startsWith(':')
         ? mostly(idFor(all[index - 1], ids), fc.constantFrom('%', '%00', 'x'.repeat(500)))
         : fc.constant(segment),
     );
-  return fc
-    .record({
-      segments: fc.tuple(...segments),
-      query: objectOf(
-        inQuery.map(({ name, schema }) => [name, valueFor(schema, name, ids)]),
-        inQuery.filter(({ required }) => required).map(({ name }) => name),
-      ),
-      body: requestBody
-        ? valueFor(requestBody.content['application/json'].schema, '', ids)
-        : fc.constant(undefined),
-    })
-    .map(({ segments, query, body }) => {
-      const pairs = Object.entries(query).map(([name, value]) => [
-        name,
-        typeof value === 'string' ? value : JSON.stringify(value),
-      ]);
-      return { url: `${segments.join('/')}?${new URLSearchParams(pairs)}`, body };
-    });
+  return fc.tuple(...segments).map((parts) => parts.join('/'));
+}
+
+function asCall({ path, query, body }) {
+  const pairs = Object.entries(query ?? {}).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? value : JSON.stringify(value),
+  ]);
+  return [`${path}?${new URLSearchParams(pairs)}`, body];
+}
+
+/** Like each of the `samples`, a request is `[url, body]`. */
+export function requestsFor(template: string, { parameters = [], requestBody }, ids, samples) {
+  const inQuery = parameters.filter((parameter) => parameter.in === 'query');
+  const query = {
+    type: 'object',
+    properties: Object.fromEntries(inQuery.map(({ name, schema }) => [name, schema])),
+    required: inQuery.filter(({ required }) => required).map(({ name }) => name),
+  };
+  const body = requestBody?.content['application/json'].schema;
+  const madeUp = fc.record({
+    path: pathFor(template, ids),
+    query: wellFormed(query, '', ids),
+    body: body ? valueFor(body, '', ids) : fc.constant(undefined),
+  });
+  const changed = samples.map(([url, sent]) => {
+    const [path, search] = url.split('?');
+    const sample = { path, query: Object.fromEntries(new URLSearchParams(search)), body: sent };
+    if (!body && inQuery.length === 0) return fc.constant(sample);
+    return withOneChange(sample, { properties: body ? { body } : { query } }, '', ids);
+  });
+  return fc.oneof(madeUp, fc.oneof(...changed)).map(asCall);
 }

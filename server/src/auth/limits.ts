@@ -39,6 +39,9 @@ export const RATES = {
   newCodes: { burst: 5, refillMs: 30 * MINUTE },
 };
 
+// A real account costs a reset a few more queries. Waiting far longer than they take hides them.
+export const EVEN_REPLY_MS = 150;
+
 export const after = (start: Instant, ms: number): Instant =>
   new Date(Date.parse(start) + ms).toISOString();
 

@@ -14,12 +14,9 @@ import {
   wrongCode,
   type Source,
 } from './guessing';
-import { RATES } from './limits';
+import { EVEN_REPLY_MS, RATES } from './limits';
 import { hashNewPassword } from './passwords';
 import { findActiveUser } from './signIn';
-
-// A real account costs a few more queries. Waiting far longer than they take hides them.
-const EVEN_REPLY_MS = 150;
 
 function atEvenPace<Result>(work: Promise<Result>): Promise<Result> {
   const floor = sleep(EVEN_REPLY_MS);

@@ -1,66 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import { noAnswer, newEmail, ok } from '@porchlight/dev/testing';
+import { ok } from '@porchlight/dev/testing';
 import { ACCESS_RULES, PUBLIC_ROUTES } from '@porchlight/dev/testing/accessRules';
 import { onBothStores } from '@porchlight/dev/testing/onBothStores';
-import { townAddresses, writeTown } from '@porchlight/dev/town/index';
-import { flatten } from '@porchlight/domain';
+import { oneOfEverything, oneTile } from '@porchlight/dev/testing/oneOfEverything';
 import { expect, test } from 'vitest';
 import { endpoints } from '../features';
-import { importMap } from '../geo/importMap';
-import { describeMap } from '../geo/maps';
 
 const SECRET = 'Hushhush';
 // Shared by design: the feed's position, and the hours at which families answer.
 const DISTRICT_WIDE = ['cursor', 'answerTimes'];
-
-/** One of every kind of record for this advocate, with `word` in all their personal values. */
-async function casework(district, advocate, word) {
-  const { coordinator } = district;
-  const { cursor } = await ok(advocate.get('/sync'));
-  const student = await district.addStudent({ lastName: word, address: `1 ${word} Street` });
-  const assign = () =>
-    district.assign({ studentId: student.id, advocateId: advocate.id, referralReason: word });
-  const [visit, tried, closed] = [await assign(), await assign(), await assign()];
-  const route = await district.addRoute([visit, tried], {
-    by: advocate,
-    started: true,
-    name: word,
-  });
-  const draft = await district.addRoute([], { by: advocate, name: word });
-  const [attempt, lateNote, proposal] = [randomUUID(), randomUUID(), randomUUID()];
-  await ok(district.edit(closed, { status: 'pending_closed', closeNote: `${word} has moved` }));
-  await ok(
-    advocate.post('/sync', {
-      changes: [
-        {
-          id: attempt,
-          entity: 'attempt',
-          payload: noAnswer({ assignmentId: tried.id, routeId: route.id, notes: word }),
-        },
-        {
-          id: lateNote,
-          entity: 'attempt',
-          payload: noAnswer({ assignmentId: closed.id, notes: word }),
-        },
-        {
-          id: proposal,
-          entity: 'proposal',
-          payload: { assignmentId: visit.id, address: `2 ${word} Street` },
-        },
-      ],
-    }),
-  );
-  const invited = await ok(
-    coordinator.post('/users', { name: word, email: newEmail('invited'), role: 'advocate' }),
-  );
-  const {
-    items: [session],
-  } = await ok(advocate.get('/auth/sessions'));
-  const records = { advocate, student, visit, tried, closed, route, draft, invited, session };
-  const ids = Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id]));
-  const { studentNumber, address } = student;
-  return { ...ids, attempt, lateNote, proposal, cursor, studentNumber, address };
-}
 
 async function storedState({ context }, districtId, ids) {
   const db = context.store.scoped({ districtId });
@@ -90,11 +37,11 @@ onBothStores('access', (server) => {
     const [home, away] = await Promise.all([server.addDistrict(), server.addDistrict()]);
     const colleague = await home.addUser('advocate');
     const [target, theirs] = await Promise.all([
-      casework(home, home.advocate, SECRET),
-      casework(away, away.advocate, 'Away'),
+      oneOfEverything(home, home.advocate, SECRET),
+      oneOfEverything(away, away.advocate, 'Away'),
     ]);
     const outsiders = [
-      [colleague, await casework(home, colleague, 'Nextdoor')],
+      [colleague, await oneOfEverything(home, colleague, 'Nextdoor')],
       [away.advocate, theirs],
       [away.coordinator, theirs],
     ];
@@ -102,13 +49,7 @@ onBothStores('access', (server) => {
   }
 
   async function withMap(world) {
-    const { context } = server;
-    await importMap(context, world.home.id, await writeTown(context.settings.dataDir));
-    const { id } = await describeMap(context, world.home.id);
-    const [x, y] = Object.values(flatten(townAddresses()[0])).map((part) =>
-      Math.floor(part * 2 ** 10),
-    );
-    world.target.tile = { map: id, z: 10, x, y };
+    world.target.tile = await oneTile(server.context, world.home.id);
     return world;
   }
   let worldForReading;
@@ -130,7 +71,7 @@ onBothStores('access', (server) => {
     );
     const readAll = () => Promise.all(reads.map((read) => read()));
     const before = await readAll();
-    await casework(home, await home.addUser('advocate'), SECRET);
+    await oneOfEverything(home, await home.addUser('advocate'), SECRET);
     expect(await readAll()).toEqual(before);
   });
 
