@@ -44,12 +44,17 @@ export async function loadBatchRecords(
   const assignmentIds = unique(named.flatMap((records) => records.assignmentIds));
   const assignments = byId(await findAssignments(db, { id: { in: assignmentIds } }));
 
-  const holding = byId(
-    await db.routes.find({
+  const revisedIds = changes.flatMap(({ entity, payload }) =>
+    entity === 'revision' ? payload.assignmentId : [],
+  );
+  const holding = byId([
+    ...(await db.routes.find({
       assignmentIds: { overlaps: assignmentIds },
       state: { not: 'completed' },
-    }),
-  );
+    })),
+    // A correction reaches the mileage of a completed route too.
+    ...(await db.routes.find({ assignmentIds: { overlaps: revisedIds }, state: 'completed' })),
+  ]);
   const routeIds = unique(named.flatMap(({ routeId }) => routeId ?? []));
   const others = await db.routes.find({ id: { in: routeIds.filter((id) => !holding.has(id)) } });
   const routes = byId(await toRoutes(db, [...holding.values(), ...others]));
