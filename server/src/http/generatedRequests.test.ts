@@ -72,11 +72,13 @@ onBothStores('generated requests', (server) => {
       coordinator: [coordinator],
     }[access];
     const verb = method.toLowerCase();
-    const statuses = [];
+    const statuses = new Map();
     async function send(caller, [path, body]) {
+      const key = JSON.stringify([caller, path, body]);
+      if (method === 'GET' && statuses.has(key)) return;
       const reply = await callers[caller][verb](path, body);
       expectNoFault(reply);
-      statuses.push(reply.status);
+      statuses.set(key, reply.status);
       const { version } = reply.body.current ?? {};
       if (reply.body.error?.code === 'version_conflict' && version !== body.version) {
         await send(caller, [path, { ...body, version }]);
@@ -89,7 +91,7 @@ onBothStores('generated requests', (server) => {
     await fc.assert(fc.asyncProperty(fc.nat(callers.length - 1), requests, send), RUNS);
     // Last, since it may use its record up.
     await send(0, samples[0]);
-    expect(Math.min(...statuses)).toBeLessThan(300);
+    expect(Math.min(...statuses.values())).toBeLessThan(300);
   });
 
   test('no queued change can sink its batch', async () => {
