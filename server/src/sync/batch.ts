@@ -5,7 +5,6 @@ import {
   CLOCK_TOLERANCE_MS,
   recordsNamedBy,
   Refusal,
-  unique,
   UUID_PATTERN,
   validateChange,
 } from '@porchlight/domain';
@@ -18,10 +17,10 @@ import type {
   NewChange,
 } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
-import type { Hearing } from './hearing';
+import { submit } from './groupCommit';
 import { judge } from './judge';
 import type { ReceiptRow } from './rows';
-import { hear, type Petition } from './sitting';
+import type { Turn } from './turn';
 
 type Verdict = Pick<ReceiptRow, 'status' | 'error' | 'routeId' | 'version'>;
 
@@ -51,37 +50,22 @@ function asUuid(id: string, userId: string): string {
   );
 }
 
-async function locateStops(context: Context, districtId: string, changes: Change[]) {
-  const stops = changes.flatMap(({ payload }) => ('stops' in payload ? payload.stops : []));
-  const addresses = unique(stops.flatMap(({ address }) => address || []));
-  const points = addresses.length > 0 ? await context.geo.locate(districtId, addresses) : [];
-  return (address: string) => points[addresses.indexOf(address)] ?? null;
-}
-
-async function submit<Result>(context: Context, petition: Omit<Petition<Result>, 'locate'>) {
-  const { districtId } = petition.user;
-  const locate = await locateStops(context, districtId, petition.changes);
-  const ruling = await hear(context, { ...petition, locate });
-  await context.geo.addRoadLegs(districtId, ruling.routeIds);
-  return ruling;
-}
-
 export async function applyNow(context: Context, caller: Caller, asked: NewChange[]) {
   const changes = asked.map((change) => ({ ...change, id: randomUUID() }));
-  function decide(hearing: Hearing) {
-    const refusal = orRefusal(() => changes.forEach((change) => judge(hearing, change)));
+  function decide(turn: Turn) {
+    const refusal = orRefusal(() => changes.forEach((change) => judge(turn, change)));
     // Throwing here rolls back, and a late note must outlast the refusal that made it.
-    if (refusal && hearing.changedLateNotes.size === 0) throw refusal;
+    if (refusal && turn.changedLateNotes.size === 0) throw refusal;
     return refusal;
   }
   const { result } = await submit(context, { user: caller.user, changes, receiptIds: [], decide });
   if (result) throw result;
 }
 
-function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
+function verdictOn(turn: Turn, change: Change | Refusal): Verdict {
   if (change instanceof Refusal)
     return { status: change.status, error: change.body, routeId: null, version: null };
-  const { work } = hearing;
+  const { work } = turn;
   const { routeId } = recordsNamedBy(change);
   const route = () => (routeId ? work.routes.get(routeId) : undefined);
   const before = route();
@@ -89,8 +73,8 @@ function verdictOn(hearing: Hearing, change: Change | Refusal): Verdict {
   // device has never seen.
   const isBlind =
     change.entity === 'addedStops' && before && !work.isCurrent(change.payload, before);
-  const refusal = orRefusal(() => judge(hearing, change));
-  if (refusal instanceof Refusal) return verdictOn(hearing, refusal);
+  const refusal = orRefusal(() => judge(turn, change));
+  if (refusal instanceof Refusal) return verdictOn(turn, refusal);
   const version = isBlind ? null : (route()?.version ?? null);
   return { status: SUCCESS[change.entity] ?? 200, error: null, routeId, version };
 }
@@ -111,10 +95,10 @@ export async function applyQueued(
 
   const receiptIds = [...checked.map(({ id }) => id), ...earlierIds];
 
-  function decide(hearing: Hearing): ChangeResult[] {
-    const { now } = hearing.work;
-    const { receipts } = hearing.records;
-    Object.assign(hearing.work, {
+  function decide(turn: Turn): ChangeResult[] {
+    const { now } = turn.work;
+    const { receipts } = turn.records;
+    Object.assign(turn.work, {
       queued: true,
       clockIsOff: !(Math.abs(Date.parse(sentAt ?? now) - Date.parse(now)) <= CLOCK_TOLERANCE_MS),
       isCurrent({ version, after }, route) {
@@ -124,8 +108,8 @@ export async function applyQueued(
     } satisfies Partial<ChangeContext>);
 
     return checked.map(({ id, sentId, change }) => {
-      const receipt = receipts.get(id) ?? { ...owner, id, ...verdictOn(hearing, change) };
-      if (!receipts.has(id)) hearing.issued.push(receipt);
+      const receipt = receipts.get(id) ?? { ...owner, id, ...verdictOn(turn, change) };
+      if (!receipts.has(id)) turn.issued.push(receipt);
       receipts.set(id, receipt);
       return { id: sentId, status: receipt.status, ...(receipt.error && { error: receipt.error }) };
     });

@@ -1,4 +1,4 @@
-// A sitting reads all that it needs up front and writes what changed at the end, so its cost in
+// A group reads all that it needs up front and writes what changed at the end, so its cost in
 // queries does not grow with the number of changes.
 import { byId, recordsNamedBy, unique } from '@porchlight/domain';
 import type { Change, WorkingSet } from '@porchlight/domain';
@@ -10,7 +10,7 @@ import type { Tables } from '../store/types';
 import { saveStudents } from '../students/save';
 import type { AnyWriting } from '../writing/write';
 import type { ReceiptRow } from './rows';
-import type { Petition } from './sitting';
+import type { Submission } from './groupCommit';
 
 export type BatchRecords = Awaited<ReturnType<typeof loadBatchRecords>>;
 
@@ -37,9 +37,9 @@ async function pastStudents(
 
 export async function loadBatchRecords(
   db: Tables,
-  petitions: Pick<Petition, 'user' | 'changes' | 'receiptIds'>[],
+  submissions: Pick<Submission, 'user' | 'changes' | 'receiptIds'>[],
 ) {
-  const changes = petitions.flatMap((petition) => petition.changes);
+  const changes = submissions.flatMap((submission) => submission.changes);
   const named = changes.map(recordsNamedBy);
   const assignmentIds = unique(named.flatMap((records) => records.assignmentIds));
   const assignments = byId(await findAssignments(db, { id: { in: assignmentIds } }));
@@ -59,15 +59,15 @@ export async function loadBatchRecords(
   const others = await db.routes.find({ id: { in: routeIds.filter((id) => !holding.has(id)) } });
   const routes = byId(await toRoutes(db, [...holding.values(), ...others]));
 
-  const users = { in: petitions.map(({ user }) => user.id) };
-  const unheldIds = petitions.flatMap((petition) =>
-    petition.changes
+  const users = { in: submissions.map(({ user }) => user.id) };
+  const unheldIds = submissions.flatMap((submission) =>
+    submission.changes
       .map(recordsNamedBy)
       .flatMap((records) => records.assignmentIds.concat(records.routeId ?? []))
-      .filter((id) => (assignments.get(id) ?? routes.get(id))?.advocateId !== petition.user.id),
+      .filter((id) => (assignments.get(id) ?? routes.get(id))?.advocateId !== submission.user.id),
   );
   const removals = await db.removals.find({ advocateId: users, id: { in: unheldIds } });
-  const receiptIds = petitions.flatMap((petition) => petition.receiptIds);
+  const receiptIds = submissions.flatMap((submission) => submission.receiptIds);
 
   const outcomes = changes.filter((change) => change.entity === 'attempt');
   const attemptIds = [

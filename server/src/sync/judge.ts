@@ -12,16 +12,16 @@ import {
 } from '@porchlight/domain';
 import type { Attempt, Change, ChangeContext, PlacedAttempt } from '@porchlight/domain';
 import { auditOfChange } from './changeAudit';
-import type { Hearing } from './hearing';
+import type { Turn } from './turn';
 
-const lateNoteWith = ({ records, changedLateNotes }: Hearing, id: string) =>
+const lateNoteWith = ({ records, changedLateNotes }: Turn, id: string) =>
   changedLateNotes.get(id) ?? records.lateNotes.get(id);
 
 const hasEverSaid = ({ notes, revisions }: Attempt, text: string) =>
   notes === text || revisions.some(({ before }) => before.notes === text);
 
 /** A repeat that changes nothing leaves no second entry in the audit log. */
-function applyAndAudit({ work, entries }: Hearing, change: Change): void {
+function applyAndAudit({ work, entries }: Turn, change: Change): void {
   const { routeId, assignmentIds } = recordsNamedBy(change);
   const named = () => [
     routeId && work.routes.get(routeId),
@@ -35,8 +35,8 @@ function applyAndAudit({ work, entries }: Hearing, change: Change): void {
 }
 
 /** Keeps a refused outcome for a coordinator, and returns the refusal that its author should get. */
-function setAside(hearing: Hearing, input: PlacedAttempt, refusal: Refusal): Refusal {
-  const { entries, records, work, changedLateNotes } = hearing;
+function setAside(turn: Turn, input: PlacedAttempt, refusal: Refusal): Refusal {
+  const { entries, records, work, changedLateNotes } = turn;
   const { id, assignmentId } = input;
   const held = records.assignments.get(assignmentId) ?? records.removals.get(assignmentId);
   if (!held?.studentId) {
@@ -81,11 +81,11 @@ function keepCorrections(work: ChangeContext, reentry: Change<'attempt'>, note: 
   work.assignments.set(assignment.id, { ...assignment, attempts });
 }
 
-function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
-  const { records, work, changedLateNotes } = hearing;
+function judgeOutcome(turn: Turn, change: Change<'attempt'>): void {
+  const { records, work, changedLateNotes } = turn;
   const input = { ...change.payload, id: change.payload.id ?? change.id };
   const recorded = records.attempts.get(input.id);
-  const lateNote = lateNoteWith(hearing, input.id);
+  const lateNote = lateNoteWith(turn, input.id);
   const author = (recorded ?? lateNote?.attempt)?.createdBy ?? work.user.id;
   const isElsewhere = recorded && !lateNote && recorded.assignmentId !== input.assignmentId;
   if (author !== work.user.id || isElsewhere) {
@@ -99,10 +99,10 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
   if (recorded) return;
 
   try {
-    applyAndAudit(hearing, change);
+    applyAndAudit(turn, change);
   } catch (error) {
     const isLate = error instanceof Refusal && error.status === 409 && !lateNote;
-    throw isLate ? setAside(hearing, input, error) : error;
+    throw isLate ? setAside(turn, input, error) : error;
   }
   records.attempts.set(input.id, { ...newAttempt(input, work), districtId: work.user.districtId });
   if (!lateNote) return;
@@ -111,14 +111,14 @@ function judgeOutcome(hearing: Hearing, change: Change<'attempt'>): void {
 }
 
 /** A correction follows its attempt into the late notes, so that nobody files withdrawn words. */
-function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
-  const { entries, records, work, changedLateNotes } = hearing;
+function judgeCorrection(turn: Turn, change: Change<'revision'>): void {
+  const { entries, records, work, changedLateNotes } = turn;
   const input = identifiedRevision(change.payload, change.id);
-  const note = lateNoteWith(hearing, input.attemptId);
+  const note = lateNoteWith(turn, input.attemptId);
   const attempt = records.attempts.get(input.attemptId) ?? note?.attempt;
   if (attempt?.revisions.some(({ id, by }) => id === input.id && by === work.user.id)) return;
   if (!note || note.state === 'filed' || note.attempt.createdBy !== work.user.id) {
-    return applyAndAudit(hearing, change);
+    return applyAndAudit(turn, change);
   }
   if (note.attempt.voided) throw refuse.conflict('voided', 'This attempt was voided.');
   changedLateNotes.set(note.id, { ...note, attempt: revisedAttempt(note.attempt, input, work) });
@@ -126,16 +126,16 @@ function judgeCorrection(hearing: Hearing, change: Change<'revision'>): void {
   entries.push({ ...auditOfChange(work, change), recordId, studentId });
 }
 
-/** Applies the change to the hearing's working set, or throws a Refusal. */
-export function judge(hearing: Hearing, change: Change): void {
-  if (change.entity === 'attempt') return judgeOutcome(hearing, change);
-  if (change.entity === 'revision' && hearing.work.queued) return judgeCorrection(hearing, change);
-  const { records, work } = hearing;
+/** Applies the change to the turn's working set, or throws a Refusal. */
+export function judge(turn: Turn, change: Change): void {
+  if (change.entity === 'attempt') return judgeOutcome(turn, change);
+  if (change.entity === 'revision' && turn.work.queued) return judgeCorrection(turn, change);
+  const { records, work } = turn;
   if (change.entity === 'route') {
     const id = change.payload.id ?? change.id;
     if (records.foreignRouteIds.has(id) || records.removals.has(id)) throw refuse.idTaken();
   }
   // Their other device has deleted it already.
   const isGone = change.entity === 'routeDeletion' && records.removals.has(change.payload.routeId);
-  if (!(isGone && work.queued)) applyAndAudit(hearing, change);
+  if (!(isGone && work.queued)) applyAndAudit(turn, change);
 }

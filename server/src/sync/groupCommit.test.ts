@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { authenticate } from '../auth/authenticate';
 import { applyNow, applyQueued } from './batch';
 
-onBothStores('requests that are heard together', (server) => {
+onBothStores('requests that are committed together', (server) => {
   test('each keeps to its own scope, author and verdict', async () => {
     const { context } = server;
     const district = await server.addDistrict();

@@ -1,5 +1,5 @@
-// One caller's turn in a sitting. It works on copies that hold only what the caller may see, and
-// they replace the sitting's records once the turn has succeeded.
+// One caller's turn in a group. It works on copies that hold only what the caller may see, and
+// they replace the group's records once the turn has succeeded.
 import { byId, putStudent, type ChangeContext } from '@porchlight/domain';
 import { scopeOf } from '../context';
 import type { LateNoteRow } from '../review/rows';
@@ -8,14 +8,13 @@ import type { AuditEntry } from '../writing/audit';
 import type { AnyWriting } from '../writing/write';
 import type { BatchRecords } from './batchRecords';
 import type { ReceiptRow } from './rows';
-import type { Petition } from './sitting';
 
-export type Hearing = ReturnType<typeof openHearing>;
+export type Turn = ReturnType<typeof openTurn>;
 
-export function openHearing(
+export function openTurn(
   { now, timeZone }: AnyWriting,
   all: BatchRecords,
-  { user, locate }: Pick<Petition, 'user' | 'locate'>,
+  { user, locate }: Pick<ChangeContext, 'user' | 'locate'>,
 ) {
   const { advocateId } = scopeOf(user);
   const inScope = (record: { advocateId: string }) =>
@@ -50,8 +49,8 @@ export function openHearing(
   return { records, work, entries, issued, changedLateNotes: new Map<string, LateNoteRow>() };
 }
 
-export function closeHearing(writing: AnyWriting, all: BatchRecords, hearing: Hearing): void {
-  const { records, work, entries, issued, changedLateNotes } = hearing;
+export function closeTurn(writing: AnyWriting, all: BatchRecords, turn: Turn): void {
+  const { records, work, entries, issued, changedLateNotes } = turn;
   for (const [id, route] of work.routes) all.routes.set(id, route);
   for (const [id, route] of records.routes) {
     if (work.routes.has(id)) continue;
@@ -60,7 +59,7 @@ export function closeHearing(writing: AnyWriting, all: BatchRecords, hearing: He
   }
   for (const [id, assignment] of work.assignments) {
     all.assignments.set(id, assignment);
-    // The student may be on another petitioner's assignment too.
+    // The student may be on another submitter's assignment too.
     if (assignment.student !== records.assignments.get(id)?.student)
       putStudent(all, assignment.student);
   }
