@@ -65,7 +65,11 @@ export const feedRequestSchema = Joi.object<FeedRequest>({
 export const batchSchema = feedRequestSchema.append<BatchRequest>({
   changes: field
     .list(
-      Joi.object({ id: Joi.string().max(100).required(), entity: Joi.any(), payload: Joi.any() }),
+      Joi.object({
+        id: Joi.string().max(100).required(),
+        entity: Joi.any().description('Names the schema, in components, that its payload follows'),
+        payload: Joi.any(),
+      }),
       MAX_BATCH_LENGTH,
     )
     .label('A batch of changes')

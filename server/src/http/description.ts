@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import { PAYLOAD_SCHEMAS } from '@porchlight/domain';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import toJsonSchema from 'joi-to-json';
@@ -22,7 +23,15 @@ const REFUSAL = {
   },
 };
 
-const jsonSchemaOf = (schema: unknown) => schema && toJsonSchema(schema as Joi.Schema, 'open-api');
+// The converter writes two things that no value can meet: a pattern with its flag left in, and for
+// a conditional field a choice between two schemas that both allow anything.
+function mend(this: { type?: string }, keyword: string, value: unknown) {
+  if (keyword === 'pattern' && typeof value === 'string') return value.replace(/\/i$/, '');
+  return keyword === 'oneOf' && this.type ? undefined : value;
+}
+
+const jsonSchemaOf = (schema: unknown) =>
+  schema && JSON.parse(JSON.stringify(toJsonSchema(schema as Joi.Schema, 'open-api'), mend));
 
 /** Builds the OpenAPI description from the endpoints' own schemas, so that it cannot drift. */
 export async function describeApi(api: FastifyInstance): Promise<void> {
@@ -30,7 +39,12 @@ export async function describeApi(api: FastifyInstance): Promise<void> {
     stripBasePath: false,
     openapi: {
       info: { title: 'Porchlight', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+        schemas: Object.fromEntries(
+          Object.entries(PAYLOAD_SCHEMAS).map(([entity, schema]) => [entity, jsonSchemaOf(schema)]),
+        ),
+      },
     },
     transform({ schema, url, route }) {
       const { access, status = 200 } = route.config ?? {};
