@@ -75,6 +75,12 @@ test('create-user invites nobody until it knows the address to link to', async (
   expect(JSON.stringify(await ok(coordinator.get('/users')))).not.toContain(email);
 });
 
+test('create-district refuses what it would otherwise get wrong', async ({ production }) => {
+  const create = (args) => production.admin(`create-district ${args}`.split(' '));
+  await expect(create('--name Sample Unified --time-zone UTC')).rejects.toThrow('in quotes');
+  await expect(create('--name Sample --time-zone EST')).rejects.toThrow('such as America/Chicago');
+});
+
 test('no page can be framed or made to run another site’s script', async ({ production }) => {
   for (const path of ['/', '/team']) {
     const { headers } = await fetch(production.url + path);

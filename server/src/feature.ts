@@ -14,6 +14,7 @@ export interface AdminCommand {
   name: string;
   usage: string;
   options: ParseArgsConfig['options'];
+  takesFile?: boolean;
   /** The settings that it needs with these options, besides the database's. */
   needs?: (options: Record<string, unknown>) => SettingName[];
   /** Its result is printed as JSON. Progress goes to standard error. */

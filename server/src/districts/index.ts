@@ -8,9 +8,9 @@ const optionsSchema = Joi.object<{ name: string; 'time-zone': string }>({
   'time-zone': Joi.string()
     .label('--time-zone')
     .required()
-    // A bare offset would pass Intl, but PostgreSQL reads its sign the other way round.
+    // Intl would also take EST, which has no summer time, and an offset, which PostgreSQL reverses.
     .custom((timeZone: string, helpers) =>
-      /^[a-z]/i.test(timeZone) && isTimeZone(timeZone)
+      /\/|^UTC$/i.test(timeZone) && isTimeZone(timeZone)
         ? new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone
         : helpers.message({ custom: '{#label} must be a name such as America/Chicago' }),
     ),

@@ -10,7 +10,7 @@ import { openPostgresStore } from '../store/postgresStore';
 await runEntry(async () => {
   const [name, ...args] = process.argv.slice(2);
   const command = commands.find((candidate) => candidate.name === name);
-  if (!command) {
+  if (!command || args.includes('--help')) {
     const usages = commands.map((known) => `  npm run -s admin -- ${known.name} ${known.usage}`);
     throw new Error(['Usage:', ...usages].join('\n'));
   }
@@ -19,6 +19,9 @@ await runEntry(async () => {
     options: command.options,
     allowPositionals: true,
   });
+  if (positionals.length > 0 && !command.takesFile) {
+    throw new Error(`"${positionals[0]}" follows no option. Put a value with spaces in quotes.`);
+  }
   const settings = readSettings(process.env, ['DATABASE_URL', ...(command.needs?.(values) ?? [])]);
   const store = await openPostgresStore(settings.databaseUrl);
   const context = createContext({

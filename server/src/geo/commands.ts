@@ -27,6 +27,7 @@ function importCommand(
     name,
     usage,
     options: { district: { type: 'string' } },
+    takesFile: true,
     async run(context, options, [file, ...others]) {
       const { district } = validate(optionsSchema, options);
       if (!file || others.length > 0) throw new Error(`Give one file: ${name} ${usage}`);
