@@ -28,6 +28,7 @@ test.each([
 test.each([
   ['x7#kQp2', 0],
   ['1234567890123456', 1],
+  ['lanternslanterns', 1],
   ['abababababababab', 1],
   ['x7#kQp2m', 2],
   ['seven lanterns in a row', 3],
