@@ -5,7 +5,8 @@ import { TooSoon } from './tooSoon';
 
 // PostgreSQL's classes for a lost connection and a shutdown, and the network's own codes: a
 // restarting container takes its name and its address with it.
-const DATABASE_AWAY = /^(08|57P|53300|55000|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
+const DATABASE_AWAY =
+  /^(08|25P03|57P|53300|55000|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 // The driver raises these without a code.
 const CONNECTION_LOST = /^(Connection terminated|Client has encountered|timeout exceeded)/;
 const BROKEN_KEY = ['23503', '23505'];

@@ -19,8 +19,17 @@ const migrations = Object.fromEntries(
   ]),
 );
 
+/** Any other encoding refuses a note with an emoji in it. SQL_ASCII stores bytes as they come. */
+async function assertUnicode(db: Sql): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]?.server_encoding;
+  if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
+  throw new Error(`Its encoding is ${encoding}. Create it with encoding 'UTF8'.`);
+}
+
 /** Kysely holds an advisory lock throughout, so servers that start together take turns. */
 export async function migrate(db: Sql): Promise<void> {
+  await assertUnicode(db);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

@@ -1,4 +1,5 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
+import type { PoolConfig } from 'pg';
 import { authQueries } from '../auth/store';
 import { browsingQueries } from '../browsing/store';
 import { reportQueries } from '../reports/store';
@@ -25,13 +26,16 @@ const scopedOn = (db: Sql) => (scope: Scope) =>
   );
 
 /** Connects, and brings the database up to date. */
-export async function openPostgresStore(databaseUrl: string): Promise<Store> {
-  const db = new Kysely<Rows>({ dialect: new PostgresDialect({ pool: createPool(databaseUrl) }) });
+export async function openPostgresStore(databaseUrl: string, config?: PoolConfig): Promise<Store> {
+  const pool = createPool({ ...config, connectionString: databaseUrl });
+  const db = new Kysely<Rows>({ dialect: new PostgresDialect({ pool }) });
   try {
     await migrate(db);
   } catch (cause) {
     await db.destroy();
-    throw new Error(`The database at DATABASE_URL cannot be used. ${String(cause)}`, { cause });
+    // A name with several addresses, such as localhost, fails with an error that has no message.
+    const reason = String(cause instanceof AggregateError ? cause.errors[0] : cause);
+    throw new Error(`The database at DATABASE_URL cannot be used. ${reason}`, { cause });
   }
   return {
     scoped: scopedOn(db),

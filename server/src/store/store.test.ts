@@ -78,6 +78,18 @@ test('servers that start together migrate one database once', async () => {
   expect(await runSql(database.url, 'select from assignments')).toEqual([]);
 });
 
+test('a database that cannot hold every character is refused at the start', async () => {
+  const [latin, other] = await Promise.all([scratchDatabase(), scratchDatabase()]);
+  onTestFinished(() => Promise.all([latin.drop(), other.drop()]));
+  const name = new URL(latin.url).pathname.slice(1);
+  await latin.drop();
+  await runSql(
+    other.url,
+    `create database ${name} encoding 'LATIN1' locale 'C' template template0`,
+  );
+  await expect(openPostgresStore(latin.url)).rejects.toThrow(/DATABASE_URL.*LATIN1.*UTF8/);
+});
+
 test('the server answers 503 while its database is away, and carries on when it is back', async () => {
   const server = await startTestServer('postgres', { logTo: undefined });
   const other = await scratchDatabase();
