@@ -11,7 +11,7 @@ test('a job that fails is reported and run again', async () => {
   const [reportFault, fault] = [vi.fn(), new Error('away')];
   const run = vi.fn(async () => {}).mockRejectedValueOnce(fault);
   const stop = runJobs({ reportFault }, [{ name: 'pruning', everyMs: 1, run }]);
-  await vi.waitUntil(() => run.mock.calls.length > 1);
+  await new Promise((ranAgain) => run.mockImplementation(async () => ranAgain()));
   await stop();
   expect(reportFault.mock.calls).toEqual([[fault, 'pruning']]);
 });

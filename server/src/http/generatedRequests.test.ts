@@ -72,13 +72,15 @@ onBothStores('generated requests', (server) => {
       coordinator: [coordinator],
     }[access];
     const verb = method.toLowerCase();
-    const statuses = new Map();
+    const statuses = [];
+    const sent = new Set();
     async function send(caller, [path, body]) {
       const key = JSON.stringify([caller, path, body]);
-      if (method === 'GET' && statuses.has(key)) return;
+      if (method === 'GET' && sent.has(key)) return;
+      sent.add(key);
       const reply = await callers[caller][verb](path, body);
       expectNoFault(reply);
-      statuses.set(key, reply.status);
+      statuses.push(reply.status);
       const { version } = reply.body.current ?? {};
       if (reply.body.error?.code === 'version_conflict' && version !== body.version) {
         await send(caller, [path, { ...body, version }]);
@@ -91,7 +93,7 @@ onBothStores('generated requests', (server) => {
     await fc.assert(fc.asyncProperty(fc.nat(callers.length - 1), requests, send), RUNS);
     // Last, since it may use its record up.
     await send(0, samples[0]);
-    expect(Math.min(...statuses.values())).toBeLessThan(300);
+    expect(Math.min(...statuses)).toBeLessThan(300);
   });
 
   test('no queued change can sink its batch', async () => {
