@@ -30,6 +30,20 @@ test('finds the shortest order of a few stops, on one-way distances', () => {
   );
 });
 
+test('wastes no block on a grid of 49 corners, in whatever order they are listed', () => {
+  const others = [...Array(49).keys()].filter((corner) => corner !== 24);
+  const blocks = (from, to) =>
+    Math.abs((from % 7) - (to % 7)) + Math.abs(Math.floor(from / 7) - Math.floor(to / 7));
+  fc.assert(
+    fc.property(fc.shuffledSubarray(others, { minLength: 48 }), (stops) => {
+      const corners = [24, ...stops];
+      const meters = corners.map((from) => corners.map((to) => blocks(from, to)));
+      expect(tourLength(meters, planStopOrder(meters))).toBe(48);
+    }),
+    { seed: 3, numRuns: 20 },
+  );
+});
+
 test('gives every stop once from the start, the same each time, even where roads are missing', () => {
   const distance = fc.oneof(fc.double({ min: 0, max: 9000 }), fc.constantFrom(0, Infinity, null));
   fc.assert(

@@ -1,9 +1,8 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { Tour } from './tour';
 
 // A fixed count and seed, not a time limit, so that every device gives the same order.
-const SHAKE_UPS = 550;
+const SHAKE_UPS = 700;
 const SEED = 1;
 // The way to a shorter order often leads through slightly longer ones.
 const DETOUR_ALLOWED = 1.03;
@@ -35,15 +34,22 @@ function avoidableMeters(meters: number[][]): number[][] {
 }
 
 /** Puts three neighbouring stretches in the opposite order, which no single move undoes. */
-function shake(tour: Tour, draw: (from: number, to: number) => number): void {
+function shake(tour: Tour, meters: number[][], below: (limit: number) => number): void {
   const { order } = tour;
-  const cut = () => draw(1, order.length - 1);
+  const end = order.length - 1;
+  const legInto = (at: number) => (at === end ? Infinity : meters[order[at - 1]!]![order[at]!]!);
+  // The longer of two legs: those between neighbourhoods decide the shape of the drive.
+  function cut() {
+    const one = 1 + below(end);
+    const other = 1 + below(end);
+    return legInto(one) > legInto(other) ? one : other;
+  }
   const cuts = [cut(), cut(), cut(), cut()].sort((a, b) => a - b);
   const [a = 1, b, c, d] = cuts;
   const stretches = [order.slice(c, d), order.slice(b, c), order.slice(a, b)];
-  stretches[draw(0, 5)]?.reverse();
+  stretches[below(4)]?.reverse();
   tour.follow(order.slice(0, a).concat(...stretches, order.slice(d)), a - 1);
-  tour.shorten(cuts.flatMap((at) => order.slice(at - 1, at + 1)));
+  tour.shorten(cuts.map((at) => order[at - 1]!).concat(cuts.map((at) => order[at]!)));
 }
 
 /** `meters[i][j]` is the distance from i to j. Returns every index once, 0 (the start) first. */
@@ -58,12 +64,14 @@ export function planStopOrder(meters: number[][]): number[] {
   tour.shorten(tour.order);
 
   const random = xoroshiro128plus(SEED);
-  let best = { order: tour.order, length: tour.length };
+  const below = (limit: number) => (random.next() >>> 8) % limit;
+  let best = { order: tour.order, length: tour.length() };
   let kept = tour.order;
   for (let round = 0; round < SHAKE_UPS; round++) {
-    shake(tour, (from, to) => uniformInt(random, from, to));
-    if (tour.length < best.length) best = { order: tour.order, length: tour.length };
-    if (tour.length <= best.length * DETOUR_ALLOWED) kept = tour.order;
+    shake(tour, table, below);
+    const length = tour.length();
+    if (length < best.length) best = { order: tour.order, length };
+    if (length <= best.length * DETOUR_ALLOWED) kept = tour.order;
     else tour.follow(kept);
   }
   return best.order.slice(0, -1);
