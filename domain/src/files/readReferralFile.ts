@@ -14,6 +14,7 @@ import {
 import { columnUnder, spellings, STUDENT_NUMBER_HEADINGS } from './columns';
 import { readTable } from './readTable';
 import { MEGABYTE, noStudentColumn } from './refusals';
+import { studentNumberHeadings } from './systems';
 import type { FileLimits, Problem, Row } from './types';
 import { dateOrderOf, isAmbiguousDate, readDate, type DateOrder } from './writtenDates';
 
@@ -68,7 +69,7 @@ export async function readReferralFile(
     studentHeadings: STUDENT_NUMBER_HEADINGS,
     otherHeadings: Object.values(HEADINGS).flat(),
   });
-  const student = columnUnder(table, STUDENT_NUMBER_HEADINGS);
+  const student = columnUnder(table, studentNumberHeadings(table));
   if (!student) throw noStudentColumn();
   const columns = {
     type: columnUnder(table, HEADINGS.type),

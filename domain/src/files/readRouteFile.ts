@@ -5,6 +5,7 @@ import { inLineOrder, readRow, studentNumberIn, validRow, valueIn } from './cell
 import { columnUnder, spellings, STUDENT_NUMBER_HEADINGS } from './columns';
 import { readTextTable } from './readTable';
 import { MEGABYTE, noStudentColumn } from './refusals';
+import { studentNumberHeadings } from './systems';
 import type { FileLimits, Problem, Row } from './types';
 import { addressIn, PLACE_HEADINGS } from './writtenAddresses';
 
@@ -36,7 +37,7 @@ export function readRouteFile(bytes: Uint8Array): { rows: RouteFileRow[]; proble
     studentHeadings: STUDENT_NUMBER_HEADINGS,
     otherHeadings: [...VISIT_HEADINGS, ...ADDRESS_HEADINGS],
   });
-  const student = columnUnder(table, STUDENT_NUMBER_HEADINGS);
+  const student = columnUnder(table, studentNumberHeadings(table));
   if (!student) throw noStudentColumn();
   const visit = columnUnder(table, VISIT_HEADINGS);
   const address = {

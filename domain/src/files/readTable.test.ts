@@ -255,3 +255,14 @@ describe('a workbook', () => {
     await expect(readReferralFile(bytes.subarray(0, bytes.length / 2))).rejects.toThrow('damaged');
   });
 });
+
+test.each(['Student#,Student ID,School', 'StudentNumber,StudentID,SchoolCode'])(
+  'every reader takes the district’s number, not the school’s, from Aeries’s %s',
+  async (headings) => {
+    const bytes = Buffer.from(`${headings},Name,Grade\n7,1839,1,Sam Sample,3`);
+    const expected = [{ studentNumber: '1839' }];
+    expect((await readRosterFile(bytes)).students).toMatchObject(expected);
+    expect((await readReferralFile(bytes)).rows).toMatchObject(expected);
+    expect(readRouteFile(bytes).rows).toMatchObject(expected);
+  },
+);

@@ -10,6 +10,7 @@ export const ofTheHome = (parts: string) =>
   [
     'residence address',
     'residence',
+    'res',
     'physical',
     'home',
     'student',

@@ -12,9 +12,14 @@ const ofTheGuardian = of(
 const ofTheSecondGuardian = of(
   'guardian 2, parent/guardian 2, parent 2, second guardian, f1/g2, contact 2',
 );
-const FIRST_NAME = 'first name, frst name, first';
-const LAST_NAME = 'last name, last';
+const FIRST_NAME = 'first name, frst name, first, fn';
+const LAST_NAME = 'last name, last, ln';
 const PHONE = 'phone, phone number, pri phone, primary phone, cell phone, cell, mobile, home phone';
+const STREET_HEADINGS = ofTheHome(
+  'street address, address, street, address line 1, address 1, street 1, street name, full address, addr',
+);
+
+export const isMailingHeading = (heading = '') => heading.startsWith('mailing');
 
 const column = (label: string, ...headings: string[][]) => ({ label, headings: headings.flat() });
 
@@ -28,13 +33,14 @@ export const ROSTER_FIELDS = {
   school: column(
     'School',
     spellings(`school name, school, current school, campus name, campus, building name, building,
-      entity name, site name, site, school code, school number, school id, entity, org sourced ids`),
+      entity name, site name, site, school code, school number, school id, entity, org sourced ids,
+      primary org sourced id`),
   ),
   address: column(
     'Street address',
-    ofTheHome(
-      'street address, address, street, address line 1, address 1, street 1, street name, full address, addr',
-    ),
+    STREET_HEADINGS.filter((heading) => !isMailingHeading(heading)),
+    ['residence'],
+    STREET_HEADINGS.filter(isMailingHeading),
   ),
   houseNumber: column('House number', ofTheHome('street number, streetnum, house number')),
   streetDirection: column('Street direction', ofTheHome('street dir, street direction')),
@@ -54,7 +60,9 @@ export const ROSTER_FIELDS = {
     'Other phone',
     spellings('cell phone, mobile phone, cell, mobile, other phone, phone 2'),
   ),
-  relationship: column('Guardian relationship', ofTheGuardian('relationship'), ['relationship']),
+  relationship: column('Guardian relationship', ofTheGuardian('relationship, relation'), [
+    'relationship',
+  ]),
   contactType: column('Guardian or emergency contact', spellings('contact type')),
   doNotContact: column('Do not contact', spellings('do not contact, no contact, no contact order')),
   secondGuardianName: column('Second guardian name', ofTheSecondGuardian('name, full name, ')),

@@ -1,64 +1,47 @@
 import { countOf, unique } from '../common';
 import { cleanCell, quoted, readRow } from '../files/cells';
-import { columnsUnder, disagreement, spellings } from '../files/columns';
+import { columnsUnder, disagreement } from '../files/columns';
+import { rosterSystemOf, studentNumberHeadings } from '../files/systems';
 import type { Column, Table } from '../files/types';
-import { ROSTER_FIELDS, type ColumnMapping, type RosterField } from './fields';
+import { isMailingHeading, ROSTER_FIELDS, type ColumnMapping, type RosterField } from './fields';
 import { columnsFor, isStudentRow, schoolIn } from './rows';
 
 export const MAX_ROSTER_SCHOOLS = 1000;
 
 const ROWS_SAMPLED = 50;
+const YES_OR_NO = /^([01xyn]|yes|no|true|false)$/i;
 
 export const ROSTER_FIELD_NAMES = Object.keys(ROSTER_FIELDS) as RosterField[];
 
-/** The headings that give each system away. */
-const SYSTEMS = Object.entries({
-  Clever: spellings(
-    'student_street, student_zip, contact_type, contact_sis_id, contact_phone_type',
-  ),
-  PowerSchool: spellings('grade_level, schoolid, lastfirst, mailing_street, enroll_status, dcid'),
-  'Infinite Campus': spellings('addressLine1, householdPhone, homePrimaryLanguage, personID'),
-  Skyward: spellings('other id, stu first name, stu last name, entity'),
-  Aeries: spellings('schoolCode, residenceAddress, residenceAddressCity, parentGuardianName'),
-  OneRoster: spellings('sourcedId, orgSourcedIds, enabledUser, identifier'),
-});
-
-function likeliestSystem({ columns }: Table) {
-  const keys = columns.map(({ key }) => key);
-  return SYSTEMS.map(([name, headings]) => ({
-    name,
-    signs: headings.filter((heading) => keys.includes(heading)).length,
-  })).reduce((best, next) => (next.signs > best.signs ? next : best));
-}
-
-/** The student information system that made the file, if two headings or more point to one. */
-export function rosterSystemOf(table: Table): string | undefined {
-  const { name, signs } = likeliestSystem(table);
-  return signs > 1 ? name : undefined;
-}
+const firstValueIn = ({ rows }: Table, { index }: Column) =>
+  rows
+    .slice(0, ROWS_SAMPLED)
+    .map(({ cells }) => cleanCell(cells[index]))
+    .find(Boolean);
 
 function candidatesFor(table: Table, field: RosterField): Column[] {
-  const found = columnsUnder(table, [
-    // Aeries's StudentNumber starts again in each school. Its StudentID is the district's.
-    ...(field === 'studentNumber' && likeliestSystem(table).name === 'Aeries' ? ['studentid'] : []),
-    ...ROSTER_FIELDS[field].headings,
-  ]);
+  if (field === 'studentNumber') return columnsUnder(table, studentNumberHeadings(table));
+  const found = columnsUnder(table, ROSTER_FIELDS[field].headings);
   // Elsewhere "Role" can be a contact's, such as "Mother".
-  return field === 'role' && rosterSystemOf(table) !== 'OneRoster'
-    ? found.filter((role) =>
-        table.rows.some(({ cells }) => /^student$/i.test(cleanCell(cells[role.index]))),
-      )
+  if (field === 'role' && rosterSystemOf(table) !== 'OneRoster') {
+    return found.filter(({ index }) =>
+      table.rows.some(({ cells }) => /^student$/i.test(cleanCell(cells[index]))),
+    );
+  }
+  // In Infinite Campus, "guardian" says whether the row's contact is one.
+  return field === 'guardianName'
+    ? found.filter((column) => !YES_OR_NO.test(firstValueIn(table, column) ?? ''))
     : found;
 }
 
 /** Leaves a field out when no heading fits it, or when two columns that disagree do. */
 export function guessMapping(table: Table): ColumnMapping {
   const mapping: ColumnMapping = {};
-  const isMailing = (column?: Column) => Boolean(column?.key.startsWith('mailing'));
-  const usesMailing = isMailing(candidatesFor(table, 'address')[0]);
+  const usesMailing = isMailingHeading(candidatesFor(table, 'address')[0]?.key);
   for (const field of ROSTER_FIELD_NAMES) {
     const [column, rival] = candidatesFor(table, field);
-    if (column && !rival && (usesMailing || !isMailing(column))) mapping[field] = column.name;
+    if (column && !rival && (usesMailing || !isMailingHeading(column.key)))
+      mapping[field] = column.name;
   }
   const { fullName, ...withoutFullName } = mapping;
   return mapping.firstName && mapping.lastName ? withoutFullName : mapping;
@@ -94,15 +77,9 @@ export function mappingFault(table: Table, mapping: ColumnMapping): string | und
   }
 }
 
-/** The first value near the top of a column, by which a person can tell what it holds. */
-export function sampleOfColumn(
-  { columns, rows }: Table,
-  name: string | undefined,
-): string | undefined {
-  const at = columns.find((column) => column.name === name)?.index ?? -1;
-  const sample = rows
-    .slice(0, ROWS_SAMPLED)
-    .map(({ cells }) => cleanCell(cells[at]))
-    .find(Boolean);
+/** A value by which a person can tell what the column holds. */
+export function sampleOfColumn(table: Table, name: string | undefined): string | undefined {
+  const column = table.columns.find((one) => one.name === name);
+  const sample = column && firstValueIn(table, column);
   return sample && quoted(sample);
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { rosterSystemOf } from './mapping';
+import { rosterSystemOf } from '../files';
 import { readRosterFile, readRosterTable } from './readRosterFile';
 import { recallChoices, rememberChoices, schoolNameFor } from './settings';
 
@@ -93,6 +93,32 @@ test.each([
     'Student_id,School_code,Student_street,Student_zip',
     '9,101,9 Oak Ave,01970',
     { studentNumber: '11' },
+  ],
+  ['Aeries’s permanent ID', 'SchoolCode,PermanentID', '1,1839', { studentNumber: '1839' }],
+  [
+    'the residence in an Aeries query',
+    'Mailing Address,City,Zipcode,Residence,Res City,Res Zip',
+    'PO Box 4,Lynn,01901,9 Oak Ave,Salem,01970',
+    { address: '9 Oak Ave, Salem, 01970' },
+  ],
+  ['no name from a "guardian" that says yes or no', 'guardian', '1', { guardianName: '' }],
+  [
+    'a doctor as a contact, not the guardian',
+    'Contact_type,Contact_name',
+    'Doctor,Lee Sample',
+    { guardianName: '', contacts: [{ name: 'Lee Sample' }] },
+  ],
+  [
+    'a guardian who is also for emergencies',
+    'Contact_type,Contact_name',
+    'Emergency/Guardian,Lee Sample',
+    { guardianName: 'Lee Sample' },
+  ],
+  [
+    'no student as their own guardian',
+    'Contact name,relationship',
+    'Sam Sample,Self',
+    { guardianName: '' },
   ],
   [
     'a second address line that holds the city',

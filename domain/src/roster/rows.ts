@@ -34,6 +34,7 @@ const NO_NAME = /^(n\/a|\\N|[-–—?.]+)$/i;
 const NAME_SUFFIX = /^(?![^ ,]+, ?\w+$)([^,]+), ?(jr|sr|ii|iii|iv)\b/i;
 // Excel's plain CSV has "?" for each letter that Western European text lacks.
 const LOST_LETTER = /[a-z]\?|\?[a-z]/i;
+const NO_GUARDIAN = /^(?!.*(guardian|parent)).*(emergency|doctor|physician|dentist|\bother)/i;
 const SAYS_NO = /^(|n|no|f|false|0|off)$/i;
 
 export function columnsFor({ columns }: Table, mapping: ColumnMapping): Columns {
@@ -97,11 +98,13 @@ function peopleIn(row: Row, columns: Columns): Person[] {
   const phone = (field: RosterField) => digitsIn(row, columns[field], 'phone number');
   const nameOf = (who: 'guardian' | 'secondGuardian') =>
     value(`${who}Name`) || `${value(`${who}FirstName`)} ${value(`${who}LastName`)}`.trim();
+  // Infinite Campus lists each student among their own contacts.
+  const isSelf = /^self$/i.test(value('relationship'));
   // A row's own phones belong to the first person that it names.
-  const name = nameOf('guardian') || value('mother') || value('father');
+  const name = (!isSelf && nameOf('guardian')) || value('mother') || value('father');
   const marks = {
     doNotContact: !SAYS_NO.test(value('doNotContact')),
-    forEmergencies: /emergency/i.test(value('contactType')),
+    forEmergencies: NO_GUARDIAN.test(value('contactType')),
   };
   return [
     { ...person(name, phone('guardianPhone'), value('relationship')), ...marks },
