@@ -13,6 +13,10 @@ import { endpoints } from '../features';
 // The defences against guessing would only make these requests wait, or turn them away unread.
 vi.mock('../auth/allowances', async (real) => ({ ...(await real()), spend: async () => {} }));
 vi.mock('../auth/limits', async (real) => ({ ...(await real()), EVEN_REPLY_MS: 0 }));
+vi.mock('@node-rs/argon2', async (real) => {
+  const { hash, verify } = await real();
+  return { verify, hash: (secret) => hash(secret, { memoryCost: 8, timeCost: 1 }) };
+});
 
 const RUNS = {
   seed: Number(process.env.FUZZ_SEED ?? 1),
