@@ -202,7 +202,10 @@ onBothStores('roster import', (server) => {
 
 test('PostgreSQL learns the size of a new district from its import', async () => {
   const database = await scratchDatabase();
-  const [store, pool] = [await openPostgresStore(database.url), createPool(database.url)];
+  const [store, pool] = [
+    await openPostgresStore(database.url),
+    createPool({ connectionString: database.url }),
+  ];
   const server = await startTestServer('memory', { store });
   onTestFinished(async () => {
     await server.stop();
