@@ -39,7 +39,7 @@ export function MappingFields({ file: { table, mapping, fault }, onMap }: Mappin
             options={options}
             value={mapping[field]}
             onChange={(column) => onMap(field, column ?? '')}
-            className="min-w-36 flex-1 basis-2/5"
+            className="flex-1 basis-64"
           />
         ))}
       </View>

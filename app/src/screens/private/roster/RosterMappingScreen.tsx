@@ -1,13 +1,13 @@
 import { MAX_ROSTER_SCHOOLS } from '@porchlight/domain';
+import { useState } from 'react';
 import { Banner, Button } from '../../../components/common';
+import { LeaveGuard } from '../../../components/modals';
 import { MappingFields } from '../../../components/roster/MappingFields';
 import { RosterFileCard } from '../../../components/roster/RosterFileCard';
 import { SchoolNameFields } from '../../../components/roster/SchoolNameFields';
 import type { RosterFile, RosterFileChooser } from '../../../hooks/roster/useRosterFile';
 import { useOfflineReason } from '../../../hooks/useClient';
 import { DetailPage, PageScroll } from '../../../layouts';
-import { LeaveGuard } from '../../../components/modals';
-import { useState } from 'react';
 
 interface RosterMappingScreenProps {
   file: RosterFile;

@@ -3,6 +3,7 @@ import { Banner, Button } from '../../../components/common';
 import { RosterFileCard } from '../../../components/roster/RosterFileCard';
 import { RosterFindings } from '../../../components/roster/RosterFindings';
 import type { RosterFile } from '../../../hooks/roster/useRosterFile';
+import { useOfflineReason } from '../../../hooks/useClient';
 import { DetailPage, PageScroll } from '../../../layouts';
 
 interface RosterPreviewScreenProps {
@@ -17,6 +18,7 @@ interface RosterPreviewScreenProps {
 }
 
 function Footer({ summary: { counts }, failure, onImport, onDone }: RosterPreviewScreenProps) {
+  const offlineReason = useOfflineReason();
   const toSave = counts.new + counts.changed;
   if (toSave === 0) {
     return (
@@ -34,6 +36,7 @@ function Footer({ summary: { counts }, failure, onImport, onDone }: RosterPrevie
       />
       <Button
         label={failure ? 'Continue import' : `Import ${countOf(toSave, 'student')}`}
+        disabledBecause={offlineReason}
         onPress={onImport}
       />
     </>
