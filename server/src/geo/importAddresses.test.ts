@@ -43,6 +43,10 @@ const COUNTY = `lat,lon,number,street,unit,city,state,zip
 40.111,-90,20,State Street West,,Darby,IL,
 40.121,-90,21,State Street,,Darby,IL,
 40.131,-90,22,State Street,,Front Royal,IL,
+40.141,-90,23,IL-29,,Ashby,IL,61001
+40.151,-90,24,County Highway 29,,Ashby,IL,61001
+40.161,-90,25,Township Road 4,,Ashby,IL,61001
+40.171,-90,26,Northeast 45th Street,,Ashby,IL,61001
 40.801,-90,2,Harbor Way,,Port Washington,NY,11050
 40.901,-90,1,Harbor Way,,Dunmore,MA,2134`;
 
@@ -101,6 +105,11 @@ onBothStores('importing addresses', (server) => {
     ['12 N Elm St P.O. Box 44, Ashby', 40.001],
     ['32 45 th Ave', 40.013],
     ['32 45Ave', 40.013],
+    ['23 IL Route 29', 40.141],
+    ['23 State Hwy 29, Ashby, IL 61001', 40.141],
+    ['24 Co Hwy 29', 40.151],
+    ['25 Twp Rd 4', 40.161],
+    ['26 NE 45 St', 40.171],
     ['5Pike St', 40.031],
     ['21 State St Upper, Darby', 40.121],
     ['22 State St Front Royal IL', 40.131],
@@ -131,6 +140,7 @@ onBothStores('importing addresses', (server) => {
     ['5 Pike St, Ashby, OR', 'is in another state'],
     ['21 State St, Upper Darby, IL', 'is not upstairs in Darby'],
     ['20 State St, West Darby, IL', 'is not on State Street West'],
+    ['24 IL 29', 'is not on the county’s highway'],
     ['52 County Road 14', 'is on another road'],
     ['50 County Road 12 B', 'is on a branch of the road'],
     ['60 Hwy 80 Business 61001', 'is on the business loop'],

@@ -37,12 +37,21 @@ const STANDARD_FORMS = new Map([
   ...TENS.map((word, index) => [word.replace(/y$/, 'ieth'), `${index + 2}0`] as const),
 ]);
 
+/** "NC 54" or "IL Route 29" as the street. "NE 45" is no highway of Nebraska. */
+const STATE_HIGHWAY = new RegExp(
+  String.raw`(?<=^(\d\S* )?)(?!ne)(${states.map(({ abbreviation }) => abbreviation).join('|')})[ -](highway )?(?=\d{1,4}[a-z]?\b)`,
+  'i',
+);
+
 /** Phrases that are written in several ways. */
 const PHRASES: [RegExp, string][] = [
   [/\b(c\.?r|co\.? (rd|road))\b[. -]*(?=\d)/g, 'county road '],
+  [/\bco\.? (?=hwy|highway|route|rte)/g, 'county '],
   [/\b(f\.?m|farm[ -]to[ -]market)\b[. -]*((rd|road)[. ]+)?(?=\d)/g, 'fm road '],
   [/\b((u\.? ?s\.?|state) )?(highway|hwy|route|rte?)[. -]*(?=\d)/g, 'highway '],
   [/\b(u\.?s|s\.?r)[. -]+(?=\d)/g, 'highway '],
+  [STATE_HIGHWAY, 'highway '],
+  [/\btwp\b/g, 'township'],
   [/\bmlk\b/g, 'martin luther king'],
   [/\bmc +/g, 'mc'],
   [/&/g, ' and '],
