@@ -1,8 +1,8 @@
 import Joi from 'joi';
 import { assignmentFields, isFollowUpDue, isOverdue, statusField } from '../assignments';
 import type { Assignment, AssignmentStatus, AssignmentType } from '../assignments';
-import { field, searchWords, type PlainDate } from '../common';
-import { studentSearchText, type Student } from '../students';
+import { field, queryField, searchWords, type PlainDate } from '../common';
+import { studentFilterFields, studentSearchText, type Student } from '../students';
 
 export interface AssignmentFilters {
   year?: string;
@@ -20,16 +20,14 @@ export interface AssignmentFilters {
 }
 
 export const assignmentFilterFields = {
-  year: field.academicYear().empty(''),
-  type: assignmentFields.type.empty(''),
-  status: statusField.empty(''),
-  school: field.text(120).empty(''),
-  grade: Joi.number().integer().min(0).max(12).empty(''),
+  year: queryField.academicYear(),
+  type: queryField.choice(assignmentFields.type),
+  status: queryField.choice(statusField),
+  ...studentFilterFields,
   dueFrom: field.date().empty('').label('Due from'),
   dueTo: field.date().empty('').label('Due to'),
-  q: field.text(200).empty(''),
-  overdue: Joi.boolean().empty(''),
-  followUpDue: Joi.boolean().empty(''),
+  overdue: queryField.flag(),
+  followUpDue: queryField.flag(),
   advocateId: field.id().empty(''),
   studentId: field.id().empty(''),
 };

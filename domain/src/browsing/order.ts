@@ -1,6 +1,5 @@
-import Joi from 'joi';
 import type { AssignmentDetail } from '../assignments';
-import { field, foldText, type PlainDate } from '../common';
+import { field, foldText, queryField, type PlainDate } from '../common';
 import { searchTextOf } from './filters';
 
 export const SORT_LABELS = {
@@ -20,8 +19,8 @@ export interface AssignmentOrder {
 }
 
 export const assignmentOrderFields = {
-  sort: field.oneOf(Object.keys(SORT_LABELS)).empty('').default('dueDate'),
-  descending: Joi.boolean().empty('').default(false),
+  sort: field.oneOf(Object.keys(SORT_LABELS)).insensitive().empty('').default('dueDate'),
+  descending: queryField.flag().default(false),
 };
 
 /** Work that nobody has tried sorts before the oldest attempt. */

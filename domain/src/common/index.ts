@@ -2,6 +2,7 @@ export * from './collections';
 export * from './dates';
 export * from './fields';
 export * from './page';
+export * from './queryFields';
 export * from './refusal';
 export * from './text';
 export * from './timeZones';

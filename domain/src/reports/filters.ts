@@ -2,7 +2,7 @@ import Joi from 'joi';
 import type { AssignmentType } from '../assignments';
 import { ABSENCE_REASON_LABELS, type AbsenceReason } from '../attempts';
 import { assignmentFilterFields, type AssignmentFilters } from '../browsing';
-import { academicYearOf, academicYearRange, daysBetween, field, isPlainDate } from '../common';
+import { academicYearOf, academicYearRange, daysBetween, field, queryField } from '../common';
 import type { PlainDate } from '../common';
 import { DAY_PARTS, WEEKDAYS, type DateRange } from './calendar';
 
@@ -50,13 +50,6 @@ export const dateRangeFields = {
     }),
 };
 
-const wholeYearField = assignmentFilterFields.year.custom((year: string, helpers) => {
-  const { from } = academicYearRange(year);
-  return isPlainDate(from) && academicYearOf(from) === year
-    ? year
-    : helpers.message({ custom: 'Write the academic year like 2024-25.' });
-});
-
 const positionIn = (list: readonly unknown[]) =>
   Joi.number()
     .integer()
@@ -65,7 +58,7 @@ const positionIn = (list: readonly unknown[]) =>
 
 export const reportFiltersSchema = Joi.object<ReportFilters>({
   ...dateRangeFields,
-  year: wholeYearField,
+  year: assignmentFilterFields.year,
   school: assignmentFilterFields.school,
   grade: assignmentFilterFields.grade,
   advocateId: assignmentFilterFields.advocateId,
@@ -73,16 +66,16 @@ export const reportFiltersSchema = Joi.object<ReportFilters>({
 
 export const referralFiltersSchema = Joi.object<ReferralFilters>({
   ...assignmentFilterFields,
-  reached: Joi.boolean(),
+  reached: queryField.flag(),
 });
 
 export const attemptFiltersSchema = Joi.object<AttemptFilters>({
   ...assignmentFilterFields,
   ...dateRangeFields,
-  madeBy: field.id(),
+  madeBy: field.id().empty(''),
   method: assignmentFilterFields.type.label('Method'),
-  contactMade: Joi.boolean(),
-  absenceReason: field.oneOf(Object.keys(ABSENCE_REASON_LABELS)),
+  contactMade: queryField.flag(),
+  absenceReason: queryField.choice(field.oneOf(Object.keys(ABSENCE_REASON_LABELS))),
   weekday: positionIn(WEEKDAYS),
   dayPart: positionIn(DAY_PARTS),
 })

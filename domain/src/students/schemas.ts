@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { field, pageFields, type PageRequest } from '../common';
+import { field, pageFields, queryField, type PageRequest } from '../common';
 import { latitude, longitude } from '../geo/schemas';
 import type { Contact, StudentEdit, StudentFilters, StudentInput } from './types';
 
@@ -24,6 +24,13 @@ export const studentNumberField = field.text(STUDENT_LIMITS.studentNumber).label
 const nameField = field.text(STUDENT_LIMITS.name);
 const mayBeBlank = (text: Joi.StringSchema) => text.allow('').empty(null);
 
+const kIsZero: Joi.Root = Joi.extend({
+  type: 'number',
+  base: Joi.number(),
+  prepare: (value: unknown) =>
+    typeof value === 'string' && /^(k|kg|kindergarten)$/i.test(value) ? { value: 0 } : undefined,
+});
+
 const contactSchema = Joi.object<Contact>({
   name: nameField.label('Name').required(),
   relationship: mayBeBlank(field.text(STUDENT_LIMITS.relationship))
@@ -37,7 +44,7 @@ export const studentFields = {
   studentNumber: studentNumberField,
   firstName: nameField.label('First name'),
   lastName: nameField.label('Last name'),
-  grade: Joi.number().integer().min(0).max(12).empty(Joi.valid('', null)).label('Grade'),
+  grade: kIsZero.number().integer().min(0).max(12).empty(Joi.valid('', null)).label('Grade'),
   school: field.text(STUDENT_LIMITS.school).label('School'),
   guardianName: mayBeBlank(nameField).label('Guardian name'),
   guardianPhone: mayBeBlank(phoneField),
@@ -70,10 +77,14 @@ export const studentEditSchema = Joi.object<StudentEdit>({
   version: field.version().required(),
 }).custom(wholePin);
 
-export const studentQuerySchema = Joi.object<StudentFilters & PageRequest>({
-  ...pageFields,
+export const studentFilterFields = {
   q: field.text(200).empty('').label('Search'),
   school: studentFields.school.empty(''),
   grade: studentFields.grade,
-  noLocation: Joi.boolean().empty(''),
+};
+
+export const studentQuerySchema = Joi.object<StudentFilters & PageRequest>({
+  ...pageFields,
+  ...studentFilterFields,
+  noLocation: queryField.flag(),
 });
