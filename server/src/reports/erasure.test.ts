@@ -157,6 +157,26 @@ onBothStores('erasing a student', (server) => {
     });
   });
 
+  test('finds the name as other families’ notes really write it', async () => {
+    const { coordinator, advocate, addStudent, assign, addRoute } = await server.addDistrict();
+    const { id } = await addStudent({
+      studentNumber: '770123',
+      firstName: 'Maria Jose',
+      lastName: "de la Peña O'Neil",
+      guardianName: '',
+    });
+    const spellings = ['María de la Pena', 'José ONeil', 'Peña, María'.normalize('NFD'), '770123'];
+    for (const name of spellings) await assign({ referralReason: `Skips with ${name}.` });
+    const route = await addRoute([], { name: 'Find Maria Peña' });
+    await ok(coordinator.delete(`/students/${id}`));
+
+    const { items } = await ok(coordinator.get('/assignments'));
+    expect(items.map(({ referralReason }) => referralReason)).toEqual(
+      spellings.map(() => 'Skips with [erased].'),
+    );
+    expect((await ok(advocate.get(`/routes/${route.id}`))).name).toBe('Find [erased]');
+  });
+
   test('leaves other families’ notes alone when they may mean somebody else', async () => {
     const { coordinator, addStudent, assign } = await server.addDistrict();
     const child = (firstName, lastName) => addStudent({ firstName, lastName, guardianName: '' });
@@ -174,6 +194,17 @@ onBothStores('erasing a student', (server) => {
       version: 1,
     });
   });
+
+  test.each(['(?', 'Ж'.repeat(100), 'ab '.repeat(33), '李', 'Straße-Æ'])(
+    'works for a student named %s',
+    async (name) => {
+      const { coordinator, addStudent, assign } = await server.addDistrict();
+      const { id } = await addStudent({ firstName: name, lastName: name, guardianName: '' });
+      const other = await assign();
+      await ok(coordinator.delete(`/students/${id}`));
+      expect(await ok(coordinator.get(`/assignments/${other.id}`))).toEqual(other);
+    },
+  );
 
   test('reaches devices by sync, and an outcome queued meanwhile brings nothing back', async () => {
     const { id, advocate, student, open, oldPhone, erase } = await studentWithAPast(server);

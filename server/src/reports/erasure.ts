@@ -9,13 +9,13 @@ import { eraseMentions, findNaming } from './mentions/erase';
 /** Devices hear of it as deleted assignments, which take the student with them. */
 export async function eraseStudent(context: Context, caller: Caller, id: string): Promise<void> {
   const visible = context.store.scoped(caller.scope);
-  const namingIds = await findNaming(visible, await getStudent(visible, id));
+  const naming = await findNaming(visible, await getStudent(visible, id));
   const routeIds = await write(context, caller, async (writing) => {
     const { db } = writing;
     const theirs = { studentId: id };
     const student = await getStudent(writing.visible, id);
     const assignments = await findAssignments(db, theirs);
-    await eraseMentions(writing, student, assignments, namingIds);
+    await eraseMentions(writing, student, assignments, naming);
 
     const changedRouteIds = await deleteAssignments(writing, assignments);
     // With a new stamp, past holders' devices hear of it too, and drop their drafts.

@@ -6,17 +6,23 @@ export const mentionQueries = (tables: Tables): MentionQueries => ({
   studentsAtNumber: async (houseNumber) =>
     (await tables.students.find({})).filter((row) => /\d+/.exec(row.address)?.[0] === houseNumber),
 
-  async studentIdsWithText(pattern) {
-    const records = [
-      ...(await tables.students.find({})).map(({ id, safetyNote }) => ({
-        studentId: id,
-        safetyNote,
-      })),
-      ...(await tables.lateNotes.find({})),
-      ...(await findAssignments(tables, {})),
+  studentsWithPhoneDigits: async (digits) =>
+    (await tables.students.find({})).filter((row) => row.guardianPhone.includes(digits)),
+
+  studentsSpelledBy: async (words) =>
+    (await tables.students.find({})).filter(({ searchText }) => {
+      const found = searchText.split(' ').filter((word) => words.includes(word));
+      return found.length > 1 || found.some((word) => /\d/.test(word));
+    }),
+
+  async idsWithText(pattern) {
+    const matches = (text: unknown) => new RegExp(pattern, 'i').test(JSON.stringify(text));
+    const students = (await tables.students.find({})).filter((row) => matches(row.safetyNote));
+    const routes = (await tables.routes.find({})).filter((row) => matches(row.name));
+    const records = [...(await tables.lateNotes.find({})), ...(await findAssignments(tables, {}))];
+    return [
+      ...[...students, ...routes].map(({ id }) => id),
+      ...records.filter(matches).map(({ studentId }) => studentId),
     ];
-    return records
-      .filter((record) => new RegExp(pattern, 'i').test(JSON.stringify(record)))
-      .map(({ studentId }) => studentId);
   },
 });

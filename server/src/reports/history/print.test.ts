@@ -104,6 +104,44 @@ onBothStores('the contact history', (server) => {
     expect(text).toMatch(/Ana likes Noor.*Text that was left out/);
   });
 
+  test('knows siblings whose address or phone was typed another way', async () => {
+    const ana = await district.assign({
+      referralReason: 'Luis has asthma. Ana walks. Inés is in therapy.',
+      student: { firstName: 'Ana', address: '9 Elm St' },
+    });
+    await district.addStudent({
+      firstName: 'Luis',
+      address: '9 Elm Street, Salem, OR 97301',
+      guardianName: '',
+    });
+    await district.addStudent({
+      firstName: 'Inés',
+      guardianName: 'EXAMPLE, PAT',
+      guardianPhone: '+1 (202) 5550100',
+    });
+    const text = await printed(ana);
+    expect(text).toContain('Ana walks.');
+    expect(text).not.toMatch(/asthma|therapy/);
+  });
+
+  test('holds nothing about another family’s child who is named in full or by number', async () => {
+    const classmate = (firstName, lastName, fields = {}) =>
+      district.addStudent({ firstName, lastName, guardianName: '', ...fields });
+    await classmate('Diego José', 'O’Brien Peña');
+    await classmate('Noor', 'Khan', { studentNumber: '770123' });
+    await classmate('Avery', 'Sample');
+    await classmate('Pat', 'Example', { studentNumber: '4100' });
+    const visit = await district.assign({ referralReason: "Expelled with “Diego O'Brien”." });
+    const kept = 'Sam lives at 4100 Oak St with Pat Example, who knows Avery Sample.';
+    await record(
+      visit,
+      contact({ notes: `Diego is on probation. ${kept} See 770123’s diagnosis.` }),
+    );
+    const text = await printed(visit);
+    expect(text).toContain(kept);
+    expect(text).not.toMatch(/Diego|Expelled|probation|770123|diagnosis/);
+  });
+
   test('is for the district’s own coordinators', async () => {
     const path = `/students/${(await district.assign()).studentId}/history.pdf`;
     expect((await district.advocate.get(path)).status).toBe(403);

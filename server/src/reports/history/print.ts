@@ -3,8 +3,8 @@ import { findAssignments } from '../../assignments/load';
 import type { Caller, Context } from '../../context';
 import { getStudent } from '../../students/load';
 import { write } from '../../writing/write';
-import { householdOf } from '../mentions/household';
 import { leavingOut } from '../mentions/names';
+import { householdOf, namedInRecordOf } from '../mentions/otherChildren';
 import { editAssignmentText } from '../mentions/typedText';
 import { historyParagraphs } from './paragraphs';
 
@@ -12,7 +12,11 @@ export async function printHistory(context: Context, caller: Caller, id: string)
   const db = context.store.scoped(caller.scope);
   const student = await getStudent(db, id);
   const assignments = await findAssignments(db, { studentId: id });
-  const edit = leavingOut(await householdOf(db, student, assignments), student);
+  const others = await Promise.all([
+    householdOf(db, student, assignments),
+    namedInRecordOf(db, student, assignments),
+  ]);
+  const edit = leavingOut(others.flat(), student);
   const paragraphs = historyParagraphs({
     district: caller.district,
     student,

@@ -1,31 +1,41 @@
 // Taking an erased student's name out of what was typed on other records.
 import { isDeepStrictEqual } from 'node:util';
-import { foldText, studentName, type AssignmentDetail, type Student } from '@porchlight/domain';
+import { studentName, type AssignmentDetail, type Student } from '@porchlight/domain';
 import { findAssignments } from '../../assignments/load';
 import { storeAssignments } from '../../assignments/save';
-import type { Db } from '../../store/types';
+import type { RouteRow } from '../../routes/rows';
+import type { Db, Where } from '../../store/types';
 import { saveStudents } from '../../students/save';
 import type { Writing } from '../../writing/write';
-import { householdOf } from './household';
-import { erasingFullName, erasingName, patternFor } from './names';
+import {
+  adultsOf,
+  erasingFullName,
+  erasingName,
+  namesOnRecord,
+  patternFor,
+  spellingsIn,
+} from './names';
+import { householdOf } from './otherChildren';
 import { editAssignmentText, editAttemptText, type Edit } from './typedText';
 
-/**
- * The students whose records give this one's full name; none if somebody else here bears it too.
- * It takes seconds in a large district, so call it before `write`.
- */
-export async function findNaming(db: Db, student: Student): Promise<string[]> {
-  const name = studentName(student);
-  const students = await db.queries.students.search({ q: name }, { limit: 1000 });
+interface Naming {
+  /** The students and routes whose text may give the name. */
+  ids: string[];
+  /** Others whom it could mean. */
+  namesakes: string[];
+}
+
+/** It takes seconds in a large district, so call it before `write`. */
+export async function findNaming(db: Db, student: Student): Promise<Naming> {
+  const { reports } = db.queries;
+  const alike = await reports.studentsSpelledBy(spellingsIn(studentName(student)));
   const staff = await db.users.find({});
-  const names = [
-    ...students.map(studentName),
-    ...staff.map((one) => one.name),
-    student.guardianName,
+  const namesakes = [
+    ...alike.filter(({ id }) => id !== student.id).map(studentName),
+    ...staff.map(({ name }) => name),
+    ...adultsOf(student),
   ];
-  const isShared = names.filter((other) => foldText(other) === foldText(name)).length > 1;
-  const pattern = patternFor(name);
-  return isShared || !pattern ? [] : db.queries.reports.studentIdsWithText(pattern);
+  return { namesakes, ids: await reports.idsWithText(patternFor(student)) };
 }
 
 async function editRecordOf(writing: Writing, owner: Student, edit: Edit): Promise<void> {
@@ -62,19 +72,23 @@ export async function eraseMentions(
   writing: Writing,
   erased: Student,
   assignments: AssignmentDetail[],
-  namingIds: string[],
+  { ids, namesakes }: Naming,
 ): Promise<void> {
   const { db, stamp } = writing;
   const household = await householdOf(db, erased, assignments);
-  const edit = erasingName(erased, household);
-  for (const sibling of household) await editRecordOf(writing, sibling, edit);
+  const inFamily = erasingName(erased, household);
+  for (const sibling of household) await editRecordOf(writing, sibling, inFamily);
 
-  for (const other of await db.students.find({ id: { in: namingIds, not: erased.id } })) {
-    await editRecordOf(writing, other, erasingFullName(erased, other));
+  for (const other of await db.students.find({ id: { in: ids, not: erased.id } })) {
+    const edit = erasingFullName(erased, [...namesakes, ...namesOnRecord(other)]);
+    await editRecordOf(writing, other, edit);
   }
 
-  const assignmentIds = { overlaps: assignments.map(({ id }) => id) };
-  for (const { id, name } of await db.routes.find({ assignmentIds })) {
-    if (edit(name) !== name) await db.routes.update({ id }, { name: edit(name), stamp });
+  async function renameRoutes(where: Where<RouteRow>, edit: Edit) {
+    for (const { id, name } of await db.routes.find(where)) {
+      if (edit(name) !== name) await db.routes.update({ id }, { name: edit(name), stamp });
+    }
   }
+  await renameRoutes({ assignmentIds: { overlaps: assignments.map(({ id }) => id) } }, inFamily);
+  await renameRoutes({ id: { in: ids } }, erasingFullName(erased, namesakes));
 }

@@ -23,6 +23,8 @@ test.each([
   ['Lincoln', 'Moving to Lincoln Elementary, says Mrs. Lincoln.'],
   ['José', 'Dad works in San Jose.'],
   ['Mai', 'Mai Trần'],
+  ['Hồng', 'Older sister'],
+  ['Hồng', 'Sister answered. Lan minds her brother. Mom’s sister drives.'],
   ['Mai', 'Mai answered. Spoke with Mai about the bus. Her mother, Mai, works nights.'],
   ['Thị Hồng', 'Thị Lan Trần has been ill since 2024.'],
 ])('with a sibling named %s, neither printing nor erasing alters %j', (name, note) => {
@@ -39,6 +41,9 @@ test.each([
   ['Will', 'will tran is ill.', '[erased] is ill.'],
   ['Hope', 'Mom takes Hope to therapy.', 'Mom takes [erased] to therapy.'],
   ['Thế An', 'An is ill.', '[erased] is ill.'],
+  ['Thị Hồng', 'Trần Thị Hồng is ill.', '[erased] is ill.'],
+  ['Hồng', 'Met Mrs. Trần, Hồng’s aunt.', 'Met Mrs. Trần, [erased]’s aunt.'],
+  ['Hồng', 'hong tran, hong', '[erased], [erased]'],
   ['Mai', 'Mai Jr. is ill.', '[erased] Jr. is ill.'],
   ['Thị Hồng', 'Lan and hong miss the bus.', 'Lan and [erased] miss the bus.'],
   ['Thị Hồng', 'Hồng Trần (7009) is with Mrs. Trần.', '[erased] ([erased]) is with Mrs. Trần.'],
@@ -55,6 +60,9 @@ test.each([
   ['Lan Phạm was expelled.', LEFT_OUT],
   ['See 7002 for the rest.', LEFT_OUT],
   ['[erased] has asthma.', LEFT_OUT],
+  ['On probation with Mr. Diaz until 3 p.m. daily is Will.', LEFT_OUT],
+  ['No car. Her twin brother was expelled.', `No car. ${LEFT_OUT}`],
+  ['Su hermana está en el hospital.', LEFT_OUT],
 ])('a printout of %j reads %j', (note, printed) => {
   expect(leavingOut([hong, will, mai, cousin], lan)(note)).toBe(printed);
 });
@@ -69,5 +77,5 @@ test('erasing one of two children of one first name takes only the full name', (
   const note = 'Will walks with Will Ortiz.';
   const neighbor = child('Will', '8001', 'Ortiz');
   expect(erasingName(neighbor, [lan, will])(note)).toBe('Will walks with [erased].');
-  expect(erasingFullName(neighbor, lan)(note)).toBe('Will walks with [erased].');
+  expect(erasingFullName(neighbor, [])(note)).toBe('Will walks with [erased].');
 });

@@ -46,10 +46,12 @@ const EVERYDAY: Wording[] = [
 const RELATIVE =
   'mother father mom dad guardian grandmother grandfather grandma grandpa aunt uncle';
 
+const SPEAKING = precedes(`\\(${anyOf(RELATIVE)} answered asked asks called said says`);
+
 const ADULT: Wording[] = [
   { before: /^$/, after: /^$/ },
   { before: follows(`${anyOf(RELATIVE)},? (spoke|talked|met)\\s(with|to) called phoned texted`) },
-  { after: precedes(`\\(${anyOf(RELATIVE)} answered asked asks called said says`) },
+  { after: SPEAKING },
 ];
 
 const fits = (wordings: Wording[]) => (use: Use) =>
@@ -61,3 +63,12 @@ export const isEverydayWord = fits(EVERYDAY);
 
 /** For a name that a child shares with an adult. */
 export const readsAsAdult = fits(ADULT);
+
+const KIN =
+  /(?<!(mom|dad|mother|father)['’]s )\b(step)?(brother|sister|sibling|twin|herman[oa])s?\b(?<after>.*)/i;
+
+/** "Her brother has asthma" does; "She minds her brother" and "Sister answered" do not. */
+export function tellsOfSibling(sentence: string): boolean {
+  const after = KIN.exec(sentence)?.groups?.after ?? '';
+  return /\p{L}/u.test(after) && !SPEAKING.test(after);
+}

@@ -31,3 +31,13 @@ export function editAssignmentText(assignment: AssignmentDetail, edit: Edit): As
     attempts: attempts.map((attempt) => editAttemptText(attempt, edit)),
   };
 }
+
+export function typedTextOf(assignments: AssignmentDetail[]): string {
+  const texts: string[] = [];
+  function collect(text: string) {
+    texts.push(text);
+    return text;
+  }
+  for (const assignment of assignments) editAssignmentText(assignment, collect);
+  return texts.join('\n');
+}

@@ -6,8 +6,11 @@ import type { StudentRow } from '../../students/rows';
 export interface MentionQueries {
   /** Those whose address has this as its first number. */
   studentsAtNumber(houseNumber: string): Promise<StudentRow[]>;
-  /** Whose records hold these whole words, given as a regular expression. It reads every note. */
-  studentIdsWithText(pattern: string): Promise<string[]>;
+  studentsWithPhoneDigits(digits: string): Promise<StudentRow[]>;
+  /** Those with two words of their name, or one of their number, among these folded words. */
+  studentsSpelledBy(words: string[]): Promise<StudentRow[]>;
+  /** The students and routes whose text has whole words that match. It reads every note. */
+  idsWithText(pattern: string): Promise<string[]>;
 }
 
 export const mentionQueries = (db: Sql, scope: Scope): MentionQueries => ({
@@ -20,12 +23,33 @@ export const mentionQueries = (db: Sql, scope: Scope): MentionQueries => ({
     return rows;
   },
 
-  async studentIdsWithText(pattern) {
+  studentsWithPhoneDigits: (digits) =>
+    db
+      .selectFrom('students')
+      .selectAll()
+      .where(scopedCondition('students', scope))
+      .where('guardianPhone', 'like', `%${digits}%`)
+      .execute(),
+
+  async studentsSpelledBy(words) {
+    const { rows } = await sql<StudentRow>`
+      select * from students where ${scopedCondition('students', scope)} and id = any(array(
+        select id from students, string_to_table("searchText", ' ') word
+        where ${scopedCondition('students', scope)} and word = any(${words})
+        group by id having count(*) > 1 or bool_or(word ~ '[0-9]')
+      ))
+    `.execute(db);
+    return rows;
+  },
+
+  async idsWithText(pattern) {
     // In JSON a new line is written "\n", which would hide the start of the next word.
     const matches = sql`~* ${String.raw`(\m|\\n)${pattern}\M`}`;
     const { rows } = await sql<{ id: string }>`
       select id from students
       where ${scopedCondition('students', scope)} and "safetyNote" ->> 'text' ${matches}
+      union
+      select id from routes where ${scopedCondition('routes', scope)} and name ${matches}
       union
       select "studentId" from "lateNotes"
       where ${scopedCondition('lateNotes', scope)} and attempt::text ${matches}
