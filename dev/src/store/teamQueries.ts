@@ -1,14 +1,15 @@
-import { groupBy, isOverdue } from '@porchlight/domain';
+import { groupBy, isOpen, isOverdue } from '@porchlight/domain';
 import type { Tables } from '@porchlight/server/store/types';
 import type { TeamQueries } from '@porchlight/server/team/store';
 
 export const teamQueries = (db: Tables): TeamQueries => ({
   async caseloads(today) {
-    const open = await db.assignments.find({ status: 'assigned' });
-    return [...groupBy(open, ({ advocateId }) => advocateId)].map(([id, held]) => ({
+    const work = (await db.assignments.find({})).filter((one) => isOpen(one) || one.followUpDate);
+    return [...groupBy(work, ({ advocateId }) => advocateId)].map(([id, held]) => ({
       id,
-      openCount: held.length,
+      openCount: held.filter(isOpen).length,
       overdueCount: held.filter((assignment) => isOverdue(assignment, today)).length,
+      followUpCount: held.filter((assignment) => !isOpen(assignment)).length,
     }));
   },
 });

@@ -77,6 +77,8 @@ export type UserEdit = Partial<Pick<User, 'active' | 'role' | 'name'>>;
 export interface OpenCounts {
   openCount: number;
   overdueCount: number;
+  /** Completed assignments with a follow-up outstanding. */
+  followUpCount: number;
 }
 
 export interface TeamMember extends User, OpenCounts {

@@ -46,7 +46,7 @@ export const team: Feature = {
     endpoint({
       method: 'POST',
       url: '/users/:id/handover',
-      summary: "Give all of someone's open work to an advocate",
+      summary: "Give all of someone's open work and follow-ups to an advocate",
       access: 'coordinator',
       body: handOverSchema,
       handle: ({ context, caller, params, body }) =>

@@ -21,6 +21,7 @@ export async function listTeam(
   const members = users.map((user) => ({
     openCount: 0,
     overdueCount: 0,
+    followUpCount: 0,
     ...caseloads.get(user.id),
     ...toMember(user),
   }));

@@ -81,14 +81,17 @@ export function updateUser(context: Context, caller: Caller, id: string, edit: U
   });
 }
 
-/** Gives all of a person's open work, of every year, to an advocate. */
+/** Gives all of a person's open work and outstanding follow-ups, of every year, to an advocate. */
 export async function handOver(context: Context, caller: Caller, id: string, advocateId: string) {
   const db = context.store.scoped(caller.scope);
   await getUser(db, id);
   await getActiveAdvocate(db, advocateId);
   if (advocateId === id) throw refuse.invalid({ advocateId: 'Choose a different advocate.' });
-  const open = await db.assignments.find({ advocateId: id, status: 'assigned' });
-  const assignments = open.map(({ id, version }) => ({ id, version }));
+  const work = await Promise.all([
+    db.assignments.find({ advocateId: id, status: 'assigned' }),
+    db.assignments.find({ advocateId: id, status: 'completed', followUpDate: { not: null } }),
+  ]);
+  const assignments = work.flat().map(({ id, version }) => ({ id, version }));
   const results = await editMany(context, caller, { assignments, changes: { advocateId } });
   return { moved: results.filter(({ error }) => !error).length };
 }

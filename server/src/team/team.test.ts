@@ -32,6 +32,7 @@ onBothStores('the team', (server) => {
       lastSyncAt: null,
       openCount: 0,
       overdueCount: 0,
+      followUpCount: 0,
     });
 
     const { email: latecomer } = await ok(coordinator.post('/users', newcomer()));
@@ -173,4 +174,14 @@ onBothStores('the team', (server) => {
       );
     },
   );
+
+  test('a follow-up that was promised to a family is handed over too', async () => {
+    const { coordinator, advocate, addUser, assign } = await server.addDistrict();
+    const heir = await addUser('advocate');
+    const promise = contact({ followUp: true, followUpDate: '2090-03-02' });
+    await ok(advocate.post(`/assignments/${(await assign()).id}/attempts`, promise));
+    expect(await memberOf(coordinator, advocate)).toMatchObject({ openCount: 0, followUpCount: 1 });
+    await ok(coordinator.post(`/users/${advocate.id}/handover`, { advocateId: heir.id }));
+    expect(await memberOf(coordinator, heir)).toMatchObject({ openCount: 0, followUpCount: 1 });
+  });
 });

@@ -17,6 +17,10 @@ export function HandOverSheet({ member, onClose }: { member: TeamMember; onClose
     toast.success(`${countOf(moved, 'assignment')} handed over`);
     onClose();
   });
+  const work = [
+    member.openCount > 0 && countOf(member.openCount, 'open assignment'),
+    member.followUpCount > 0 && countOf(member.followUpCount, 'follow-up'),
+  ];
   return (
     <Sheet
       title="Hand over open work"
@@ -34,8 +38,8 @@ export function HandOverSheet({ member, onClose }: { member: TeamMember; onClose
       }
     >
       <Text color="muted">
-        {member.name} has {countOf(member.openCount, 'open assignment')}. Finished work and past
-        attempts keep their name.
+        {member.name} has {work.filter(Boolean).join(' and ') || 'no open work'}. Finished work and
+        past attempts keep their name.
       </Text>
       <SelectField label="Give to" options={options} {...form.field('advocateId')} />
     </Sheet>

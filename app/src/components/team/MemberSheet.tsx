@@ -18,7 +18,8 @@ interface MemberSheetProps {
 }
 
 export function MemberSheet({ member, isLastCoordinator, onOpenWork, onClose }: MemberSheetProps) {
-  const { name, email, role, active, invited, openCount } = member;
+  const { name, email, role, active, invited, openCount, followUpCount } = member;
+  const hasWork = openCount + followUpCount > 0;
   const { resendInvitation } = useTeamActions();
   const offlineReason = useOfflineReason();
   const [form, setForm] = useState<'rename' | 'handOver'>();
@@ -33,7 +34,7 @@ export function MemberSheet({ member, isLastCoordinator, onOpenWork, onClose }: 
   function finishMove(made: boolean) {
     setMove(undefined);
     if (!made) return;
-    const leavesWork = openCount > 0 && (move === 'deactivate' || move === 'promote');
+    const leavesWork = hasWork && (move === 'deactivate' || move === 'promote');
     if (leavesWork) setForm('handOver');
     else onClose();
   }
@@ -53,18 +54,18 @@ export function MemberSheet({ member, isLastCoordinator, onOpenWork, onClose }: 
       <Banner tone="warning" icon="cloud-offline-outline" message={offlineReason} />
       <View>
         {openCount > 0 && (
-          <>
-            <GroupRow
-              icon="clipboard-outline"
-              label={`See ${countOf(openCount, 'open assignment')}`}
-              {...online(onOpenWork)}
-            />
-            <GroupRow
-              icon="swap-horizontal-outline"
-              label="Hand over open work"
-              {...online(() => setForm('handOver'))}
-            />
-          </>
+          <GroupRow
+            icon="clipboard-outline"
+            label={`See ${countOf(openCount, 'open assignment')}`}
+            {...online(onOpenWork)}
+          />
+        )}
+        {hasWork && (
+          <GroupRow
+            icon="swap-horizontal-outline"
+            label="Hand over open work"
+            {...online(() => setForm('handOver'))}
+          />
         )}
         {active && invited && (
           <GroupRow icon="mail-outline" label="Resend invitation" {...online(resend.run)} />
