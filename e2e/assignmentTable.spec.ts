@@ -66,6 +66,9 @@ test('the table sorts, selects, opens and closes by keyboard', async ({ page, di
   const detail = page.getByRole('group', { name: 'Open assignment' });
   await expect(detail).toContainText('Sam Ñandú');
   await expect(detail).toBeFocused();
+  const openRow = tableRows(page).nth(1);
+  const marker = await openRow.locator('.bg-accent').boundingBox();
+  expect(marker.height).toBeLessThanOrEqual((await openRow.boundingBox()).height);
   await press('Escape');
   await expect(detail).toBeHidden();
   await expect(button(page, /^Sam Ñandú/)).toBeFocused();

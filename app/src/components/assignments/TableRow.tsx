@@ -68,7 +68,7 @@ export const TableRow = memo(function TableRow({
       role="row"
       onPress={open}
       className={clsx(
-        'min-h-14 flex-row items-center border-b border-line pl-3',
+        'relative min-h-14 flex-row items-center border-b border-line pl-3',
         isOpen ? 'bg-fill' : 'hover:bg-fill active:bg-fill',
       )}
     >
