@@ -31,11 +31,20 @@ test('a student is added with a contact and a safety note, once the number is fr
   await expectAccessible(page);
 
   await input(page, 'Student number').fill('12');
+  await page.route(
+    '**/api/students',
+    (route) => route.fetch().then(() => route.fulfill({ status: 502 })),
+    { times: 1 },
+  );
+  await button(page, 'Add student').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await input(page, 'Home language').fill('Spanish');
   await button(page, 'Add student').click();
   await expect(page.getByRole('heading', { name: 'José Peña' })).toBeVisible();
   expect((await ok(district.coordinator.get('/students?q=pena'))).items).toMatchObject([
     {
       grade: 0,
+      homeLanguage: 'Spanish',
       safetyNote: { text: 'Dog in the yard' },
       contacts: [{ name: 'Ray Peña', doNotContact: true }],
     },

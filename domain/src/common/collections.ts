@@ -37,3 +37,9 @@ export function changedFields<Fields extends object>(record: Fields, changes: Pa
       changes[name] !== undefined && JSON.stringify(changes[name]) !== JSON.stringify(record[name]),
   );
 }
+
+/** Those fields, with their new values. */
+export function differences<Fields extends object>(record: NoInfer<Fields>, changes: Fields) {
+  const changed = changedFields(record, changes).map((name) => [name, changes[name]]);
+  return Object.fromEntries(changed) as Partial<Fields>;
+}

@@ -1,4 +1,4 @@
-import { assignmentSchema, changedFields, Refusal, suggestedDueDate } from '@porchlight/domain';
+import { assignmentSchema, differences, Refusal, suggestedDueDate } from '@porchlight/domain';
 import type { AssignmentDetail, AssignmentInput, PlainDate, Student } from '@porchlight/domain';
 import { useState } from 'react';
 import { useClient, useServices } from '../useClient';
@@ -12,10 +12,6 @@ type Values = Omit<Fields, Unchosen> & Record<Unchosen, string | null>;
 
 function fieldsOf({ studentId, advocateId, type, dueDate, referralReason }: Fields): Fields {
   return { studentId, advocateId, type, dueDate, referralReason };
-}
-
-function differences(from: Fields, to: Fields): Partial<Fields> {
-  return Object.fromEntries(changedFields(from, fieldsOf(to)).map((name) => [name, to[name]]));
 }
 
 function useFields(

@@ -1,4 +1,4 @@
-import { changedFields, Refusal, refuse, studentSchema } from '@porchlight/domain';
+import { differences, Refusal, refuse, studentSchema } from '@porchlight/domain';
 import type { Student, StudentInput } from '@porchlight/domain';
 import { useState } from 'react';
 import { useClient } from '../useClient';
@@ -55,11 +55,16 @@ export function useNewStudentForm(
 ) {
   const client = useClient();
   const [id] = useState(() => client.newId());
-  return useStudentForm(
-    initial,
-    (valid) => client.services.students.create({ ...valid, id }),
-    onSaved,
-  );
+  const { students } = client.services;
+
+  async function save(valid: StudentInput): Promise<Student> {
+    const created = await students.create({ ...valid, id });
+    // A try whose reply was lost has made it already, perhaps before a field was changed here.
+    const late = differences(created, valid);
+    if (Object.keys(late).length === 0) return created;
+    return students.update(id, { ...late, version: created.version });
+  }
+  return useStudentForm(initial, save, onSaved);
 }
 
 /** If somebody else saved first, their changes join the form, and saving again keeps both. */
@@ -70,9 +75,7 @@ export function useEditStudentForm(student: Student, onSaved: () => void): Stude
   const form = useStudentForm(student, save, onSaved);
 
   async function save(valid: StudentInput): Promise<Student> {
-    const mine = Object.fromEntries(
-      changedFields(base, valid).map((name) => [name, Reflect.get(valid, name)]),
-    );
+    const mine = differences(base, valid);
     try {
       return await students.update(base.id, { ...mine, version: base.version });
     } catch (error) {
