@@ -21,15 +21,22 @@ export function exactFilters({ school, grade, noLocation }: StudentFilters): Whe
 }
 
 export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
-  search(filters, { after, limit }) {
+  async search(filters, { after, limit }) {
+    // Ids first, so that a search reads the index and not the much wider table.
     let query = db
       .selectFrom('students')
-      .selectAll()
+      .select('id')
       .where(scopedCondition('students', scope, exactFilters(filters)));
     for (const word of searchWords(filters.q))
       query = query.where('searchText', 'like', `%${word}%`);
     if (after) query = query.where(sql<boolean>`("searchText", id) > (${sql.join(after)})`);
-    return query.orderBy('searchText').orderBy('id').limit(limit).execute();
+    const { rows } = await sql<StudentRow>`
+      select * from students
+      where ${scopedCondition('students', scope)}
+        and id = any(array${query.orderBy('searchText').orderBy('id').limit(limit)})
+      order by "searchText", id
+    `.execute(db);
+    return rows;
   },
   // Until a new district has been analyzed, PostgreSQL takes it to be tiny and would scan all of
   // it for each chunk of an import. "offset 0" makes it look the numbers up first.
