@@ -14,5 +14,5 @@ export interface PageRequest {
 
 export const pageFields = {
   cursor: Joi.string().max(1000).empty(''),
-  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).default(50),
+  limit: Joi.number().integer().min(1).max(MAX_PAGE_SIZE).empty('').default(50),
 };

@@ -46,7 +46,7 @@ onBothStores('the list of assignments', (server) => {
 
   test.each([
     ['', 'José Đào Kim Lee'],
-    ['year=&q=&grade=&overdue=false', 'José Đào Kim Lee'],
+    ['year=&q=&grade=&limit=&cursor=&overdue=false', 'José Đào Kim Lee'],
     ['year=2023-24', 'José'],
     ['type=phone_call', 'Đào'],
     ['status=completed', 'Kim'],
@@ -62,6 +62,7 @@ onBothStores('the list of assignments', (server) => {
     ['year=all&type=All&status=all', 'José Đào Kim Lee'],
     ['type=Phone call&status=ASSIGNED', 'Đào'],
     ['status=Completed %26 Closed', ''],
+    ['school=beacon middle', 'Kim'],
     ['grade=K', 'Đào'],
     ['q=NUNEZ, jose', 'José'],
     ["q=jose o'brien", 'José'],

@@ -18,6 +18,7 @@ import type Joi from 'joi';
 import { findAssignments } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { cursorReader, encodeCursor } from '../http/paging';
+import { withListedSchool } from '../students/schools';
 
 const anyText = field.text(8000).trim(false).allow('');
 
@@ -37,10 +38,11 @@ const CURSOR_READERS: Record<AssignmentSort, ReturnType<typeof readerWith>> = {
 export async function listAssignments(
   context: Context,
   { scope, district }: Caller,
-  { sort, descending, cursor, limit, ...filters }: AssignmentQuery,
+  { sort, descending, cursor, limit, ...typed }: AssignmentQuery,
 ): Promise<AssignmentPage> {
   const db = context.store.scoped(scope);
   const today = dateIn(district.timeZone, context.now());
+  const filters = withListedSchool(district, typed);
   const window = { sort, descending, after: CURSOR_READERS[sort](cursor), limit: limit + 1 };
 
   async function readPage() {
@@ -61,9 +63,10 @@ export async function listAssignments(
 export async function listAssignmentIds(
   context: Context,
   { scope, district }: Caller,
-  { sort, descending, ...filters }: AssignmentView,
+  { sort, descending, ...typed }: AssignmentView,
 ): Promise<string[]> {
   const today = dateIn(district.timeZone, context.now());
+  const filters = withListedSchool(district, typed);
   const window = { sort, descending, limit: MAX_SELECTION };
   return context.store.scoped(scope).queries.browsing.ids(filters, today, window);
 }

@@ -1,6 +1,7 @@
 import { dateIn, fallsOn, spanOf, timeSlots } from '@porchlight/domain';
 import type { AttemptFilters, PlainDate, RecordFilters, Span } from '@porchlight/domain';
 import type { Caller, Context } from '../context';
+import { withListedSchool } from '../students/schools';
 
 /** Filters as a store takes them, with the district's calendar already worked out. */
 export interface Selection extends RecordFilters {
@@ -20,7 +21,7 @@ function spansFor({ from, to, weekday, dayPart }: AttemptFilters, timeZone: stri
 
 export function select(context: Context, caller: Caller, filters: RecordFilters): Selection {
   return {
-    ...filters,
+    ...withListedSchool(caller.district, filters),
     ...(filters.unit === 'door' && { method: 'home_visit' }),
     today: todayFor(context, caller),
     spans: spansFor(filters, caller.district.timeZone),

@@ -24,7 +24,7 @@ import { write } from '../writing/write';
 import { getStudent } from './load';
 import { toStudent } from './rows';
 import { saveStudents } from './save';
-import { unlistUnusedSchools } from './schools';
+import { unlistUnusedSchools, withListedSchool } from './schools';
 
 // Folding can spell one character with several, so the text outgrows the names' own limits.
 const readCursor = cursorReader<[string, string]>(field.text(1000).allow(''), field.id());
@@ -35,7 +35,10 @@ export async function listStudents(
   { cursor, limit, ...filters }: StudentFilters & PageRequest,
 ): Promise<Page<Student>> {
   const { students } = context.store.scoped(caller.scope).queries;
-  const rows = await students.search(filters, { after: readCursor(cursor), limit: limit + 1 });
+  const rows = await students.search(withListedSchool(caller.district, filters), {
+    after: readCursor(cursor),
+    limit: limit + 1,
+  });
   const { items, nextCursor } = pageOf(rows, limit, ({ searchText, id }) => [searchText, id]);
   return { items: items.map(toStudent), nextCursor };
 }
@@ -70,7 +73,8 @@ export async function createStudent(
     const existing = await visible.students.first({ id });
     if (existing && existing.numberKey !== numberKeyOf(input.studentNumber)) throw refuse.idTaken();
     if (existing) return toStudent(existing);
-    const student = newStudent(input, { id, districtId: district.id, createdBy: user.id }, located);
+    const origin = { id, districtId: district.id, createdBy: user.id };
+    const student = newStudent(withListedSchool(district, input), origin, located);
     await assertNumberIsFree(visible, student);
     await saveStudents(writing, [student]);
     writing.audit({ action: 'student.create', recordId: id, studentId: id });
@@ -93,7 +97,9 @@ export async function updateStudent(
   const located = await locateHome(context, caller, addressToLocate(seen, changes));
   const { after, routeIds } = await write(context, caller, async (writing) => {
     const before = await getCurrent(writing.visible);
-    const after = changeStudent(before, changes, located);
+    // Their own school is left out, so that its spelling can be corrected.
+    const schools = writing.district.schools.filter((school) => school !== before.school);
+    const after = changeStudent(before, withListedSchool({ schools }, changes), located);
     await assertNumberIsFree(writing.visible, after);
     const fields = changedFields(before, changes);
     writing.audit({ action: 'student.update', recordId: id, studentId: id, fields });

@@ -146,6 +146,14 @@ onBothStores('students', (server) => {
     expect(seen).toEqual(['Álvarez', 'Moss', 'moss', 'Young', '李']);
   });
 
+  test('a school typed another way is the one already listed', async () => {
+    const { coordinator, addStudent } = await server.addDistrict();
+    const { id } = await addStudent({ school: 'St. Marys' });
+    await ok(coordinator.patch(`/students/${id}`, { version: 1, school: 'St. Mary’s' }));
+    expect((await addStudent({ school: "st  mary's" })).school).toBe('St. Mary’s');
+    expect((await ok(coordinator.get('/students?school=ST MARYS'))).items).toHaveLength(2);
+  });
+
   test('a school leaves the pickers once no student or past assignment has it', async () => {
     const past = await district.assign({ student: { school: 'Old Mill' } });
     await ok(
