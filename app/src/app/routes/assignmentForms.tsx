@@ -1,5 +1,5 @@
 import { isPlainDate, type AssignmentDetail } from '@porchlight/domain';
-import { NotLoaded, toast } from '../../components/common';
+import { toast } from '../../components/common';
 import { useAssignmentPlan } from '../../hooks/assigning/useAssignmentPlan';
 import { useReferralSource } from '../../hooks/assigning/useReferralSource';
 import {
@@ -11,26 +11,10 @@ import { useAssignment } from '../../hooks/door/useAssignment';
 import { useStudent } from '../../hooks/students/useStudent';
 import { useServices } from '../../hooks/useClient';
 import { useRefreshServerData } from '../../hooks/useServerData';
-import { DetailPage } from '../../layouts';
 import { AssignmentFormScreen } from '../../screens/private/assignments/AssignmentFormScreen';
 import { BulkAssignScreen } from '../../screens/private/assignments/BulkAssignScreen';
 import type { PageProps } from '../pages';
-
-function Waiting({
-  title,
-  error,
-  refetch,
-}: {
-  title: string;
-  error: unknown;
-  refetch: () => unknown;
-}) {
-  return (
-    <DetailPage title={title}>
-      <NotLoaded error={error} onRetry={refetch} />
-    </DetailPage>
-  );
-}
+import { Waiting } from './Waiting';
 
 function NewAssignmentForm({
   navigation,

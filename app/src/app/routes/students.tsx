@@ -1,18 +1,18 @@
 import type { Student } from '@porchlight/domain';
 import { useCallback } from 'react';
-import { NotLoaded, toast } from '../../components/common';
+import { toast } from '../../components/common';
 import { useStudent } from '../../hooks/students/useStudent';
 import { useStudentFilters } from '../../hooks/students/useStudentFilters';
 import { useEditStudentForm, useNewStudentForm } from '../../hooks/students/useStudentForm';
 import { useStudents } from '../../hooks/students/useStudents';
 import { useStudentTicking } from '../../hooks/students/useStudentTicking';
 import { useStudentWork } from '../../hooks/students/useStudentWork';
-import { DetailPage } from '../../layouts';
 import { StudentFormScreen } from '../../screens/private/students/StudentFormScreen';
 import { StudentScreen } from '../../screens/private/students/StudentScreen';
 import { StudentsScreen } from '../../screens/private/students/StudentsScreen';
 import type { PageProps, Pages } from '../pages';
 import { RosterImportRoute } from './roster';
+import { Waiting } from './Waiting';
 
 function StudentsRoute({ navigation, route }: PageProps<'Students'>) {
   const search = useStudentFilters(route.params, navigation.setParams);
@@ -33,19 +33,11 @@ function StudentsRoute({ navigation, route }: PageProps<'Students'>) {
   );
 }
 
-function Waiting({ title, query }: { title: string; query: ReturnType<typeof useStudent> }) {
-  return (
-    <DetailPage title={title}>
-      <NotLoaded error={query.error} onRetry={query.refetch} />
-    </DetailPage>
-  );
-}
-
 function StudentRoute({ navigation, route }: PageProps<'Student'>) {
   const { id } = route.params;
   const query = useStudent(id);
   const work = useStudentWork(id);
-  if (!query.data) return <Waiting title="Student" query={query} />;
+  if (!query.data) return <Waiting title="Student" {...query} />;
   return (
     <StudentScreen
       student={query.data}
@@ -90,7 +82,7 @@ function EditStudent({ student, navigation }: PageProps<'EditStudent'> & { stude
 
 function EditStudentRoute(page: PageProps<'EditStudent'>) {
   const query = useStudent(page.route.params.id);
-  if (!query.data) return <Waiting title="Edit student" query={query} />;
+  if (!query.data) return <Waiting title="Edit student" {...query} />;
   return <EditStudent key={query.data.id} student={query.data} {...page} />;
 }
 
