@@ -1,8 +1,9 @@
-import { TYPE_LABELS } from '@porchlight/domain';
+import { countOf, TYPE_LABELS } from '@porchlight/domain';
 import type { AssignmentPlan } from '../../hooks/assigning/useAssignmentPlan';
 import { useAdvocates } from '../../hooks/team/useAdvocates';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
 import { AdvocateField } from '../assignments/AdvocateField';
+import { useShowMore } from '../assignments/useShowMore';
 import {
   Button,
   CheckRow,
@@ -22,15 +23,18 @@ const SHARING = [
   { value: false, label: 'One advocate' },
 ];
 
+const FIRST_ADVOCATES = 12;
+
 function SplitTeamField({ value: leftOut, onChange, error }: FieldBinding<string[]>) {
   const { advocates, error: loadError, refetch } = useAdvocates();
+  const { shown, moreButton } = useShowMore(advocates ?? [], FIRST_ADVOCATES);
   if (!advocates) return <NotLoaded error={loadError} onRetry={refetch} />;
   if (advocates.length === 0)
     return <InlineEmpty message="Invite an advocate from the Team tab first." />;
   const hasAll = leftOut.length === 0;
   return (
     <Field
-      label="Split among"
+      label={`Split among ${countOf(advocates.filter(({ id }) => !leftOut.includes(id)).length, 'advocate')}`}
       hint="The split evens caseloads, keeps neighbors together and never divides a household."
       error={error}
       aside={
@@ -44,7 +48,7 @@ function SplitTeamField({ value: leftOut, onChange, error }: FieldBinding<string
       }
     >
       <Group>
-        {advocates.map(({ id, name, openCount, invited }) => (
+        {shown.map(({ id, name, openCount, invited }) => (
           <CheckRow
             key={id}
             label={name}
@@ -55,6 +59,7 @@ function SplitTeamField({ value: leftOut, onChange, error }: FieldBinding<string
             }
           />
         ))}
+        {moreButton}
       </Group>
     </Field>
   );

@@ -1,11 +1,13 @@
 import { countOf, formatDate, groupBy, studentName, TYPE_LABELS } from '@porchlight/domain';
 import type { Referral } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { AssignmentPlan, PlanPreview } from '../../hooks/assigning/useAssignmentPlan';
 import { useAdvocates } from '../../hooks/team/useAdvocates';
 import { LongGroup } from '../assignments/LongGroup';
-import { Avatar, Banner, CheckRow, Pill, Section, Text } from '../common';
+import { useShowMore } from '../assignments/useShowMore';
+import { Avatar, Banner, Box, CheckRow, Pill, Section, Text } from '../common';
 import { ProblemRows } from './ProblemRows';
+
+const FIRST_SHARES = 12;
 
 function rowOf({ student, type, dueDate }: Referral) {
   const where = type === 'home_visit' && (student.address || 'No address');
@@ -16,30 +18,33 @@ function rowOf({ student, type, dueDate }: Referral) {
 function Shares({ planned }: Pick<PlanPreview, 'planned'>) {
   const { everyone = [] } = useAdvocates();
   const shares = groupBy(planned, ({ advocateId }) => advocateId);
+  const takers = everyone.filter(({ id }) => shares.has(id));
+  const { shown, moreButton } = useShowMore(takers, FIRST_SHARES);
   return (
     <Section
       title={`${countOf(planned.length, 'assignment')} for ${countOf(shares.size, 'advocate')}`}
     >
-      {everyone.map(({ id, name, openCount }) => {
+      {shown.map(({ id, name, openCount }) => {
         const share = shares.get(id) ?? [];
         const header = (
-          <View className="flex-row items-center gap-3 py-3">
+          <Box className="flex-row items-center gap-3 py-3">
             <Avatar name={name} />
-            <View className="flex-1">
+            <Box className="flex-1">
               <Text variant="title" heading={3}>
                 {name}
               </Text>
               <Text variant="secondary" color="muted">
                 {openCount} open now, {openCount + share.length} after
               </Text>
-            </View>
-            <View>
+            </Box>
+            <Box>
               <Pill tone="accent" label={`${share.length} new`} />
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
         return <LongGroup key={id} header={header} rows={share.map(rowOf)} shownAtFirst={2} />;
       })}
+      {moreButton}
     </Section>
   );
 }
@@ -51,7 +56,7 @@ export function PlanSummary({ plan, preview }: { plan: AssignmentPlan; preview: 
   return (
     <>
       {alreadyOpen.length > 0 && (
-        <View className="gap-2">
+        <Box className="gap-2">
           <Banner
             tone="warning"
             message={`${countOf(alreadyOpen.length, 'student already has', 'students already have')} open work of that type.`}
@@ -71,7 +76,7 @@ export function PlanSummary({ plan, preview }: { plan: AssignmentPlan; preview: 
             }))}
             shownAtFirst={3}
           />
-        </View>
+        </Box>
       )}
       <ProblemRows problems={preview.problems} />
       {restored > 0 && (

@@ -1,7 +1,7 @@
 import { formatShare, type NamedTally, type RecordFilters } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, Text, Touchable } from '../common';
+import { useShowMore } from '../assignments/useShowMore';
+import { Box, Text, Touchable } from '../common';
 import { formatCount } from '../reports/wording';
 import { FigureCell } from './FigureCell';
 import { Panel } from './Panel';
@@ -27,7 +27,6 @@ const COLUMNS: Column[] = [
 ];
 
 const FIRST_ROWS = 8;
-const MORE_ROWS = 50;
 
 // Where the figures have no room beside the name, they wrap under it.
 const NAME = 'shrink grow basis-48';
@@ -42,18 +41,18 @@ interface TallyTableProps {
 }
 
 export function TallyTable({ title, rows, referred, onOpen }: TallyTableProps) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
   const [order, setOrder] = useState<Column>();
   const sorted = order ? [...rows].sort((a, b) => order.size(b) - order.size(a)) : rows;
+  const { shown, moreButton } = useShowMore(sorted, FIRST_ROWS);
   return (
     <Panel
       title={title}
       caption={order ? `${order.label}, highest first` : 'Tap a heading to sort'}
     >
-      <View>
-        <View className="flex-row flex-wrap">
-          <View className={NAME} />
-          <View className={FIGURES}>
+      <Box>
+        <Box className="flex-row flex-wrap">
+          <Box className={NAME} />
+          <Box className={FIGURES}>
             {COLUMNS.map((column) => (
               <Touchable
                 key={column.label}
@@ -70,14 +69,14 @@ export function TallyTable({ title, rows, referred, onOpen }: TallyTableProps) {
                 </Text>
               </Touchable>
             ))}
-          </View>
-        </View>
-        {sorted.slice(0, limit).map((row) => (
-          <View key={row.id} className="flex-row flex-wrap border-t border-line">
+          </Box>
+        </Box>
+        {shown.map((row) => (
+          <Box key={row.id} className="flex-row flex-wrap border-t border-line">
             <Text variant="label" className={`${NAME} pt-3`}>
               {row.name}
             </Text>
-            <View className={FIGURES}>
+            <Box className={FIGURES}>
               {COLUMNS.map(({ label, size, format, records }) => (
                 <FigureCell
                   key={label}
@@ -87,23 +86,16 @@ export function TallyTable({ title, rows, referred, onOpen }: TallyTableProps) {
                   onPress={() => onOpen(records, row)}
                 />
               ))}
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
-      </View>
+      </Box>
       {rows.reduce((sum, row) => sum + row.referred, 0) > referred && (
         <Text variant="caption" color="muted">
           Some students are in more than one row, so the rows add up to more than the total.
         </Text>
       )}
-      {rows.length > limit && (
-        <Button
-          small
-          look="tinted"
-          label={`Show ${Math.min(MORE_ROWS, rows.length - limit)} more`}
-          onPress={() => setLimit(limit + MORE_ROWS)}
-        />
-      )}
+      {moreButton}
     </Panel>
   );
 }

@@ -18,9 +18,8 @@ import type {
   CountedRecord,
   RecordUnit,
 } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { DatedCard, PersonCard, Pill, StatusPill, Text } from '../common';
+import { Box, DatedCard, PersonCard, Pill, StatusPill, Text } from '../common';
 
 interface LineProps<Line> {
   line: Line;
@@ -51,13 +50,13 @@ function AttemptRecord({
       <Text variant="title">{names}</Text>
       <Muted>{`${TYPE_LABELS[methodOf(line, line.type)]} at ${time}`}</Muted>
       <Muted>{line.createdByName}</Muted>
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Pill label={outcome} tone={line.contactMade ? 'success' : 'muted'} />
         {reasons.map((reason) => (
           <Pill key={reason} label={ABSENCE_REASON_LABELS[reason]} />
         ))}
         {line.clockSuspect && <Pill label="Clock was off" tone="warning" icon="time-outline" />}
-      </View>
+      </Box>
     </DatedCard>
   );
 }

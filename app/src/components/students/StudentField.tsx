@@ -2,14 +2,14 @@ import type { Student } from '@porchlight/domain';
 import { useState } from 'react';
 import { useStudents } from '../../hooks/students/useStudents';
 import { messageOf } from '../../hooks/useSchemaForm';
-import { Banner, Button, Field, InlineEmpty, SearchField, Text } from '../common';
+import { Banner, Button, Field, InlineEmpty, SearchField } from '../common';
 import { NewStudentSheet } from './NewStudentSheet';
 import { StudentCard } from './StudentCard';
 
 const MATCHES_SHOWN = 5;
 
 function Matches({ q, onChoose }: { q: string; onChoose: (student: Student) => void }) {
-  const { items, error, hasMore } = useStudents({ q }, MATCHES_SHOWN);
+  const { items, error, hasMore, loadMore } = useStudents({ q }, MATCHES_SHOWN);
   if (error) return <Banner message={messageOf(error)} />;
   if (items?.length === 0)
     return <InlineEmpty message="No students match. Check the spelling, or add a new student." />;
@@ -18,11 +18,7 @@ function Matches({ q, onChoose }: { q: string; onChoose: (student: Student) => v
       {items?.map((student) => (
         <StudentCard key={student.id} student={student} onPress={onChoose} />
       ))}
-      {hasMore && (
-        <Text variant="caption" color="muted">
-          More students match. Keep typing to narrow them down.
-        </Text>
-      )}
+      {hasMore && <Button small look="link" label="Show more matches" onPress={loadMore} />}
     </>
   );
 }

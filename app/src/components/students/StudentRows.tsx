@@ -24,6 +24,7 @@ export function StudentRows({ list, ticked, header, empty, onPress }: StudentRow
     <List
       refills
       data={list.items}
+      drawDistance={300}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,6 +1,6 @@
 import { countedBy, recordsBehind } from '@porchlight/domain';
 import type { Overview, RecordFilters, ReportFilters, User } from '@porchlight/domain';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState, IconButton, NotLoaded } from '../../../components/common';
 import { AnswerTimes } from '../../../components/overview/AnswerTimes';
@@ -22,11 +22,10 @@ interface FiguresProps {
   onOpen: (narrowing: RecordFilters, row?: ReportFilters) => void;
 }
 
-function Figures(part: FiguresProps) {
+function Breakdowns(part: FiguresProps) {
   const { overview, onOpen } = part;
   return (
     <>
-      <Headlines {...part} />
       <WeeklyTrend {...part} />
       <View className="flex-row flex-wrap gap-5">
         <View className="shrink grow basis-80">
@@ -52,6 +51,17 @@ function Figures(part: FiguresProps) {
           />
         </>
       )}
+    </>
+  );
+}
+
+function Figures(part: FiguresProps) {
+  // The headlines fill most of the screen, so they are shown before the rest is drawn.
+  const isFirstPaint = useDeferredValue(false, true);
+  return (
+    <>
+      <Headlines {...part} />
+      {!isFirstPaint && <Breakdowns {...part} />}
     </>
   );
 }

@@ -37,6 +37,7 @@ export function RecordsScreen({ filters, records, staff, onOpen, onExport }: Rec
         <View className="w-full max-w-2xl flex-1 self-center">
           <List
             data={items}
+            drawDistance={300}
             ListHeaderComponent={header}
             ListEmptyComponent={
               <EmptyState

@@ -12,6 +12,7 @@ import {
 import { InviteSheet } from '../../../components/team/InviteSheet';
 import { MemberCard } from '../../../components/team/MemberCard';
 import { MemberSheet } from '../../../components/team/MemberSheet';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { TabPage } from '../../../layouts';
 
 interface TeamScreenProps {
@@ -44,9 +45,15 @@ export function TeamScreen({
   const [openId, setOpenId] = useState<string>();
   const opened = members?.find(({ id }) => id === openId);
   const isAlone = members?.length === 1 && search === '';
+  const isWide = useIsWide();
+  const invite = {
+    label: 'Invite someone',
+    disabledBecause: offlineReason,
+    onPress: () => setInviting(true),
+  };
 
   return (
-    <TabPage lead="Your" title="Team">
+    <TabPage lead="Your" title="Team" actions={isWide && <Button small icon="add" {...invite} />}>
       <View className="px-4 pb-3">
         <SearchField
           label="Search the team"
@@ -88,11 +95,7 @@ export function TeamScreen({
       ) : (
         <NotLoaded error={error} onRetry={onRefresh} />
       )}
-      <AddButton
-        label="Invite someone"
-        disabledBecause={offlineReason}
-        onPress={() => setInviting(true)}
-      />
+      {!isWide && <AddButton {...invite} />}
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
       {members && opened && (
         <MemberSheet
