@@ -17,6 +17,7 @@ test.each([
   ['May', 'May need a bus pass. MOM MAY BE MOVING.'],
   ['April', 'Missed 12 April and most days in april.'],
   ['Will', 'No car. Will call back Friday.\n- Will also need a pass, which mom will fetch.'],
+  ['Will', 'mrs tran will call back.'],
   ['Hope', 'Hope to see her Monday. They are staying at Hope Center.'],
   ['Thế An', 'The bus never comes. An aunt drives.'],
   ['María de la Luz', 'Cortaron la luz de la casa.'],

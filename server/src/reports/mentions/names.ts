@@ -79,7 +79,8 @@ function mentionsOf(child: Named, text: string): Mention[] {
     else if (numbers.includes(word)) {
       runs.push({ start, end, isCertain: word.length >= CERTAIN_NUMBER_LENGTH });
     } else if (given.includes(word)) {
-      const leading = LEADING_WORD.exec(text.slice(0, start));
+      const use = { before: text.slice(0, start), word: typed, after: text.slice(end) };
+      const leading = isEverydayWord(use) ? null : LEADING_WORD.exec(use.before);
       const isCertain =
         leading !== null &&
         surnames.includes(foldText(leading[0])) &&
