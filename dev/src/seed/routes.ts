@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, groupBy, planStopOrder, pointOf, straightTable } from '@porchlight/domain';
+import {
+  addDays,
+  groupBy,
+  instantAt,
+  planStopOrder,
+  pointOf,
+  straightTable,
+} from '@porchlight/domain';
 import type { AssignmentDetail, NewChange, PlainDate, Point, User } from '@porchlight/domain';
 import { scopeOf, type Context } from '@porchlight/server/context';
 import { applyNow } from '@porchlight/server/sync/batch';
@@ -12,7 +19,8 @@ const ROUNDS = [
   { name: 'North side', daysFromToday: 1, stops: 4, visited: 0 },
 ];
 
-const MINUTES_A_STOP = 25;
+const MS_A_STOP = 25 * 60_000;
+const MS_A_DAY = 24 * 60 * 60_000;
 
 interface Driver {
   advocate: User;
@@ -44,14 +52,15 @@ export async function seedRoutes(
     );
     const ordered = order.flatMap((index) => chosen[index - 1] ?? []);
     const routeId = randomUUID();
-    const timeOf = (stop: number) =>
-      new Date(
-        Date.parse(context.now()) +
-          (Math.min(daysFromToday, 0) * 24 * 60 + (stop - visited) * MINUTES_A_STOP) * 60_000,
-      ).toISOString();
+    const date = addDays(today, daysFromToday);
+    const midnight = Date.parse(instantAt(district.timeZone, `${date}T00:00`));
+    const endedAt = Date.parse(context.now()) + Math.min(daysFromToday, 0) * MS_A_DAY;
+    // Seeded just after midnight, a round is hurried so that its stops stay on its own day.
+    const pace = Math.min(MS_A_STOP, Math.max(0, endedAt - midnight) / stops);
+    const timeOf = (stop: number) => new Date(endedAt - (visited - stop) * pace).toISOString();
 
     const changes: NewChange[] = [
-      { entity: 'route', payload: { id: routeId, name, date: addDays(today, daysFromToday) } },
+      { entity: 'route', payload: { id: routeId, name, date } },
       { entity: 'routeDetails', payload: { routeId, version: 1, start, end: start } },
       {
         entity: 'addedStops',
