@@ -1,8 +1,9 @@
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { Tour } from './tour';
 
-// A fixed count and seed, not a time limit, so that every device gives the same order.
-const SHAKE_UPS = 700;
+// Fixed counts and a seed, not a time limit, so that every device gives the same order.
+const SHAKE_UPS = 750;
+const MOST_MOVES_TRIED = 450_000;
 const SEED = 1;
 // The way to a shorter order often leads through slightly longer ones.
 const DETOUR_ALLOWED = 1.03;
@@ -67,7 +68,7 @@ export function planStopOrder(meters: number[][]): number[] {
   const below = (limit: number) => (random.next() >>> 8) % limit;
   let best = { order: tour.order, length: tour.length() };
   let kept = tour.order;
-  for (let round = 0; round < SHAKE_UPS; round++) {
+  for (let round = 0; round < SHAKE_UPS && tour.movesTried < MOST_MOVES_TRIED; round++) {
     shake(tour, table, below);
     const length = tour.length();
     if (length < best.length) best = { order: tour.order, length };

@@ -2,18 +2,20 @@
 // stretches without turning either round, and a reversal is priced in both directions.
 // It runs on phones without a JIT, where plain arrays and loops are quickest.
 
-// More stops than a cluster of homes usually has, so that a move can lead out of one.
-const NEIGHBOURS = 16;
+// For a move's second new leg. Its first may lead anywhere, or it could never leave a village.
+const NEAREST_TRIED = 16;
 // Below this a gain is rounding error, and chasing it could go on for ever.
 const LEAST_GAIN = 1e-3;
 
 export class Tour {
   /** The start comes again at the end, at no cost, so that the last stop has a successor. */
   order: number[] = [];
+  movesTried = 0;
   private readonly size: number;
   private readonly cost: number[][];
   /** How much longer each leg is when driven backwards. */
   private readonly turnCost: number[][];
+  /** Each stop's others, the nearest first. */
   private readonly neighbours: number[][];
   private readonly position: number[];
   /** The sum of `turnCost` from the start to each position. */
@@ -25,10 +27,7 @@ export class Tour {
     this.cost = cost;
     this.turnCost = cost.map((row, from) => row.map((there, to) => cost[to]![from]! - there));
     this.neighbours = cost.map((row, from) =>
-      [...row.keys()]
-        .filter((to) => to !== from)
-        .sort((a, b) => row[a]! - row[b]! || a - b)
-        .slice(0, NEIGHBOURS),
+      [...row.keys()].filter((to) => to !== from).sort((a, b) => row[a]! - row[b]! || a - b),
     );
     this.position = cost.map(() => 0);
     this.turnCostUpTo = cost.map(() => 0);
@@ -81,7 +80,8 @@ export class Tour {
       const fromB = cost[order[j]!]!;
       const nearB = neighbours[order[j]!]!;
       const openGain = firstGain + fromB[next]!;
-      for (let other = 0; other < nearB.length; other++) {
+      let other = 0;
+      for (; other < NEAREST_TRIED && other < nearB.length; other++) {
         const afterC = nearB[other]!;
         const secondGain = openGain - fromB[afterC]!;
         if (secondGain <= 0) break;
@@ -91,6 +91,7 @@ export class Tour {
         const fromC = cost[order[k]!]!;
         if (secondGain + fromC[afterC]! - fromC[afterA]! > LEAST_GAIN) return this.swap(i, j, k);
       }
+      this.movesTried += other + 2;
       if (next !== 0 && this.reverse(i, j + 1)) return [i, j + 1];
       if (i > 0 && this.reverse(i - 1, j)) return [i - 1, j];
     }
