@@ -12,7 +12,7 @@ import {
 export const TODAY = '2025-03-12';
 export const ZONE = 'America/Los_Angeles';
 const DEGREES_A_MILE = 0.014473;
-const NO_ANSWER = { contactMade: false, result: 'no_answer', notes: '', followUp: false };
+export const NO_ANSWER = { contactMade: false, result: 'no_answer', notes: '', followUp: false };
 
 export const milesNorth = (miles) =>
   miles === null ? { lat: null, lng: null } : { lat: 38 + miles * DEGREES_A_MILE, lng: -121 };

@@ -1,6 +1,6 @@
 import { isClosed, isOpen, type AssignmentWithStudent } from '../assignments';
-import { compareText, householdKey } from '../common';
-import { stopFor, type Route } from '../routes';
+import { compareText } from '../common';
+import { groupByHome, stopFor, type Route } from '../routes';
 
 /** Where the advocate knocks: the stop's own address if it has one, or else the student's. */
 export function doorAddress({ id, student }: AssignmentWithStudent, route?: Route): string {
@@ -13,16 +13,16 @@ export function othersAtDoor<Visit extends AssignmentWithStudent>(
   caseload: Iterable<Visit>,
   route?: Route,
 ): Visit[] {
-  const door = householdKey(doorAddress(visit, route));
-  if (!door || visit.type !== 'home_visit') return [];
-  // The house number rules out nearly all of a large caseload, for far less than a key costs.
-  const houseNumber = /\d+/.exec(door)?.[0] ?? '';
-  const isAtDoor = (address: string) =>
-    address.includes(houseNumber) && householdKey(address) === door;
-  return [...caseload]
-    .filter((other) => other.id !== visit.id && other.advocateId === visit.advocateId)
-    .filter((other) => !isClosed(other) && isAtDoor(doorAddress(other, route)))
-    .sort((a, b) => compareText(a.student.firstName, b.student.firstName));
+  if (visit.type !== 'home_visit') return [];
+  const ownAddresses = new Map(route?.stops.map((stop) => [stop.assignmentId, stop.address]));
+  const addressOf = ({ id, student }: Visit) => ownAddresses.get(id) ?? student.address;
+  // The house number rules out nearly all of a large caseload, for far less than reading costs.
+  const houseNumber = /\d+/.exec(addressOf(visit))?.[0] ?? '';
+  const candidates = [...caseload]
+    .filter((other) => addressOf(other).includes(houseNumber) && !isClosed(other))
+    .filter((other) => other.id !== visit.id && other.advocateId === visit.advocateId);
+  const [home = []] = groupByHome([visit, ...candidates], addressOf);
+  return home.slice(1).sort((a, b) => compareText(a.student.firstName, b.student.firstName));
 }
 
 /** Those of them that one form can cover: visits that are open, or have a follow-up outstanding. */

@@ -24,11 +24,11 @@ const street = () => [
   at('b', 1, '40 Oak Ave'),
   at('c', 3, '12 ELM ST #2'),
   at('d', 3, '12 Elm Street, Apt 3'),
-  at('e', 1, '40 Oak Avenue'),
+  at('e', 1.2, '40 Oak Avenue, Springfield, CA 95814'),
   at('f', null, ''),
   at('g', null, ''),
 ];
-const doorsIn = (day) => doorsOf(day.route, day.visits).map((door) => visitIdsOf(door).join(''));
+const doorsIn = (day) => doorsOf(day.route).map((door) => visitIdsOf(door).join(''));
 
 test('a door is one address and unit, however it is spelled, and never a blank one', () => {
   const day = sampleDay(street(), []);
@@ -38,22 +38,18 @@ test('a door is one address and unit, however it is spelled, and never a blank o
 
 test('siblings stay next to each other through every add, drag, move and optimization', async () => {
   const ids = fc.shuffledSubarray([...'abcdefg'], { minLength: 1 });
-  const optimize = async (route, visits) => {
-    const { doors } = await shortestOrder(
-      pendingDoors(route, visits),
-      milesNorth(0),
-      asTheCrowFlies,
-    );
-    return toVisitNext(route, visitIdsOf(doors.flat()), visits);
+  const optimize = async (route) => {
+    const { doors } = await shortestOrder(pendingDoors(route), milesNorth(0), asTheCrowFlies);
+    return toVisitNext(route, visitIdsOf(doors.flat()));
   };
   const edit = fc.oneof(
     ids.map((some) => (route, visits) => toAddStops(route, stopsFor(some), visits)),
-    ids.map((some) => (route, visits) => toReorder(route, some, visits)),
-    ids.map((some) => (route, visits) => toVisitNext(route, some, visits)),
+    ids.map((some) => (route) => toReorder(route, some)),
+    ids.map((some) => (route) => toVisitNext(route, some)),
     ids.map(
       ([one, other]) =>
-        (route, visits) =>
-          toMoveDoor(route, one, other ? 1 : -1, visits),
+        (route) =>
+          toMoveDoor(route, one, other ? 1 : -1),
     ),
     ids.map(
       ([one]) =>
@@ -83,22 +79,22 @@ test('adding needs no new order, which could conflict, unless a sibling is furth
 
 test('a stop’s own address decides its door, and survives reordering', () => {
   const day = sampleDay(street(), 'bad');
-  day.save(toReaddress(day.route, ['d'], '40 oak ave.', day.visits));
+  day.save(toReaddress(day.route, ['d'], '40 oak ave.'));
   expect(doorsIn(day)).toEqual(['bd', 'a']);
-  day.save(toMoveDoor(day.route, 'd', 1, day.visits));
+  day.save(toMoveDoor(day.route, 'd', 1));
   expect(doorsIn(day)).toEqual(['a', 'bd']);
-  day.save(toReaddress(day.route, ['d'], null, day.visits));
+  day.save(toReaddress(day.route, ['d'], null));
   expect(day.route.stops[2]).toMatchObject({ address: null, ...milesNorth(3) });
 });
 
 test('a door at the end of the list cannot move off it', () => {
-  const { route, visits } = sampleDay(street(), 'ab');
-  expect([toMoveDoor(route, 'a', -1, visits), toMoveDoor(route, 'b', 1, visits)]).toEqual([[], []]);
+  const { route } = sampleDay(street(), 'ab');
+  expect([toMoveDoor(route, 'a', -1), toMoveDoor(route, 'b', 1)]).toEqual([[], []]);
 });
 
 test('"Go here next" comes straight after what is finished', () => {
   const day = sampleDay(street(), 'abdf').start().arrive('a');
-  expect(day.save(toVisitNext(day.route, ['f'], day.visits)).order).toBe('afbd');
+  expect(day.save(toVisitNext(day.route, ['f'])).order).toBe('afbd');
 });
 
 const tomorrow = { id: 'rest', name: 'The rest', date: '2025-03-13' };
@@ -106,7 +102,7 @@ const tomorrow = { id: 'rest', name: 'The rest', date: '2025-03-13' };
 test('the rest of a day moves with its own addresses, their pins and its start point', () => {
   const day = sampleDay(street(), 'abdf').change('routeDetails', { start: milesNorth(0) });
   day
-    .save(toReaddress(day.route, ['f'], '9 Far Road', day.visits))
+    .save(toReaddress(day.route, ['f'], '9 Far Road'))
     .change('pin', { assignmentId: 'f', address: '9 Far Road', ...milesNorth(7) })
     .start()
     .arrive('a')

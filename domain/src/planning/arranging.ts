@@ -1,5 +1,6 @@
 // What an advocate does to a list of stops, as the changes to save. Each keeps siblings together.
 
+import type { AssignmentWithStudent } from '../assignments';
 import { pointOf } from '../geo';
 import {
   pendingStops,
@@ -9,7 +10,7 @@ import {
   type StopInput,
 } from '../routes';
 import type { NewChange } from '../sync';
-import { doorsOf, withSiblingsTogether, type PlannedStop, type Visits } from './doors';
+import { doorsOf, withSiblingsTogether, type PlannedStop } from './doors';
 
 export const visitIdsOf = (stops: StopInput[]) => stops.map(({ assignmentId }) => assignmentId);
 
@@ -30,11 +31,22 @@ export function toCreateRoute(route: Required<RouteInput>, stops: StopInput[] = 
 }
 
 /** Adding and ordering are two changes, since only a new order can meet a conflict. */
-export function toAddStops(route: Route, stops: StopInput[], visits: Visits): NewChange[] {
+export function toAddStops(
+  route: Route,
+  stops: StopInput[],
+  visits: ReadonlyMap<string, AssignmentWithStudent>,
+): NewChange[] {
   const present = new Set(visitIdsOf(route.stops));
-  const added = stops.filter(({ assignmentId }) => !present.has(assignmentId));
-  const appended: PlannedStop[] = [...route.stops, ...added];
-  const gathered = withSiblingsTogether(appended, visits);
+  const added = stops
+    .filter(({ assignmentId }) => !present.has(assignmentId))
+    .map(({ assignmentId, address }): PlannedStop => ({
+      assignmentId,
+      address: address || null,
+      homeAddress: visits.get(assignmentId)?.student.address ?? '',
+      state: 'pending',
+    }));
+  const appended = [...route.stops, ...added];
+  const gathered = withSiblingsTogether(appended);
   const addition: NewChange = { entity: 'addedStops', payload: { routeId: route.id, stops } };
   return isSameOrder(appended, gathered)
     ? [addition]
@@ -42,28 +54,28 @@ export function toAddStops(route: Route, stops: StopInput[], visits: Visits): Ne
 }
 
 /** Stops that `visitIds` does not name follow those that it does. */
-export function toReorder(route: Route, visitIds: string[], visits: Visits): NewChange[] {
+export function toReorder(route: Route, visitIds: string[]): NewChange[] {
   const ranks = new Map(visitIds.map((id, rank) => [id, rank]));
   const rankOf = ({ assignmentId }: StopInput) => ranks.get(assignmentId) ?? visitIds.length;
   const sorted = [...route.stops].sort((a, b) => rankOf(a) - rankOf(b));
-  const stops = withSiblingsTogether(sorted, visits);
+  const stops = withSiblingsTogether(sorted);
   return isSameOrder(stops, route.stops) ? [] : [listOf(route, stops.map(bare))];
 }
 
 /** Moves the door that has this visit one place up or down. */
-export function toMoveDoor(route: Route, visitId: string, by: -1 | 1, visits: Visits): NewChange[] {
-  const doors = doorsOf(route, visits).map(visitIdsOf);
+export function toMoveDoor(route: Route, visitId: string, by: -1 | 1): NewChange[] {
+  const doors = doorsOf(route).map(visitIdsOf);
   const from = doors.findIndex((door) => door.includes(visitId));
   if (from < 0 || !doors[from + by]) return [];
   doors.splice(from + by, 0, ...doors.splice(from, 1));
-  return toReorder(route, doors.flat(), visits);
+  return toReorder(route, doors.flat());
 }
 
 /** Puts these straight after the finished stops, so that no leg leads back through one of those. */
-export function toVisitNext(route: Route, visitIds: string[], visits: Visits): NewChange[] {
+export function toVisitNext(route: Route, visitIds: string[]): NewChange[] {
   const finished = visitIdsOf(route.stops.filter(({ state }) => state !== 'pending'));
   const next = visitIds.filter((id) => !finished.includes(id));
-  return toReorder(route, [...finished, ...next], visits);
+  return toReorder(route, [...finished, ...next]);
 }
 
 export function toRemoveStops(route: Route, visitIds: string[]): NewChange[] {
@@ -72,15 +84,10 @@ export function toRemoveStops(route: Route, visitIds: string[]): NewChange[] {
 }
 
 /** Null goes back to the student's own address. */
-export function toReaddress(
-  route: Route,
-  visitIds: string[],
-  address: string | null,
-  visits: Visits,
-): NewChange[] {
+export function toReaddress(route: Route, visitIds: string[], address: string | null): NewChange[] {
   const readdress = <Stop extends StopInput>(stop: Stop): Stop =>
     visitIds.includes(stop.assignmentId) ? { ...stop, address } : stop;
-  const stops = withSiblingsTogether(route.stops.map(readdress), visits);
+  const stops = withSiblingsTogether(route.stops.map(readdress));
   return [listOf(route, stops.map(bare).map(readdress))];
 }
 

@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { isOpenVisit, isOverdue, type AssignmentWithStudent } from '../assignments';
-import { addDays, compareText, groupBy, householdKey, type PlainDate } from '../common';
+import { addDays, compareText, type PlainDate } from '../common';
 import { haversineMeters } from '../geo';
-import type { Route } from '../routes';
-import { plannedVisits, sharedPoint } from './doors';
+import { groupByHome, sharedPoint, type Route } from '../routes';
+import { plannedVisits } from './doors';
 
 const WEEKEND = [0, 6];
 
@@ -43,8 +43,8 @@ export function chooseDay<Visit extends AssignmentWithStudent>(
   size: number,
   today: PlainDate,
 ): Visit[][] {
-  const homeOf = ({ id, student }: Visit) => householdKey(student.address) || id;
-  let waiting = [...groupBy(openVisitsByDueDate(candidates), homeOf).values()].map((visits) => ({
+  const homes = groupByHome(openVisitsByDueDate(candidates), ({ student }) => student.address);
+  let waiting = homes.map((visits) => ({
     visits,
     point: sharedPoint(visits.map(({ student }) => student)),
     metersAway: Infinity,

@@ -1,32 +1,26 @@
 // A stop is one child's visit; a door is where the advocate parks. Siblings share a door.
 import type { AssignmentWithStudent } from '../assignments';
 import { barredContacts } from '../attempts';
-import { groupBy, householdKey, unique } from '../common';
-import { pointOf, type MaybePoint, type Point } from '../geo';
-import { isUnfinished, pendingStops } from '../routes';
-import type { Route, RouteStop, StopInput, StopState } from '../routes';
+import { groupBy, unique } from '../common';
+import {
+  groupByHome,
+  isUnfinished,
+  pendingStops,
+  placedStops,
+  sharedPoint,
+  stopAddress,
+} from '../routes';
+import type { Route, RouteStop } from '../routes';
 import type { Contact, Student } from '../students';
 
-export type Visits = Pick<ReadonlyMap<string, AssignmentWithStudent>, 'get'>;
-
 /** A stop of a route, or one that is about to be. */
-export type PlannedStop = StopInput & { state?: StopState; withdrawn?: boolean };
+export type PlannedStop = Pick<RouteStop, 'assignmentId' | 'address' | 'homeAddress' | 'state'>;
 
 /** Stops at one home that are all in one state. */
 export type Door = [RouteStop, ...RouteStop[]];
 
-export function stopAddress(stop: PlannedStop, visits: Visits): string {
-  if (stop.withdrawn) return '';
-  return stop.address || (visits.get(stop.assignmentId)?.student.address ?? '');
-}
-
-function doorKey(stop: PlannedStop, visits: Visits): string {
-  const home = householdKey(stopAddress(stop, visits)) || stop.assignmentId;
-  return `${stop.state ?? 'pending'} ${home}`;
-}
-
 /** Splits a list wherever an item does not belong with the one before it. */
-export function inRuns<Item>(items: Item[], belongs: (item: Item, previous: Item) => boolean) {
+function inRuns<Item>(items: Item[], belongs: (item: Item, previous: Item) => boolean) {
   const runs: [Item, ...Item[]][] = [];
   items.forEach((item, index) => {
     const previous = items[index - 1];
@@ -37,26 +31,19 @@ export function inRuns<Item>(items: Item[], belongs: (item: Item, previous: Item
 }
 
 /** The route's list as it stands, with each run of siblings as one door. */
-export function doorsOf({ stops }: Route, visits: Visits): Door[] {
-  return inRuns(stops, (stop, previous) => doorKey(stop, visits) === doorKey(previous, visits));
+export function doorsOf({ stops }: Route): Door[] {
+  return inRuns(placedStops(stops), (a, b) => a.homeId === b.homeId && a.state === b.state);
 }
 
 /** The doors still to visit, each once, however its stops are scattered. */
-export function pendingDoors(route: Route, visits: Visits): Door[] {
-  return [...groupBy(pendingStops(route), (stop) => doorKey(stop, visits)).values()];
+export function pendingDoors({ stops }: Route): Door[] {
+  const pending = placedStops(stops).filter(({ state }) => state === 'pending');
+  return [...groupBy(pending, ({ homeId }) => homeId).values()];
 }
 
 /** Brings each pending stop up to the first of its siblings. */
-export function withSiblingsTogether<Stop extends PlannedStop>(stops: Stop[], visits: Visits) {
-  const keyOf = (stop: Stop) =>
-    (stop.state ?? 'pending') === 'pending' ? doorKey(stop, visits) : stop.assignmentId;
-  return [...groupBy(stops, keyOf).values()].flatMap((door): Stop[] => door);
-}
-
-/** One sibling's pin serves them all. */
-export function sharedPoint(places: MaybePoint[]): Point | null {
-  return places.map(pointOf).find(Boolean) ?? null;
-}
+export const withSiblingsTogether = (stops: PlannedStop[]) =>
+  groupByHome(stops, (stop) => (stop.state === 'pending' ? stopAddress(stop) : '')).flat();
 
 /** For each visit that is waiting on an unfinished route, that route. */
 export function plannedVisits(routes: Iterable<Route>, exceptRouteId?: string): Map<string, Route> {
@@ -108,7 +95,7 @@ export function householdVisit(
   );
   const student = {
     ...first.student,
-    ...sharedPoint([...visited.filter(({ pinPlaced }) => pinPlaced), ...visited]),
+    ...sharedPoint(visited),
     safetyNote: date ? { date, text: unique(notes.map(({ text }) => text)).join('\n') } : null,
     contacts: [...contacts.values()].map(([contact]) => contact),
   };

@@ -1,9 +1,9 @@
 // Which visit each row of a route file means. It runs on the advocate's own assignments, so
 // another advocate's student reads as unknown.
 import { isOpenVisit, STATUS_LABELS, type AssignmentWithStudent } from '../assignments';
-import { groupBy, householdKey } from '../common';
+import { groupBy } from '../common';
 import type { readRouteFile } from '../files';
-import { MAX_STOPS, stopFor, type Route, type StopInput } from '../routes';
+import { isSameHome, MAX_STOPS, stopFor, type Route, type StopInput } from '../routes';
 import { studentName, studentNumberMatcher } from '../students';
 import { openVisitsByDueDate } from './dayPlan';
 
@@ -53,7 +53,8 @@ function visitFor(
 
 /** The student's own address is no override: it would throw away a pin that someone placed. */
 function stopAt({ address }: Row, { id, student }: AssignmentWithStudent): StopInput {
-  const isElsewhere = address && householdKey(address) !== householdKey(student.address);
+  const isElsewhere =
+    address && address !== student.address && !isSameHome(address, student.address);
   return { assignmentId: id, ...(isElsewhere && { address }) };
 }
 

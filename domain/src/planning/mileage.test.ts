@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { milesNorth, onRoads, sampleDay, visit, ZONE } from '../../test/sampleDay';
+import { milesNorth, NO_ANSWER, onRoads, sampleDay, visit, ZONE } from '../../test/sampleDay';
 import { mileageCsv, tripsIn } from '.';
 
 const office = { ...milesNorth(0), label: '1 Office Way' };
-const drive = (miles, ends = {}) =>
-  sampleDay(miles.map((distance, index) => visit('abcd'[index], distance)))
+const drive = (miles, ends = {}, fields = {}) =>
+  sampleDay(miles.map((distance, index) => visit('abcd'[index], distance, fields)))
     .change('routeDetails', ends)
     .start();
 const tripsOf = (day, month = '2025-03') => tripsIn(month, [day.route], ZONE);
@@ -19,9 +19,37 @@ test.each([
   ]);
 });
 
-test('a sibling with an outcome of their own is at the same door', () => {
-  const day = drive([4.2, 4.2, 4.2], { start: office, end: office }).arrive('ac').arrive('b');
-  expect(tripsOf(day)).toMatchObject([{ doors: 1, miles: 8.4 }]);
+test('a sibling with an outcome and a pin of their own is at the same door', () => {
+  const student = { address: '12 Elm Street' };
+  const day = drive([4.2, 4.9, 4.2], { start: office, end: office }, { student });
+  expect(tripsOf(day.arrive('ac').arrive('b'))).toMatchObject([{ doors: 1, miles: 8.4 }]);
+});
+
+test('going back to a door that day is a second drive; a call, a second note or a later day is not', () => {
+  const day = drive([1, 3], { end: office }).arrive('a').arrive('b');
+  const outcome = { ...NO_ANSWER, routeId: undefined, assignmentId: 'a' };
+  const again = (at, byPhone = false) => day.change('attempt', { ...outcome, id: at, at, byPhone });
+  again('2025-03-12T19:00:00.000Z', true);
+  again('2025-03-12T20:00:00.000Z');
+  again('2025-03-12T20:05:00.000Z');
+  again('2025-03-14T20:00:00.000Z');
+  expect(tripsOf(day)).toMatchObject([
+    {
+      doors: 2,
+      legs: [
+        { from: 'Door 1', to: 'Door 2', miles: 2 },
+        { from: 'Door 2', to: 'Door 1', miles: 2, arrivedAt: '2025-03-12T20:00:00.000Z' },
+        { from: 'Door 1', to: 'Return point', miles: 1 },
+      ],
+    },
+  ]);
+});
+
+test('a void reaches the mileage of a completed route, and leaves its list as it was', () => {
+  const day = drive([1, 9, 3], { start: office }).arrive('a').arrive('b').arrive('c');
+  const { totalMeters } = day.change('routeState', { state: 'completed' }).route;
+  expect(tripsOf(day.revise('b', { voided: true }))).toMatchObject([{ doors: 2, miles: 3 }]);
+  expect(day.route).toMatchObject({ totalMeters, stops: Array(3).fill({ state: 'done' }) });
 });
 
 test('a voided visit adds nothing, unless the advocate knocked again that day', () => {

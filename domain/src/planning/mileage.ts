@@ -2,12 +2,11 @@
 // route's name might name a family.
 import dayjs from 'dayjs';
 import Joi from 'joi';
-import { compareText, dateIn, groupBy, unique, wallTimeIn } from '../common';
+import { compareText, dateIn, groupBy, instantAt, unique, wallTimeIn } from '../common';
 import type { Instant, PlainDate } from '../common';
 import { straightLeg, type Distance, type Point } from '../geo';
 import { csvFile } from '../reports';
-import { visitedDoors, type Route } from '../routes';
-import { sharedPoint } from './doors';
+import { knocksAt, placedStops, sharedPoint, type Route } from '../routes';
 import { legsInMiles, sumMiles } from './figures';
 
 /** YYYY-MM. */
@@ -51,11 +50,11 @@ export const monthOf = (date: PlainDate): Month => date.slice(0, 7);
 export const addMonths = (month: Month, months: number): Month =>
   dayjs(`${month}-01`).add(months, 'month').format('YYYY-MM');
 
-interface Arrival {
+interface Knock {
   at: Instant;
+  homeId: string;
   place: Point | null;
-  /** It never had a place, so the drive from it was measured from the door before. */
-  isUnlocated: boolean;
+  withdrawn: boolean;
   drive: Distance;
 }
 
@@ -63,53 +62,57 @@ type Drive = Omit<MileageLeg, 'miles'> & Distance;
 
 const UNMEASURED: Distance = { meters: 0, approximate: true };
 
-const arrivalsOf = (route: Route) =>
-  visitedDoors(route).map((door): Arrival => ({
-    at: door[0].arrivedAt,
-    place: sharedPoint(door),
-    isUnlocated: !sharedPoint(door) && !door[0].withdrawn,
-    drive: door.find(({ driven }) => driven)?.driven ?? UNMEASURED,
+const knocksOf = ({ stops }: Route) =>
+  knocksAt(placedStops(stops)).map((arrivals): Knock => ({
+    ...arrivals[0],
+    place: sharedPoint(arrivals),
+    drive: arrivals.find(({ driven }) => driven)?.driven ?? UNMEASURED,
   }));
 
-/** A sibling who got an outcome of their own is no drive from the others. */
-const isNewDoor = ({ drive }: Arrival, index: number) =>
-  index === 0 || drive.meters > 0 || drive.approximate;
+/** It never had a place, so the drive from it was measured from the door before. */
+const isUnlocated = ({ place, withdrawn }: Knock) => !place && !withdrawn;
+
+/** A second outcome at one home is no drive. Of a withdrawn stop, only the distance can tell. */
+function isAfterDrive({ homeId, withdrawn, drive }: Knock, index: number, day: Knock[]): boolean {
+  const previous = day[index - 1];
+  if (!previous) return true;
+  if (homeId === previous.homeId) return false;
+  return !(withdrawn || previous.withdrawn) || drive.meters > 0 || drive.approximate;
+}
+
+const homesIn = (day: Knock[]) => unique(day.filter(isAfterDrive).map(({ homeId }) => homeId));
 
 /**
  * Every day begins at the start point and ends at the return point. Roads were measured for one
  * unbroken drive, so a route that runs over a night has straight lines on either side of it.
  */
-function drivesOf({ start, end, drivenToEnd }: Route, day: Arrival[], all: Arrival[]): Drive[] {
-  const straight = (point: Point, { place }: Arrival) =>
+function drivesOf({ start, end, drivenToEnd }: Route, day: Knock[], all: Knock[]): Drive[] {
+  const straight = (point: Point, { place }: Knock) =>
     place ? straightLeg(point, place) : UNMEASURED;
-  const doors = day.filter(isNewDoor);
+  const homeIds = homesIn(day);
+  const nameOf = ({ homeId }: Knock) => `Door ${homeIds.indexOf(homeId) + 1}`;
+  const doors = day.filter(isAfterDrive);
   const drives: Drive[] = [];
   doors.forEach((door, index) => {
-    const name = `Door ${index + 1}`;
+    const arrival = { to: nameOf(door), arrivedAt: door.at };
     const previous = doors[index - 1];
     if (previous) {
-      const approximate = door.drive.approximate || previous.isUnlocated;
-      drives.push({
-        ...door.drive,
-        approximate,
-        from: `Door ${index}`,
-        to: name,
-        arrivedAt: door.at,
-      });
+      const approximate = door.drive.approximate || isUnlocated(previous);
+      drives.push({ ...door.drive, approximate, from: nameOf(previous), ...arrival });
     } else if (start) {
       const drive = door === all[0] ? door.drive : straight(start, door);
-      drives.push({ ...drive, from: 'Start point', to: name, arrivedAt: door.at });
+      drives.push({ ...drive, from: 'Start point', ...arrival });
     }
     if (end && door === doors.at(-1)) {
       const drive = (day.at(-1) === all.at(-1) && drivenToEnd) || straight(end, door);
-      const approximate = drive.approximate || door.isUnlocated;
-      drives.push({ ...drive, approximate, from: name, to: 'Return point', arrivedAt: null });
+      const approximate = drive.approximate || isUnlocated(door);
+      drives.push({ ...drive, approximate, from: arrival.to, to: 'Return point', arrivedAt: null });
     }
   });
   return drives;
 }
 
-function tripOf(route: Route, date: PlainDate, day: [Arrival, ...Arrival[]], all: Arrival[]): Trip {
+function tripOf(route: Route, date: PlainDate, day: [Knock, ...Knock[]], all: Knock[]): Trip {
   const drives = drivesOf(route, day, all);
   const miles = legsInMiles(drives.map(({ meters }) => meters));
   const legs = drives.map(({ from, to, arrivedAt, approximate }, index) => ({
@@ -126,7 +129,7 @@ function tripOf(route: Route, date: PlainDate, day: [Arrival, ...Arrival[]], all
     advocateName: route.advocateName,
     date,
     firstArrivalAt: day[0].at,
-    doors: day.filter(isNewDoor).length,
+    doors: homesIn(day).length,
     legs,
     miles: sumMiles(legs),
     approximate: legs.some(({ approximate }) => approximate),
@@ -139,14 +142,21 @@ export const compareTrips = (a: Trip, b: Trip) =>
   compareText(a.firstArrivalAt, b.firstArrivalAt);
 
 /** A drive belongs to the day that it was made, whatever date its route was planned for. */
+export function tripsOf(route: Route, timeZone: string): Trip[] {
+  const knocks = knocksOf(route);
+  const days = groupBy(knocks, ({ at }) => dateIn(timeZone, at));
+  return Array.from(days, ([date, day]) => tripOf(route, date, day, knocks));
+}
+
 export function tripsIn(month: Month, routes: Iterable<Route>, timeZone: string): Trip[] {
+  const from = instantAt(timeZone, `${month}-01T00:00`);
+  const until = instantAt(timeZone, `${addMonths(month, 1)}-01T00:00`);
+  const isDrivenThen = ({ stops }: Route) =>
+    stops.some(({ arrivals }) => arrivals.some(({ at }) => at >= from && at < until));
   return [...routes]
-    .flatMap((route) => {
-      const arrivals = arrivalsOf(route);
-      return [...groupBy(arrivals, ({ at }) => dateIn(timeZone, at))]
-        .filter(([date]) => monthOf(date) === month)
-        .map(([date, day]) => tripOf(route, date, day, arrivals));
-    })
+    .filter(isDrivenThen)
+    .flatMap((route) => tripsOf(route, timeZone))
+    .filter(({ date }) => monthOf(date) === month)
     .sort(compareTrips);
 }
 

@@ -1,6 +1,6 @@
 import type { DistanceTable, MaybePoint, Point } from '../geo';
 import { planStopOrder, tourLength } from '../ordering';
-import { sharedPoint } from './doors';
+import { sharedPoint } from '../routes';
 
 export interface ShortestOrder<Group> {
   doors: Group[];

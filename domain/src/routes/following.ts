@@ -1,18 +1,20 @@
 // What a change to an assignment means for the routes that it is on.
-import type { AssignmentDetail, AssignmentWithStudent } from '../assignments';
-import type { Attempt } from '../attempts';
-import { changedFields, dateIn } from '../common';
+import type { AssignmentWithStudent } from '../assignments';
+import { changedFields } from '../common';
 import { pointOf } from '../geo';
+import { isSameHome } from './homes';
 import { isOnTheWay, wasVisited } from './legs';
 import { isUnfinished, stopFor, updateStop } from './progress';
-import { skipReasonFor } from './stopList';
+import { homeOfStudent, skipReasonFor } from './stopList';
 import type { Departure, Route, RouteStop } from './types';
 
 function placeUpdate(stop: RouteStop, { student }: AssignmentWithStudent): Partial<RouteStop> {
+  if (stop.address !== null) return { homeAddress: student.address };
+  if (!wasVisited(stop)) return { ...homeOfStudent(student), withdrawn: false };
   // A family's new address is not where the advocate drove; a pin set at their door is.
-  const staysPut = wasVisited(stop) && (stop.withdrawn || !student.pinPlaced);
-  if (stop.address !== null || staysPut) return {};
-  return { lat: student.lat, lng: student.lng, withdrawn: false };
+  const isSameDoor =
+    stop.homeAddress === student.address || isSameHome(stop.homeAddress, student.address);
+  return student.pinPlaced && isSameDoor && !stop.withdrawn ? homeOfStudent(student) : {};
 }
 
 function stateUpdate(stop: RouteStop, assignment: AssignmentWithStudent): Partial<RouteStop> {
@@ -33,58 +35,21 @@ export function followAssignment(route: Route, assignment: AssignmentWithStudent
   return changedFields(stop, update).length > 0 ? updateStop(route, assignment.id, update) : route;
 }
 
-function isMarkedBy(route: Route, { assignmentId, at, byPhone }: Attempt): boolean {
-  const stop = stopFor(route, assignmentId);
-  return isUnfinished(route) && !byPhone && stop?.arrivedAt === at && !stop.withdrawn;
-}
-
-function otherKnockThatDay(attempt: Attempt, { attempts }: AssignmentDetail, timeZone: string) {
-  return attempts
-    .filter(({ id, voided, byPhone }) => id !== attempt.id && !voided && !byPhone)
-    .find(({ at }) => dateIn(timeZone, at) === dateIn(timeZone, attempt.at));
-}
-
-/** Nothing but this attempt says that the advocate went to its stop on an unfinished route. */
-export const isOnlyKnock = (
-  route: Route,
-  attempt: Attempt,
-  assignment: AssignmentDetail,
-  timeZone: string,
-) => isMarkedBy(route, attempt) && !otherKnockThatDay(attempt, assignment, timeZone);
-
-/** A stop takes the corrected time of the attempt that marked it, and a void takes the visit back. */
-export function followRevision(
-  route: Route,
-  before: Attempt,
-  revised: AssignmentDetail,
-  timeZone: string,
-): Route {
-  if (!isMarkedBy(route, before)) return route;
-  const arrival =
-    revised.attempts.find(({ id, voided }) => id === before.id && !voided) ??
-    otherKnockThatDay(before, revised, timeZone);
-  if (arrival?.at === before.at) return route;
-  return updateStop(
-    route,
-    revised.id,
-    arrival ? { arrivedAt: arrival.at } : { state: 'pending', arrivedAt: null, doorId: null },
-  );
-}
-
 /** The assignment left the advocate: its stop keeps its state and metres, and no trace of a home. */
 export function withdrawStop(route: Route, assignmentId: string, departure: Departure): Route {
   const leaving = stopFor(route, assignmentId);
   if (!leaving) return route;
+  const nowhere = { ...homeOfStudent(), address: null, polyline: null, withdrawn: true };
+  if (leaving.state === 'pending') {
+    return updateStop(route, assignmentId, { ...nowhere, state: 'skipped', skipReason: departure });
+  }
   // The next leg's line starts at that home, so it goes too.
   const next = route.stops.find(
     (stop) => stop.order > leaving.order && isOnTheWay(stop) && pointOf(stop),
   );
   const stops = route.stops.map((stop): RouteStop => {
     if (stop === next && isOnTheWay(leaving)) return { ...stop, polyline: null };
-    if (stop !== leaving) return stop;
-    return { ...stop, address: null, lat: null, lng: null, polyline: null, withdrawn: true };
+    return stop === leaving ? { ...stop, ...nowhere } : stop;
   });
-  return leaving.state === 'pending'
-    ? updateStop({ ...route, stops }, assignmentId, { state: 'skipped', skipReason: departure })
-    : { ...route, stops };
+  return { ...route, stops };
 }

@@ -1,7 +1,7 @@
 // A route is measured twice: along its list, for the plan, and in the order visited, for mileage.
 // A leg is known by its two ends, so it survives every change that leaves them neighbours.
-import { compareText, groupBy, type Instant } from '../common';
 import { pointOf, straightLeg, type Distance, type Leg, type Point } from '../geo';
+import { knocksAt, placedStops } from './places';
 import type { Route, RouteStop } from './types';
 
 export interface Hop {
@@ -36,42 +36,34 @@ function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop>
 }
 
 /** A stop can also be done with nobody going there, when its visit was completed some other way. */
-export const wasVisited = (stop: RouteStop): stop is RouteStop & { arrivedAt: Instant } =>
-  stop.state === 'done' && stop.arrivedAt !== null;
+export const wasVisited = (stop: RouteStop) => stop.state === 'done' && stop.arrivedAt !== null;
 
 /** The route's line passes through it. */
 export const isOnTheWay = (stop: RouteStop) => stop.state === 'pending' || wasVisited(stop);
 
-export function visitedStops({ stops }: Route) {
-  return stops
-    .filter(wasVisited)
-    .sort((a, b) => compareText(a.arrivedAt, b.arrivedAt) || a.order - b.order);
-}
-
-export const visitedDoors = (route: Route) => [
-  ...groupBy(visitedStops(route), ({ doorId, id }) => doorId ?? id).values(),
-];
-
-const plannedHops = ({ start, stops }: Route) => hopsAlong(start, stops.filter(isOnTheWay));
-
-function drivenHops(route: Route) {
-  // Siblings' pins can disagree, and nobody drove from one to the other.
-  const visited = visitedDoors(route).map(
-    (door) => door.find((stop) => pointOf(stop) ?? stop.driven) ?? door[0],
+function hopsOf({ start, end, ...route }: Route) {
+  const stops = placedStops(route.stops);
+  // Whatever their addresses, nobody drove between children whom one form covered.
+  const visited = knocksAt(stops).map(
+    (knock) => knock.find((arrival) => pointOf(arrival) ?? arrival.driven) ?? knock[0],
   );
-  const end = route.end && visited.length > 0 ? [{ ...route.end, id: END, withdrawn: false }] : [];
-  return hopsAlong(route.start, [...visited, ...end]);
+  const back = end && visited.length > 0 ? [{ ...end, id: END, withdrawn: false }] : [];
+  return {
+    planned: hopsAlong(start, stops.filter(isOnTheWay)),
+    driven: hopsAlong(start, [...visited, ...back]),
+  };
 }
 
 function storedLegs(route: Route) {
-  const [planned, driven] = [plannedHops(route), drivenHops(route)];
+  const { planned, driven } = hopsOf(route);
   const legs = new Map<string, Leg>();
   const distances = new Map<string, Distance>();
   for (const { id, legMeters, legSeconds, approximate, polyline } of route.stops) {
     const hop = planned.get(id);
     if (hop) legs.set(hop.key, { meters: legMeters, seconds: legSeconds, approximate, polyline });
   }
-  for (const waypoint of [...route.stops, { id: END, driven: route.drivenToEnd }]) {
+  const arrivals = route.stops.flatMap((stop) => stop.arrivals);
+  for (const waypoint of [...arrivals, { id: END, driven: route.drivenToEnd }]) {
     const hop = driven.get(waypoint.id);
     if (hop && waypoint.driven) distances.set(hop.key, waypoint.driven);
   }
@@ -96,7 +88,7 @@ export function measureRoute(
   roads: ReadonlyMap<string, Leg> = new Map(),
 ): Route {
   const stored = storedLegs(before);
-  const [planned, driven] = [plannedHops(route), drivenHops(route)];
+  const { planned, driven } = hopsOf(route);
   const legOf = ({ key, from, to }: Hop) =>
     roads.get(key) ?? stored.legs.get(key) ?? straightLeg(from, to);
   const drivenTo = (id: string): Distance | null => {
@@ -112,7 +104,8 @@ export function measureRoute(
     const hop = planned.get(stop.id);
     const { meters, seconds, approximate, polyline } = hop ? legOf(hop) : NO_LEG;
     const leg = { legMeters: meters, legSeconds: seconds, approximate, polyline };
-    return { ...stop, order, ...leg, driven: drivenTo(stop.id) };
+    const arrivals = stop.arrivals.map((arrival) => ({ ...arrival, driven: drivenTo(arrival.id) }));
+    return { ...stop, order, ...leg, arrivals };
   });
   return {
     ...route,

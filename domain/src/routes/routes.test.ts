@@ -14,6 +14,8 @@ import {
 
 const threeStops = () => sampleDay([visit('a', 1), visit('b', 2), visit('c', 4)]);
 
+const drivesTo = (stops) => stops.flatMap(({ arrivals }) => arrivals.map(({ driven }) => driven));
+
 const lengthOf = (places) =>
   places
     .filter((place) => place && pointOf(place))
@@ -35,26 +37,25 @@ test('after any changes, legs follow the list and mileage follows the order visi
       .map((ends) => (day) => day.change('routeDetails', ends)),
     id.map((assignmentId) => (day) => day.change('stop', { assignmentId, state: 'pending' })),
     id.map((one) => (day) => day.skip(one)),
-    id.map((one) => (day) => day.arrive(one)),
+    id.map((one) => (day, visited) => stopFor(day.arrive(one).route, one) && visited.push(one)),
   );
   fc.assert(
     fc.property(fc.array(change, { size: 'medium', maxLength: 30 }), (changes) => {
       const day = sampleDay(
         [1, 5, null, 3, 3, 8].map((miles, index) => visit('abcdef'[index], miles)),
       ).start();
-      const visited = new Set();
+      const visited = [];
       for (const apply of changes) {
         const before = day.route;
         try {
-          apply(day);
+          apply(day, visited);
         } catch (error) {
           expect(error).toBeInstanceOf(Refusal);
           expect(day.route).toBe(before);
         }
         const { start, end, stops, totalMeters, drivenToEnd } = day.route;
-        for (const stop of stops) if (stop.state === 'done') visited.add(stop.assignmentId);
-        const path = [...visited].map((one) => stopFor(day.route, one));
-        const driven = [...stops.map((stop) => stop.driven), drivenToEnd];
+        const path = visited.map((one) => stopFor(day.route, one));
+        const driven = [...drivesTo(stops), drivenToEnd];
 
         expect(path.map((stop) => stop?.state)).toEqual(path.map(() => 'done'));
         expect(stops.map(({ order }) => order)).toEqual(stops.map((_, index) => index + 1));
@@ -77,6 +78,19 @@ test('a road leg survives a reordering that leaves its ends neighbours', () => {
   expect(stops.map(({ approximate }) => approximate)).toEqual([false, true, false]);
 });
 
+test('siblings whose pins disagree are driven to once, at the pin that somebody placed', () => {
+  const day = sampleDay([
+    visit('a', 0),
+    visit('b', 9, { student: { address: '12 Elm St' } }),
+    visit('c', 2, { student: { address: '12 Elm St, Springfield', pinPlaced: true } }),
+  ]);
+  expect(day.route.stops.map(({ legMeters }) => legMeters)).toEqual([
+    0,
+    lengthOf([milesNorth(0), milesNorth(2)]),
+    0,
+  ]);
+});
+
 describe('when its assignment changes, a stop', () => {
   const after = (route, ...changed) => stopFor(changed.reduce(followAssignment, route), 'b');
 
@@ -88,7 +102,7 @@ describe('when its assignment changes, a stop', () => {
     expect(after(threeStops().route, visit('b', 2, fields))).toMatchObject({
       ...stop,
       legMeters: 0,
-      driven: null,
+      arrivals: [],
     });
   });
 
@@ -108,7 +122,7 @@ describe('when its assignment changes, a stop', () => {
   });
 
   test('follows a new address only until it has been visited', () => {
-    const moved = visit('b', 30);
+    const moved = visit('b', 30, { student: { address: '9 Far Road', pinPlaced: true } });
     expect(after(threeStops().route, moved)).toMatchObject(milesNorth(30));
     expect(after(threeStops().start().arrive('b').route, moved)).toMatchObject(milesNorth(2));
   });
@@ -127,8 +141,9 @@ describe('a withdrawn stop', () => {
     const withdrawn = withdrawStop(route, 'b', 'moved');
     const { stops, totalMeters } = measureRoute(withdrawn, withdrawn);
     expect(totalMeters).toBe(route.totalMeters);
-    expect(stops.map((stop) => stop.driven)).toEqual(route.stops.map((stop) => stop.driven));
+    expect(drivesTo(stops)).toEqual(drivesTo(route.stops));
     expect(stops[1]).toMatchObject({ state: 'done', lat: null, lng: null, polyline: null });
+    expect(JSON.stringify(stops)).not.toContain('b Sample Street');
     expect(stops[2].polyline).toBeNull();
   });
 

@@ -1,6 +1,7 @@
 import { isClosed, isOpenVisit, type AssignmentWithStudent } from '../assignments';
 import { countOf, refuse } from '../common';
-import type { MaybePoint, Point } from '../geo';
+import type { Point } from '../geo';
+import type { Student } from '../students';
 import { measureRoute } from './legs';
 import { assertUnfinished, stopFor } from './progress';
 import { MAX_STOPS } from './types';
@@ -22,6 +23,14 @@ export function skipReasonFor(assignment: AssignmentWithStudent): SkipReason | n
   return isClosed(assignment) ? 'closed' : 'completed';
 }
 
+/** Where a stop is when it has no address of its own. */
+export const homeOfStudent = (student?: Student) => ({
+  homeAddress: student?.address ?? '',
+  lat: student?.lat ?? null,
+  lng: student?.lng ?? null,
+  pinPlaced: student?.pinPlaced ?? false,
+});
+
 function newStop(route: Route, assignmentId: string, sources: StopSources): RouteStop {
   const assignment = sources.assignments.get(assignmentId);
   const skipReason = assignment ? skipReasonFor(assignment) : sources.departureOf(assignmentId);
@@ -35,18 +44,16 @@ function newStop(route: Route, assignmentId: string, sources: StopSources): Rout
     assignmentId,
     order: 0,
     address: null,
-    lat: assignment?.student.lat ?? null,
-    lng: assignment?.student.lng ?? null,
+    ...homeOfStudent(assignment?.student),
     state: skipReason ? 'skipped' : 'pending',
     skipReason,
     arrivedAt: null,
-    doorId: null,
+    arrivals: [],
     withdrawn: !assignment,
     legMeters: 0,
     legSeconds: 0,
     approximate: false,
     polyline: null,
-    driven: null,
   };
 }
 
@@ -54,10 +61,14 @@ function withAddress(stop: RouteStop, input: StopInput, sources: StopSources): R
   const address = input.address || null;
   const isSettled = stop.withdrawn || stop.state === 'done';
   if (isSettled || input.address === undefined || address === stop.address) return stop;
-  const place: MaybePoint | null | undefined = address
-    ? sources.locate(address)
-    : sources.assignments.get(stop.assignmentId)?.student;
-  return { ...stop, address, lat: place?.lat ?? null, lng: place?.lng ?? null };
+  const home = homeOfStudent(sources.assignments.get(stop.assignmentId)?.student);
+  const elsewhere = address && {
+    lat: null,
+    lng: null,
+    pinPlaced: false,
+    ...sources.locate(address),
+  };
+  return { ...stop, address, ...home, ...elsewhere };
 }
 
 /** Replaces the list. Stops keep their state, and a done stop that is left out stays, in front. */

@@ -36,6 +36,17 @@ export interface StopInput {
   address?: string | null;
 }
 
+/** One time that the advocate came to a stop. The mileage log is made of these. */
+export interface Arrival {
+  /** That of the attempt which recorded it. */
+  id: string;
+  at: Instant;
+  /** Shared by siblings whom one outcome covered. */
+  doorId: string | null;
+  /** The drive from the door that was really visited before. */
+  driven: Distance | null;
+}
+
 export interface RouteStop extends MaybePoint {
   id: string;
   routeId: string;
@@ -43,19 +54,19 @@ export interface RouteStop extends MaybePoint {
   /** From 1, as on the pins. */
   order: number;
   address: string | null;
+  /** The student's, by which siblings are known. */
+  homeAddress: string;
+  pinPlaced: boolean;
   state: StopState;
   skipReason: SkipReason | null;
   arrivedAt: Instant | null;
-  /** Shared by siblings whom one outcome covered. */
-  doorId: string | null;
+  arrivals: Arrival[];
   /** Its assignment left the advocate, so nothing here says whose door it was. */
   withdrawn: boolean;
   legMeters: number;
   legSeconds: number;
   approximate: boolean;
   polyline: string | null;
-  /** The drive from the stop that was really visited before it, for the mileage log. */
-  driven: Distance | null;
 }
 
 export interface RouteInput {

@@ -1,29 +1,11 @@
 import { assertNotClosed, withStudent } from '../assignments';
 import { assertSameStudent, recordAttempt, reviseAttempt } from '../attempts';
 import { refuse } from '../common';
-import { assertUnfinished, followRevision, isUnfinished, stopFor, updateStop } from '../routes';
+import { assertUnfinished, followOutcome, followRevision, stopFor, updateStop } from '../routes';
 import type { Student } from '../students';
 import type { ChangePayloads } from './types';
 import { heldAssignment, ownRoute, putAssignment, putRoute } from './workingSet';
-import type { ChangeContext, ChangeHandlers, WorkingSet } from './workingSet';
-
-/** Marks the stop that the outcome was recorded at. No problem with a route refuses an outcome. */
-function visitStop(context: ChangeContext, outcome: ChangePayloads['attempt']): void {
-  if (outcome.byPhone) return;
-  const { assignmentId, routeId, contactMade, at, arrivedAt = at, doorId = null } = outcome;
-  const visited = [...context.routes.values()].find((route) => {
-    const stop = stopFor(route, assignmentId);
-    if (!stop || stop.arrivedAt || route.advocateId !== context.user.id) return false;
-    return routeId
-      ? route.id === routeId && isUnfinished(route)
-      : contactMade && route.state === 'in_progress' && stop.state === 'pending';
-  });
-  if (!visited) return;
-  putRoute(
-    context,
-    updateStop(visited, assignmentId, { state: 'done', skipReason: null, arrivedAt, doorId }),
-  );
-}
+import type { ChangeHandlers, WorkingSet } from './workingSet';
 
 export function putStudent(work: WorkingSet, student: Student): void {
   for (const assignment of work.assignments.values()) {
@@ -41,7 +23,12 @@ export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 
     const input = { ...payload, id: payload.id ?? changeId };
     const history = context.assignments.get(input.assignmentId)?.attempts;
     if (history?.some(({ id }) => id === input.id)) return;
-    visitStop(context, input);
+    // No problem with a route refuses an outcome, and a refused outcome still marks its stop.
+    const own = [...context.routes.values()].filter(
+      (route) => route.advocateId === context.user.id,
+    );
+    const driven = followOutcome(own, input, context.timeZone);
+    if (driven) putRoute(context, driven);
     const assignment = heldAssignment(context, input.assignmentId);
     putAssignment(context, recordAttempt(assignment, input, context));
   },
@@ -49,9 +36,11 @@ export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 
   revision(context, payload, changeId) {
     const assignment = heldAssignment(context, payload.assignmentId);
     const revised = reviseAttempt(assignment, identifiedRevision(payload, changeId), context);
-    const before = assignment.attempts.find((attempt) => attempt.id === payload.attemptId);
+    const [before, after] = [assignment, revised].map(({ attempts }) =>
+      attempts.find(({ id }) => id === payload.attemptId),
+    );
     for (const route of context.routes.values()) {
-      if (before) putRoute(context, followRevision(route, before, revised, context.timeZone));
+      if (before && after) putRoute(context, followRevision(route, before, after));
     }
     putAssignment(context, revised);
   },
@@ -62,7 +51,7 @@ export const assignmentChanges: ChangeHandlers<'attempt' | 'revision' | 'pin' | 
     const route = routeId ? ownRoute(context, routeId) : null;
     if (route && stopFor(route, assignmentId)?.address === address) {
       assertUnfinished(route);
-      putRoute(context, updateStop(route, assignmentId, { lat, lng }));
+      putRoute(context, updateStop(route, assignmentId, { lat, lng, pinPlaced: true }));
       return;
     }
     const { student } = assignment;

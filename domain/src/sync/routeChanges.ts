@@ -1,6 +1,7 @@
 import { refuse } from '../common';
 import {
   appendStops,
+  arriveAt,
   assertUnfinished,
   editRoute,
   moveRoute,
@@ -73,7 +74,11 @@ export const routeChanges: ChangeHandlers<
     }
     if (stop.state === 'done') throw refuse.conflict('stop_done', 'This stop is done.', route);
     if (staysSkipped) throw refuse.conflict('visit_ended', 'This visit is no longer open.', route);
-    const update = { state, skipReason: null, arrivedAt: state === 'done' ? arrivedAt : null };
-    putRoute(context, updateStop(route, assignmentId, update));
+    putRoute(
+      context,
+      state === 'done'
+        ? arriveAt(route, stop, { id: stop.id, at: arrivedAt, doorId: null })
+        : updateStop(route, assignmentId, { state, skipReason: null }),
+    );
   },
 };

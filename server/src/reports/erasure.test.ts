@@ -146,7 +146,7 @@ onBothStores('erasing a student', (server) => {
       (await ok(advocate.get(`/routes/${route.id}`))).stops.map((stop) => [
         stop.state,
         stop.legMeters,
-        stop.driven,
+        stop.arrivals,
       ]);
     const before = await distances();
     await erase();

@@ -1,43 +1,26 @@
-import { addMonths, byId, compareTrips, instantAt, mileageCsv, tripsIn } from '@porchlight/domain';
+import { addMonths, compareTrips, mileageCsv } from '@porchlight/domain';
 import type { Month, Trip } from '@porchlight/domain';
+import { advocateNames } from '../assignments/load';
 import type { Caller, Context } from '../context';
 import { write } from '../writing/write';
-import { toRoutes } from './records';
 
 export interface MileageQuery {
   month: Month;
   advocateId?: string;
 }
 
-// Routes carry the shapes of their roads, so a large team's month is not read at once.
-const ROUTES_AT_A_TIME = 500;
-
 export async function findTrips(
   context: Context,
-  { scope, district: { timeZone } }: Caller,
+  { scope }: Caller,
   { month, ...whose }: MileageQuery,
 ): Promise<Trip[]> {
   const db = context.store.scoped(scope);
-  const startOf = (which: Month) => instantAt(timeZone, `${which}-01T00:00`);
-  const driven = {
-    ...whose,
-    lastArrivalAt: { gte: startOf(month) },
-    firstArrivalAt: { lt: startOf(addMonths(month, 1)) },
-  };
-  const trips: Trip[] = [];
-  let after: string[] | undefined;
-  do {
-    const rows = await db.routes.find(driven, {
-      orderBy: ['lastArrivalAt', 'id'],
-      after,
-      limit: ROUTES_AT_A_TIME,
-    });
-    trips.push(...tripsIn(month, await toRoutes(db, rows), timeZone));
-    const last = rows[ROUTES_AT_A_TIME - 1];
-    after = last?.lastArrivalAt ? [last.lastArrivalAt, last.id] : undefined;
-  } while (after);
-  // A route that is being driven right now can turn up on two pages.
-  return [...byId(trips).values()].sort(compareTrips);
+  const date = { gte: `${month}-01`, lt: `${addMonths(month, 1)}-01` };
+  const rows = await db.trips.find({ ...whose, date });
+  const nameOf = await advocateNames(db, rows);
+  return rows
+    .map(({ districtId, ...trip }) => ({ ...trip, advocateName: nameOf(trip.advocateId) }))
+    .sort(compareTrips);
 }
 
 export async function exportMileage(

@@ -178,12 +178,12 @@ onBothStores('routes', (server) => {
     }
     const voiding = { voided: true, reason: 'Wrong door' };
     await ok(district.coordinator.post(paths[1], voiding));
-    expect((await latest(route)).stops[1]).toMatchObject({ state: 'pending', driven: null });
+    expect((await latest(route)).stops[1]).toMatchObject({ state: 'pending', arrivals: [] });
 
     await ok(mark(route, stops[1], 'skipped'));
-    const completed = await ok(move(route, 'completed'));
+    await ok(move(route, 'completed'));
     await ok(advocate.post(paths[0], voiding));
-    expect(await latest(route)).toEqual(completed);
+    expect((await latest(route)).stops[0]).toMatchObject({ state: 'done', arrivals: [] });
   });
 
   test('goes from draft to completed and no other way, without a new version', async () => {

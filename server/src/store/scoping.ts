@@ -6,7 +6,7 @@ import type { Condition, Db, Queries, Scope, TableName } from './types';
 export type Operator = keyof Condition<unknown> | 'is';
 export type Comparison = [column: string, operator: Operator, value: unknown];
 
-const ADVOCATE_TABLES: TableName[] = ['assignments', 'routes', 'removals'];
+const ADVOCATE_TABLES: TableName[] = ['assignments', 'routes', 'trips', 'removals'];
 
 export function keyColumns(table: TableName): string[] {
   if (table === 'districts' || AUTH_TABLES_WITHOUT_DISTRICT.includes(table)) return ['id'];

@@ -1,4 +1,4 @@
-import { check, field, isClosed, isOnlyKnock, mayRevise } from '@porchlight/domain';
+import { check, field, isClosed, mayRevise, stopReachedBy } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
@@ -84,17 +84,14 @@ interface CorrectionSubject {
 
 function CorrectionEditor(record: CorrectionSubject) {
   const { goBack } = useNavigation();
-  const { timeZone } = useSession().district;
   const form = useCorrectionForm(record.attempt, ({ voided }) => {
     toast.success(voided ? 'Attempt voided' : 'Correction saved');
     goBack();
   });
-  const voidReopensStop = useWork(({ routes }) =>
-    [...routes.values()].some((route) =>
-      isOnlyKnock(route, record.attempt, record.assignment, timeZone),
-    ),
+  const isInMileage = useWork(({ routes }) =>
+    [...routes.values()].some((route) => stopReachedBy(route, record.attempt)),
   );
-  return <CorrectAttemptScreen {...record} form={form} voidReopensStop={voidReopensStop} />;
+  return <CorrectAttemptScreen {...record} form={form} isInMileage={isInMileage} />;
 }
 
 function CorrectAttempt({ id, attemptId }: StackParams['CorrectAttempt']) {

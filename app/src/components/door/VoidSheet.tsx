@@ -7,7 +7,7 @@ interface VoidSheetProps {
   /** Whatever has been typed as the reason so far. */
   reason: string;
   reopensAssignment: boolean;
-  reopensStop: boolean;
+  isInMileage: boolean;
   onVoid: (reason: string) => Promise<void>;
   onClose: () => void;
 }
@@ -15,7 +15,7 @@ interface VoidSheetProps {
 export function VoidSheet({
   reason,
   reopensAssignment,
-  reopensStop,
+  isInMileage,
   onVoid,
   onClose,
 }: VoidSheetProps) {
@@ -31,10 +31,10 @@ export function VoidSheet({
           message="This is the only successful contact, so the assignment goes back to Assigned."
         />
       )}
-      {reopensStop && (
+      {isInMileage && (
         <Banner
           tone="warning"
-          message="Its stop goes back to Pending, and leaves the mileage log."
+          message="It will no longer count in your mileage log. If you did go there, correct it instead."
         />
       )}
       <TextField label="Reason for voiding" multiline {...form.field('reason')} />

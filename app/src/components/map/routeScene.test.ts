@@ -8,6 +8,8 @@ const routeOf = (stops, start = null) => ({
   stops: stops.map(([lat, fields], index) => ({
     id: `stop ${index + 1}`,
     order: index + 1,
+    address: null,
+    homeAddress: '',
     lat,
     lng: lat,
     state: 'pending',
@@ -28,6 +30,16 @@ test('stops at one place share a pin, which is done only when all of them are', 
     ['5+', 'Stops 5 and 7'],
     ['6', 'Stop 6, skipped'],
   ]);
+});
+
+test('siblings share a pin even when their records disagree about it', () => {
+  const home = { homeAddress: '12 Elm St' };
+  const route = routeOf([
+    [1, home],
+    [2, { ...home, pinPlaced: true }],
+    [null, home],
+  ]);
+  expect(stopPins(route)).toMatchObject([{ text: '1–3', point: { lat: 2 } }]);
 });
 
 test('the line follows roads, is dashed where there are none, and passes skipped stops by', () => {

@@ -1,14 +1,14 @@
 // What a route puts on a map.
 import { decode } from '@mapbox/polyline';
-import { groupBy, isOnTheWay, pointOf, STOP_STATE_LABELS } from '@porchlight/domain';
-import type { Point, Route, RouteStop, StopState } from '@porchlight/domain';
+import { groupBy, isOnTheWay, placedStops, pointOf, STOP_STATE_LABELS } from '@porchlight/domain';
+import type { PlacedStop, Point, Route, StopState } from '@porchlight/domain';
 import type { MapLine } from '../../platform/map/types';
 
 const POLYLINE_PRECISION = 6;
 /** A shared pin takes the first of these that any of its stops has. */
 const STATE_PRECEDENCE: StopState[] = ['pending', 'done', 'skipped'];
 
-type LocatedStop = RouteStop & Point;
+type LocatedStop = PlacedStop & Point;
 
 export interface StopPinModel {
   id: string;
@@ -20,7 +20,7 @@ export interface StopPinModel {
 }
 
 const locatedStops = ({ stops }: Route) =>
-  stops.filter((stop): stop is LocatedStop => pointOf(stop) !== null);
+  placedStops(stops).filter((stop): stop is LocatedStop => pointOf(stop) !== null);
 
 function pinText([first = 0, ...others]: number[]): string {
   if (others.length === 0) return `${first}`;

@@ -7,6 +7,7 @@ import {
   isOpenVisit,
   sharedPoint,
   SKIP_REASON_LABELS,
+  stopAddress,
   unique,
 } from '@porchlight/domain';
 import type { Door, StopState } from '@porchlight/domain';
@@ -49,9 +50,6 @@ export function DoorBadge({ door }: { door: Door }) {
   );
 }
 
-export const addressAt = ({ door, visits }: DoorRow) =>
-  door[0].address ?? visits[0]?.student.address;
-
 function DoorFacts({ door, visits, drive }: DoorRow) {
   const { timeZone } = useSession().district;
   const [stop] = door;
@@ -65,6 +63,9 @@ function DoorFacts({ door, visits, drive }: DoorRow) {
   return (
     <View className="flex-1 basis-28 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
       {stop.state === 'done' && <Pill tone="success" icon="checkmark" label={`Done · ${when}`} />}
+      {stop.arrivedAt && door.every(({ arrivals }) => arrivals.length === 0) && (
+        <Pill label="Voided" />
+      )}
       {stop.state === 'skipped' && <Pill label={['Skipped', ...reasons].join(' · ')} />}
       {isOnTheWay(stop) && !isUnlocated && (
         <Text variant="caption" color="muted">
@@ -112,7 +113,7 @@ function DoorCardFace({ row, mode, selected, actions, handle }: DoorCardProps) {
               {doorName(visits)}
             </Text>
             <Text variant="secondary" color="muted">
-              {addressAt(row)}
+              {stopAddress(stop)}
             </Text>
           </View>
         </Touchable>

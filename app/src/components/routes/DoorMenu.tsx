@@ -65,7 +65,7 @@ export function DoorMenu({
           !isNext && {
             icon: 'flag-outline',
             label: mode === 'driving' ? 'Go here next' : 'Go here first',
-            onPress: () => edit((route, all) => toVisitNext(route, visitIdsOf(door), all)),
+            onPress: () => edit((route) => toVisitNext(route, visitIdsOf(door))),
           },
         isMovable &&
           row !== rows[0] && {

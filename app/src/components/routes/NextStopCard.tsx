@@ -1,9 +1,10 @@
 import {
+  compareAttempts,
   describeAttempt,
   formatDrive,
   formatInstant,
   sharedPoint,
-  compareAttempts,
+  stopAddress,
   unique,
 } from '@porchlight/domain';
 import { View } from 'react-native';
@@ -14,7 +15,7 @@ import { Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
 import { NavigateButton } from '../door/NavigateButton';
-import { addressAt, DoorBadge } from './DoorCard';
+import { DoorBadge } from './DoorCard';
 import { doorNumber, shortDoorName } from './wording';
 
 function Fact({ icon, label, values }: { icon: IconName; label: string; values: string[] }) {
@@ -71,7 +72,7 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
           />
         </View>
         <View className="gap-1">
-          <Text variant="dialog">{addressAt(row) || 'No address'}</Text>
+          <Text variant="dialog">{stopAddress(door[0]) || 'No address'}</Text>
           {!sharedPoint(door) && (
             <Pill tone="warning" icon="location-outline" label="No location" />
           )}

@@ -10,7 +10,7 @@ export function StopAddressSheet({ door, onClose }: { door: Door; onClose: () =>
     stopAddressSchema,
     { address: door[0].address ?? '' },
     async ({ address }) => {
-      await edit((route, visits) => toReaddress(route, visitIdsOf(door), address || null, visits));
+      await edit((route) => toReaddress(route, visitIdsOf(door), address || null));
       onClose();
     },
   );

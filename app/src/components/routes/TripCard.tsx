@@ -35,8 +35,8 @@ export function TripCard({ trip, open, onToggle }: TripCardProps) {
               One door and no start point, so there is no drive to count.
             </Text>
           )}
-          {trip.legs.map((leg) => (
-            <View key={leg.to} className="flex-row items-center gap-3">
+          {trip.legs.map((leg, index) => (
+            <View key={index} className="flex-row items-center gap-3">
               <View className="flex-1">
                 <Text variant="secondary">{`${leg.from} to ${leg.to}`}</Text>
                 {leg.arrivedAt && (

@@ -6,11 +6,7 @@ import { useClient } from '../useClient';
 import { useToday } from '../useToday';
 import { useDistanceTable } from './useDistanceTable';
 
-const placeOf = (visit: AssignmentDetail) => ({
-  visit,
-  lat: visit.student.lat,
-  lng: visit.student.lng,
-});
+const placeOf = (visit: AssignmentDetail) => ({ ...visit.student, visit });
 
 /** A day's visits in driving order, out of those that had no day when planning began. */
 export function useDayPlan(size: number) {

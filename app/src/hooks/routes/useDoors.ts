@@ -41,7 +41,7 @@ export function useDoors({ route, visits }: RouteDetail, arrive: DoorActions['ar
 
   const rows = useMemo(
     () =>
-      withDrives(doorsOf(route, visits)).map((row): DoorRow => ({
+      withDrives(doorsOf(route)).map((row): DoorRow => ({
         ...row,
         visits: visitsAt(row.door, visits),
       })),
@@ -61,8 +61,8 @@ export function useDoors({ route, visits }: RouteDetail, arrive: DoorActions['ar
         arrive(door);
       },
       mark: (door, state) => edit(() => toMarkStops(door, state)),
-      move: ([stop], by) => edit((latest, all) => toMoveDoor(latest, stop.assignmentId, by, all)),
-      reorder: (doors) => edit((latest, all) => toReorder(latest, visitIdsOf(doors.flat()), all)),
+      move: ([stop], by) => edit((latest) => toMoveDoor(latest, stop.assignmentId, by)),
+      reorder: (doors) => edit((latest) => toReorder(latest, visitIdsOf(doors.flat()))),
     }),
     [edit, arrive],
   );

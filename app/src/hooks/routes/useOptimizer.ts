@@ -7,11 +7,10 @@ import {
   toVisitNext,
   visitIdsOf,
 } from '@porchlight/domain';
-import type { RouteStop } from '@porchlight/domain';
+import type { Route, RouteStop } from '@porchlight/domain';
 import { useState } from 'react';
 import { currentPosition, type NoPosition } from '../../platform/location';
 import { useDistanceTable } from './useDistanceTable';
-import type { RouteDetail } from './useRouteDetail';
 import { useRouteEditor } from './useRouteEditor';
 
 export interface Optimization {
@@ -24,7 +23,7 @@ export interface Optimization {
   noPosition: NoPosition | null;
 }
 
-export function useOptimizer({ route, visits }: RouteDetail) {
+export function useOptimizer(route: Route) {
   const edit = useRouteEditor(route.id);
   const measure = useDistanceTable();
   const [last, setLast] = useState<Optimization>();
@@ -33,10 +32,10 @@ export function useOptimizer({ route, visits }: RouteDetail) {
     const position = await currentPosition();
     const isUnknown = typeof position === 'string';
     const origin = isUnknown ? 'first' : { lat: position.lat, lng: position.lng };
-    const { doors, ...saving } = await shortestOrder(pendingDoors(route, visits), origin, measure);
+    const { doors, ...saving } = await shortestOrder(pendingDoors(route), origin, measure);
     const pending = doors.flat();
     const reordered = !isSameOrder(pending, pendingStops(route));
-    if (reordered) await edit((latest) => toVisitNext(latest, visitIdsOf(pending), visits));
+    if (reordered) await edit((latest) => toVisitNext(latest, visitIdsOf(pending)));
     setLast({
       ...saving,
       before: route.stops,
@@ -47,7 +46,7 @@ export function useOptimizer({ route, visits }: RouteDetail) {
   }
 
   const undo = ({ before }: Optimization) =>
-    edit((latest) => toReorder(latest, visitIdsOf(before), visits));
+    edit((latest) => toReorder(latest, visitIdsOf(before)));
 
   // What it says, and its undo, hold only until the list changes again.
   const result = last && isSameOrder(last.pending, pendingStops(route)) ? last : undefined;

@@ -1,6 +1,6 @@
 import { approximateHops, inChunks, measureRoute, type Leg } from '@porchlight/domain';
 import type { Context, CoreContext } from '../../context';
-import { findRoutes, toRouteRow, toRoutes } from '../../routes/records';
+import { findRoutes, storeRoutes, toRoutes } from '../../routes/records';
 import { EVERY_DISTRICT } from '../../store/types';
 import { write } from '../../writing/write';
 import type { RoadEngine } from './protocol';
@@ -33,15 +33,15 @@ async function measureSome(
       await tables.routes.update({ id, stamp }, { awaitsRoads: false });
     return;
   }
-  await write(context, { user: null, scope }, async ({ db, stamp, audit }) => {
+  await write(context, { user: null, scope }, async (writing) => {
     // Read again: a route may have changed while the router worked, and then waits on.
-    const measured = (await findRoutes(db, waiting)).map((before) => {
-      const route = measureRoute(before, before, roads);
-      audit({ action: 'route.measure', recordId: route.id });
-      const awaitsRoads = approximateHops(route).some(({ key }) => !asked.has(key));
-      return { ...toRouteRow(route, stamp), awaitsRoads };
-    });
-    await db.routes.save(measured);
+    const routes = await findRoutes(writing.db, waiting);
+    for (const { id } of routes) writing.audit({ action: 'route.measure', recordId: id });
+    await storeRoutes(
+      writing,
+      routes.map((route) => measureRoute(route, route, roads)),
+      (route) => approximateHops(route).some(({ key }) => !asked.has(key)),
+    );
   });
 }
 

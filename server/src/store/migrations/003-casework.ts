@@ -96,8 +96,6 @@ create table routes (
   "awaitsRoads" boolean not null,
   "totalMeters" bigint not null,
   "totalSeconds" bigint not null,
-  "firstArrivalAt" timestamptz,
-  "lastArrivalAt" timestamptz,
   "completedAt" timestamptz,
   version integer not null,
   stamp bigint not null,
@@ -111,9 +109,25 @@ create table routes (
 create index on routes ("advocateId", stamp, id);
 create index on routes ("districtId", stamp, id);
 create index on routes ("districtId", date, id);
-create index on routes ("districtId", "lastArrivalAt", "firstArrivalAt");
 create index on routes using gin ("assignmentIds") with (fastupdate = off);
 create index on routes ("districtId") where "awaitsRoads";
+
+create table trips (
+  "districtId" uuid not null,
+  id text not null,
+  "routeId" uuid not null,
+  "advocateId" uuid not null,
+  date date not null,
+  "firstArrivalAt" timestamptz not null,
+  doors integer not null,
+  miles double precision not null,
+  approximate boolean not null,
+  legs json not null,
+  primary key ("districtId", id),
+  foreign key ("districtId", "routeId") references routes
+);
+create index on trips ("routeId");
+create index on trips ("districtId", date);
 
 create table removals (
   "districtId" uuid not null,

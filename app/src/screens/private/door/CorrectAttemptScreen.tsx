@@ -19,14 +19,14 @@ interface CorrectAttemptScreenProps {
   assignment: AssignmentDetail;
   attempt: Attempt;
   form: CorrectionForm;
-  voidReopensStop: boolean;
+  isInMileage: boolean;
 }
 
 export function CorrectAttemptScreen({
   assignment,
   attempt,
   form,
-  voidReopensStop,
+  isInMileage,
 }: CorrectAttemptScreenProps) {
   const [voiding, setVoiding] = useState(false);
   const { student, type } = assignment;
@@ -65,7 +65,7 @@ export function CorrectAttemptScreen({
           reopensAssignment={
             assignment.status === 'completed' && isOnlyContact(assignment, attempt)
           }
-          reopensStop={voidReopensStop}
+          isInMileage={isInMileage}
           onVoid={form.voidAttempt}
           onClose={() => setVoiding(false)}
         />

@@ -40,7 +40,7 @@ export function RouteScreen({
   onOpenAssignment,
   onDeleted,
 }: RouteScreenProps) {
-  const optimizer = useOptimizer({ route, visits });
+  const optimizer = useOptimizer(route);
   const { rows, selected, selectedId, select, sheet, setSheet, actions } = useDoors(
     { route, visits },
     onArrive,
