@@ -38,8 +38,8 @@ test('a day from planning to mileage, half of it offline, with three taps at a d
 }) => {
   const home = { address: '12 Elm Street', homeLanguage: 'Spanish' };
   const ana = await visitAt(district, 'Ana', 1, home, { dueDate: addDays(today(), -3) });
-  const ben = await visitAt(district, 'Ben', 1, {
-    ...home,
+  const ben = await visitAt(district, 'Ben', 1.2, {
+    address: '12 Elm St, Springfield, CA 95814',
     safetyNote: { text: 'Dog in the yard', date: today() },
   });
   const [cy, dev, eli, fay] = await visitsAt(district, { Cy: 2, Dev: 3, Eli: 4, Fay: 5 });

@@ -1,6 +1,6 @@
 // Outcomes say where the advocate really went, and their corrections can take that back.
 import type { Attempt, PlacedAttempt } from '../attempts';
-import { compareText, dateIn, type Instant } from '../common';
+import { compareText, dateIn } from '../common';
 import { isUnfinished, stopFor, updateStop } from './progress';
 import type { Arrival, Route, RouteStop } from './types';
 

@@ -10,6 +10,7 @@ import { useOutcomeForm } from '../../hooks/door/useOutcomeForm';
 import { useOutcomeSubject, type OutcomeSubject } from '../../hooks/door/useOutcomeSubject';
 import type { StackParams } from '../../hooks/navigation';
 import { useOnline, useSession, useWork } from '../../hooks/useClient';
+import { nextPaint } from '../../platform/nextPaint';
 import { AssignmentScreen } from '../../screens/private/door/AssignmentScreen';
 import { CorrectAttemptScreen } from '../../screens/private/door/CorrectAttemptScreen';
 import { OutcomeScreen } from '../../screens/private/door/OutcomeScreen';
@@ -42,8 +43,6 @@ const AssignmentPage = ({ route }: PageProps<'Assignment'>) => (
   <AssignmentPane id={route.params.id} />
 );
 
-const nextPaint = () => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)));
-
 // Saving changes the assignment, which is no reason to draw the whole form again.
 const OutcomeEditor = memo(function OutcomeEditor(props: {
   subject: OutcomeSubject;
@@ -53,7 +52,6 @@ const OutcomeEditor = memo(function OutcomeEditor(props: {
   const online = useOnline();
   const form = useOutcomeForm(props.subject, async () => {
     toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.');
-    // The confirmation gets a frame of its own, ahead of the slower work of drawing the last page.
     await nextPaint();
     if (isFocused()) goBack();
   });

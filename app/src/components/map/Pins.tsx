@@ -1,6 +1,6 @@
 import type { StopState } from '@porchlight/domain';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, type IconName, type TextColor } from '../common';
 
@@ -31,7 +31,7 @@ interface StopPinProps {
   selected: boolean;
 }
 
-export function StopPin({ text, state, selected }: StopPinProps) {
+export const StopPin = memo(function StopPin({ text, state, selected }: StopPinProps) {
   const { surface, color, badge } = LOOKS[state];
   return (
     <PinBox selected={selected}>
@@ -55,7 +55,7 @@ export function StopPin({ text, state, selected }: StopPinProps) {
       )}
     </PinBox>
   );
-}
+});
 
 /** Square, so that it is not taken for a stop. */
 export function PlacePin({ icon }: { icon: IconName }) {

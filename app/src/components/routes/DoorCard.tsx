@@ -12,12 +12,10 @@ import {
 } from '@porchlight/domain';
 import type { Door, StopState } from '@porchlight/domain';
 import clsx from 'clsx';
-import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
+import { Box } from '../../platform/plain';
 import { Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
 import { NavigateButton } from '../door/NavigateButton';
 import { doorName, doorNumber } from './wording';
@@ -34,7 +32,7 @@ const BADGE_CLASSES: Record<StopState, string> = {
 export function DoorBadge({ door }: { door: Door }) {
   const [{ state }] = door;
   return (
-    <View
+    <Box
       className={clsx(
         'min-h-[32px] min-w-[32px] items-center justify-center self-start rounded-full px-[4px]',
         BADGE_CLASSES[state],
@@ -46,7 +44,7 @@ export function DoorBadge({ door }: { door: Door }) {
       >
         {doorNumber(door)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -61,7 +59,7 @@ function DoorFacts({ door, visits, drive }: DoorRow) {
     ? formatInstant(timeZone, stop.arrivedAt, 'h:mm A')
     : SKIP_REASON_LABELS.completed;
   return (
-    <View className="flex-1 basis-28 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
+    <Box className="flex-1 basis-28 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
       {stop.state === 'done' && <Pill tone="success" icon="checkmark" label={`Done · ${when}`} />}
       {stop.arrivedAt && door.every(({ arrivals }) => arrivals.length === 0) && (
         <Pill label="Voided" />
@@ -77,7 +75,7 @@ function DoorFacts({ door, visits, drive }: DoorRow) {
         <Pill tone="warning" icon="warning" label="Caution" />
       )}
       {stop.state !== 'pending' && <WaitingPill recordId={stop.assignmentId} />}
-    </View>
+    </Box>
   );
 }
 
@@ -89,37 +87,43 @@ interface DoorCardProps {
   handle: ReactNode;
 }
 
-function DoorCardFace({ row, mode, selected, actions, handle }: DoorCardProps) {
+export const DoorCard = memo(function DoorCard({
+  row,
+  mode,
+  selected,
+  actions,
+  handle,
+}: DoorCardProps) {
   const { door, visits } = row;
   const [stop] = door;
   const name = `stop ${doorNumber(door)}`;
   const household = mode === 'driving' && stop.state === 'pending' && householdVisit(visits);
   const mayUndoSkip = mode !== 'reading' && stop.state === 'skipped' && visits.some(isOpenVisit);
   return (
-    <View
+    <Box
       role="group"
       aria-label={`Stop ${doorNumber(door)}`}
       className={clsx('rounded-2xl border bg-card', selected ? 'border-accent' : 'border-line')}
     >
-      <View className="flex-row">
+      <Box className="flex-row">
         <Touchable
           aria-current={selected}
           onPress={() => actions.select(door)}
           className="min-h-11 flex-1 flex-row gap-[12px] pl-[12px] pr-[4px] pt-[12px]"
         >
           <DoorBadge door={door} />
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text variant="title" color={stop.state === 'skipped' ? 'muted' : 'ink'}>
               {doorName(visits)}
             </Text>
             <Text variant="secondary" color="muted">
               {stopAddress(stop)}
             </Text>
-          </View>
+          </Box>
         </Touchable>
         {handle}
-      </View>
-      <View className="flex-row flex-wrap items-center justify-end pl-[56px] pr-[4px]">
+      </Box>
+      <Box className="flex-row flex-wrap items-center justify-end pl-[56px] pr-[4px]">
         <DoorFacts {...row} />
         {mode === 'planning' && selected && (
           <>
@@ -162,9 +166,9 @@ function DoorCardFace({ row, mode, selected, actions, handle }: DoorCardProps) {
           disabled={visits.length === 0 && (mode === 'reading' || stop.state === 'done')}
           onPress={() => actions.openMenu(door)}
         />
-      </View>
+      </Box>
       {household && (
-        <View className="flex-row flex-wrap gap-1.5 px-2.5 pb-2.5">
+        <Box className="flex-row flex-wrap gap-1.5 px-2.5 pb-2.5">
           <NavigateButton small assignment={household} stop={stop} className="grow" />
           <Button
             small
@@ -173,15 +177,8 @@ function DoorCardFace({ row, mode, selected, actions, handle }: DoorCardProps) {
             className="grow"
             onPress={() => actions.arrive(door)}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
-}
-
-// Any change remakes every stop of the route, though few of them then look different.
-export const DoorCard = memo(
-  DoorCardFace,
-  ({ row, ...others }, { row: newRow, ...newOthers }) =>
-    shallow(others, newOthers) && dequal(row, newRow),
-);
+});

@@ -1,10 +1,11 @@
 // Loaded on demand: its libraries would be a third of the first web download.
-import { useImperativeHandle, useState } from 'react';
+import { useCallback, useImperativeHandle, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { keyOfRow, type DoorRow } from '../../hooks/routes/useDoors';
 import { Icon, toast } from '../common';
-import { keyOfRow, ROW_GAP, type StopRowsProps } from './StopRows';
+import { ROW_GAP, type StopRowsProps } from './StopRows';
 
 // Screen readers and keyboards reorder with Move up and Move down.
 const DRAG_HANDLE = (
@@ -23,6 +24,11 @@ export default function DraggableStopRows({ rows, renderRow, scroller, onReorder
   const scrollable = useAnimatedRef<ScrollView>();
   useImperativeHandle(scrollable, () => scroller, [scroller]);
   const [failedDrops, setFailedDrops] = useState(0);
+  const renderItem = useCallback(
+    ({ item }: { item: DoorRow }) =>
+      renderRow(item, item.door[0].state === 'pending' && DRAG_HANDLE),
+    [renderRow],
+  );
 
   // The grid keeps the order that it was dropped in, so after a failed save it starts afresh.
   function putBack(error: unknown) {
@@ -34,7 +40,7 @@ export default function DraggableStopRows({ rows, renderRow, scroller, onReorder
       key={failedDrops}
       data={rows}
       keyExtractor={keyOfRow}
-      renderItem={({ item }) => renderRow(item, item.door[0].state === 'pending' && DRAG_HANDLE)}
+      renderItem={renderItem}
       onDragEnd={({ data }) => void onReorder(data).catch(putBack)}
       scrollableRef={scrollable}
       rowGap={ROW_GAP}

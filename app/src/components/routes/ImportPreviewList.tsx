@@ -1,7 +1,7 @@
 import { countOf, MAX_STOPS, studentName } from '@porchlight/domain';
 import type { ImportPreview, LeftOutRow, MatchedRow, Route } from '@porchlight/domain';
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Banner, Card, List, Pill, Text } from '../common';
@@ -43,7 +43,7 @@ function matchedLine({ line, visit, stop, zerosRestored }: MatchedRow, plannedOn
   };
 }
 
-function LineCard({ line, verdict, tone, who, detail, warnings }: Line) {
+const LineCard = memo(function LineCard({ line, verdict, tone, who, detail, warnings }: Line) {
   return (
     <Card flush className="gap-0.5 px-4 py-3">
       <View className="flex-row items-center gap-2">
@@ -62,7 +62,7 @@ function LineCard({ line, verdict, tone, who, detail, warnings }: Line) {
       ))}
     </Card>
   );
-}
+});
 
 function Count({ count, label, tone }: { count: number; label: string; tone: Tone }) {
   const color = count > 0 ? tone : 'muted';
@@ -88,14 +88,18 @@ interface ImportPreviewListProps {
 export function ImportPreviewList({ preview, planned, header }: ImportPreviewListProps) {
   const { matched, unmatched, duplicates, overCap } = preview;
   const restored = matched.filter(({ zerosRestored }) => zerosRestored).length;
+  const lines = useMemo(
+    () => [
+      ...leftOut(unmatched, 'Unmatched', 'danger'),
+      ...leftOut(duplicates, 'Duplicate', 'warning'),
+      ...matched.map((row) => matchedLine(row, planned.get(row.visit.id))),
+      ...leftOut(overCap, 'Over the cap', 'muted'),
+    ],
+    [matched, unmatched, duplicates, overCap, planned],
+  );
   return (
     <List
-      data={[
-        ...leftOut(unmatched, 'Unmatched', 'danger'),
-        ...leftOut(duplicates, 'Duplicate', 'warning'),
-        ...matched.map((row) => matchedLine(row, planned.get(row.visit.id))),
-        ...leftOut(overCap, 'Over the cap', 'muted'),
-      ]}
+      data={lines}
       renderItem={({ item }) => <LineCard {...item} />}
       ListHeaderComponent={
         <View className="gap-3 pb-3">

@@ -28,7 +28,7 @@ export function MapBesideList({ children, ...map }: MapBesideListProps) {
       : 'h-[34%]';
   return (
     <View className={clsx('flex-1', isBeside && 'flex-row-reverse')}>
-      {(isBeside || sharedPoint(map.route.stops)) && (
+      {(isBeside || sharedPoint(drawn.stops)) && (
         <View className={isBeside ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
           <SteadyMap {...map} route={drawn} className="flex-1" />
           {!isBeside && (

@@ -7,10 +7,10 @@ import {
   stopAddress,
   unique,
 } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useHousehold } from '../../hooks/door/useHousehold';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
+import { Box } from '../../platform/plain';
 import { Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
@@ -22,14 +22,14 @@ function Fact({ icon, label, values }: { icon: IconName; label: string; values: 
   const text = unique(values).filter(Boolean).join(', ');
   if (!text) return null;
   return (
-    <View className="flex-row gap-2">
-      <View className="pt-0.5">
+    <Box className="flex-row gap-2">
+      <Box className="pt-0.5">
         <Icon name={icon} size={16} />
-      </View>
+      </Box>
       <Text variant="secondary" color="muted" className="flex-1">
         {label} <Text variant="secondary">{text}</Text>
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -47,13 +47,13 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
     toast.success(`Stop ${doorNumber(door)} skipped`, 'You can undo that in the list.');
   }
   return (
-    <View role="group" aria-label="Next stop">
+    <Box role="group" aria-label="Next stop">
       <Card selected>
-        <View className="-my-2 -mr-3 flex-row flex-wrap items-center justify-end gap-x-1">
-          <View className="mr-2">
+        <Box className="-my-2 -mr-3 flex-row flex-wrap items-center justify-end gap-x-1">
+          <Box className="mr-2">
             <DoorBadge door={door} />
-          </View>
-          <View className="flex-1 basis-20">
+          </Box>
+          <Box className="flex-1 basis-20">
             <Text variant="overline" color="accent" heading={2}>
               Next stop
             </Text>
@@ -62,7 +62,7 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
                 {formatDrive(drive)}
               </Text>
             )}
-          </View>
+          </Box>
           <Button small look="link" label="Skip" onPress={skip} />
           <IconButton
             bare
@@ -70,8 +70,8 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
             label="More for the next stop"
             onPress={() => actions.openMenu(door)}
           />
-        </View>
-        <View className="gap-1">
+        </Box>
+        <Box className="gap-1">
           <Text variant="dialog">{stopAddress(door[0]) || 'No address'}</Text>
           {!sharedPoint(door) && (
             <Pill tone="warning" icon="location-outline" label="No location" />
@@ -96,16 +96,17 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
                 : 'None yet',
             ]}
           />
-        </View>
+        </Box>
         <DoorWarnings student={household.student} />
-        <View className="gap-2">
-          <View className="flex-row flex-wrap gap-2">
+        <Box className="gap-2">
+          {/* A sheet that is open for one door must not pass to the next. */}
+          <Box key={household.id} className="flex-row flex-wrap gap-2">
             <NavigateButton assignment={household} stop={door[0]} className="grow" />
             <CallButton assignment={household} className="grow" />
-          </View>
+          </Box>
           <Button label="Arrived – mark done" onPress={() => actions.arrive(door)} />
-        </View>
+        </Box>
       </Card>
-    </View>
+    </Box>
   );
 }

@@ -4,15 +4,15 @@ import {
   useCallback,
   useDeferredValue,
   useImperativeHandle,
-  useRef,
+  useMemo,
   useState,
 } from 'react';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import { holds, type DoorActions, type DoorRow } from '../../hooks/routes/useDoors';
+import { holds, keyOfRow, type DoorActions, type DoorRow } from '../../hooks/routes/useDoors';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { DoorCard, type RouteMode } from './DoorCard';
-import { keyOfRow, ROW_GAP, StopRows, type StopRowsProps } from './StopRows';
+import { ROW_GAP, StopRows } from './StopRows';
 
 const HEADER = 'header';
 const ROWS_ON_A_SCREEN = 6;
@@ -21,6 +21,8 @@ const ROWS_ON_A_SCREEN = 6;
 const DraggableStopRows = lazy(() =>
   import('./DraggableStopRows').catch(() => ({ default: StopRows })),
 );
+
+const heightIn = ({ nativeEvent }: LayoutChangeEvent) => nativeEvent.layout.height;
 
 export interface StopListHandle {
   /** With null, to the top. */
@@ -37,9 +39,17 @@ interface StopListProps {
   ref: Ref<StopListHandle>;
 }
 
+/** Fifty rows take a while, so when more than a screenful are new, the rest of the page goes first. */
+function useDrawnRows(latest: DoorRow[]) {
+  const earlier = useDeferredValue(latest, []);
+  const isQuick = latest.filter((row) => !earlier.includes(row)).length <= ROWS_ON_A_SCREEN;
+  if (isQuick) return { rows: latest, isWhole: true };
+  const isWhole = earlier.length > 0;
+  return { rows: isWhole ? earlier : latest.slice(0, ROWS_ON_A_SCREEN), isWhole };
+}
+
 export function StopList({ selected, actions, header, footer, ref, ...latest }: StopListProps) {
-  // Fifty rows take a while, so the rest of the page is drawn first.
-  const rows = useDeferredValue(latest.rows, latest.rows.slice(0, ROWS_ON_A_SCREEN));
+  const { rows, isWhole } = useDrawnRows(latest.rows);
   const mode = useDeferredValue(latest.mode);
   const [scroller, setScroller] = useState<ScrollView | null>(null);
   // Refs are cleared while another page covers this one, and the rows must outlast that.
@@ -47,49 +57,58 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
     if (view) setScroller(view);
   }, []);
   const animated = !useReducedMotion();
-  const heights = useRef(new Map<string, number>());
-  const noteHeight = (key: string, { nativeEvent }: LayoutChangeEvent) =>
-    heights.current.set(key, nativeEvent.layout.height);
+  const [heights] = useState(() => new Map<string, number>());
 
   // Rows are placed by animation, so their heights are known and their positions are not.
   useImperativeHandle(ref, () => ({
     scrollTo(assignmentId) {
       const index = rows.findIndex((row) => holds(row, assignmentId));
       const above = index < 0 ? [] : [HEADER, ...rows.slice(0, index).map(keyOfRow)];
-      const y = above.reduce((sum, key) => sum + (heights.current.get(key) ?? 0) + ROW_GAP, 0);
+      const y = above.reduce((sum, key) => sum + (heights.get(key) ?? 0) + ROW_GAP, 0);
       scroller?.scrollTo({ y: Math.max(0, y - 2 * ROW_GAP), animated });
     },
   }));
 
-  const list: StopRowsProps | null = scroller && {
-    rows,
-    scroller,
-    onReorder: (dropped) => actions.reorder(dropped.map(({ door }) => door)),
-    renderRow(row, handle) {
+  const selectedKey = selected && keyOfRow(selected);
+  const renderRow = useCallback(
+    (row: DoorRow, handle: ReactNode) => {
       const key = keyOfRow(row);
-      const isSelected = key === (selected && keyOfRow(selected));
       return (
-        <View key={key} onLayout={(event) => noteHeight(key, event)}>
-          <DoorCard row={row} mode={mode} selected={isSelected} actions={actions} handle={handle} />
+        <View key={key} onLayout={(event) => heights.set(key, heightIn(event))}>
+          <DoorCard
+            row={row}
+            mode={mode}
+            selected={key === selectedKey}
+            actions={actions}
+            handle={handle}
+          />
         </View>
       );
     },
-  };
-  const Rows = mode === 'reading' ? StopRows : DraggableStopRows;
+    [mode, selectedKey, actions, heights],
+  );
+  const drawnRows = useMemo(() => {
+    if (!scroller) return null;
+    const onReorder = (dropped: DoorRow[]) => actions.reorder(dropped.map(({ door }) => door));
+    const list = { rows, scroller, renderRow, onReorder };
+    const Rows = mode === 'reading' || !isWhole ? StopRows : DraggableStopRows;
+    return (
+      <Suspense fallback={<StopRows {...list} />}>
+        <Rows {...list} />
+      </Suspense>
+    );
+  }, [rows, isWhole, scroller, renderRow, mode, actions]);
+
   return (
     <ScrollView
       ref={keepScroller}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="px-4"
     >
-      <View className="gap-4 py-3" onLayout={(event) => noteHeight(HEADER, event)}>
+      <View className="gap-4 py-3" onLayout={(event) => heights.set(HEADER, heightIn(event))}>
         {header}
       </View>
-      {list && (
-        <Suspense fallback={<StopRows {...list} />}>
-          <Rows {...list} />
-        </Suspense>
-      )}
+      {drawnRows}
       <View className="gap-3 pb-8 pt-4">{footer}</View>
     </ScrollView>
   );

@@ -4,8 +4,6 @@ import type { DoorRow } from '../../hooks/routes/useDoors';
 
 export const ROW_GAP = 8;
 
-export const keyOfRow = ({ door }: DoorRow) => door[0].assignmentId;
-
 export interface StopRowsProps {
   rows: DoorRow[];
   renderRow: (row: DoorRow, handle?: ReactNode) => ReactElement;

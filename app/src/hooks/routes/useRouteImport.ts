@@ -11,7 +11,10 @@ import { messageOf } from '../useSchemaForm';
 import type { RouteDetail } from './useRouteDetail';
 import { useRouteEditor } from './useRouteEditor';
 
-export function useRouteImport({ route, visits }: RouteDetail) {
+export function useRouteImport(detail: RouteDetail) {
+  // Once confirmed the preview stands still, or every added row would turn into a duplicate.
+  const [confirmed, setConfirmed] = useState<RouteDetail>();
+  const { route, visits } = confirmed ?? detail;
   const edit = useRouteEditor(route.id);
   const [file, setFile] = useState<RouteFile & { name: string }>();
   const [failure, setFailure] = useState<string>();
@@ -32,7 +35,15 @@ export function useRouteImport({ route, visits }: RouteDetail) {
     }
   }
 
-  const stops = preview?.matched.map(({ stop }) => stop) ?? [];
-  const confirm = () => edit((latest) => toAddStops(latest, stops, visits));
+  async function confirm() {
+    const stops = preview?.matched.map(({ stop }) => stop) ?? [];
+    setConfirmed({ route, visits });
+    try {
+      await edit((latest) => toAddStops(latest, stops, visits));
+    } catch (error) {
+      setConfirmed(undefined);
+      throw error;
+    }
+  }
   return { fileName: file?.name, preview, failure, choose, confirm };
 }

@@ -52,7 +52,8 @@ export function openStreetLayer(container: HTMLElement, options: StreetLayerOpti
     onMove(shown.camera);
   });
   map.on('click', ({ lngLat }) => onPress(lngLat.wrap()));
-  const repaint = () => isReady && scene && map.setStyle(mapStyle(scene));
+  // The style is our own, and checking it would cost more than drawing it.
+  const repaint = () => isReady && scene && map.setStyle(mapStyle(scene), { validate: false });
   function setReady(ready: boolean) {
     if (ready === isReady) return;
     isReady = ready;

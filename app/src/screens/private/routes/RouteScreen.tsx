@@ -76,7 +76,7 @@ export function RouteScreen({
           actions={actions}
           header={
             <>
-              {next && <NextStopCard key={nextId} row={next} actions={actions} />}
+              {next && <NextStopCard row={next} actions={actions} />}
               {mode === 'driving' && !next && (
                 <Banner tone="success" message="Every stop is done or skipped." />
               )}
