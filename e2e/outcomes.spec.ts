@@ -166,6 +166,12 @@ test('warnings come before Navigate and Call, and a call leads to the form', asy
   const opened = await page.evaluateHandle(() => {
     const urls = [];
     window.open = (url) => void urls.push(url);
+    // Chromium would ask which app dials, and ignore every click from the moment that it asks.
+    navigation.addEventListener('navigate', (event) => {
+      if (!event.destination.url.startsWith('tel:')) return;
+      event.preventDefault();
+      urls.push(event.destination.url);
+    });
     return urls;
   });
   const dialog = page.getByRole('dialog');
@@ -184,6 +190,7 @@ test('warnings come before Navigate and Call, and a call leads to the form', asy
   await expectAccessible(page);
   await dialog.getByRole('button', { name: /0111/ }).click();
   await button(page, 'Record outcome').click();
+  expect((await opened.jsonValue())[1]).toBe('tel:2025550111');
   await choose(page, 'Voicemail');
   await saveOutcome(page);
   await expect
