@@ -2,8 +2,8 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { Tour } from './tour';
 
 // Fixed counts and a seed, not a time limit, so that every device gives the same order.
-const SHAKE_UPS = 750;
-const MOST_MOVES_TRIED = 450_000;
+const SHAKE_UPS = 700;
+const MOST_MOVES_TRIED = 350_000;
 const SEED = 1;
 // The way to a shorter order often leads through slightly longer ones.
 const DETOUR_ALLOWED = 1.03;
