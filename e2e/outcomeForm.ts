@@ -17,6 +17,8 @@ export const answer = (page: Page, question: string, name: 'Yes' | 'No') =>
 export async function saveOutcome(page: Page) {
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
+  // The browser goes back a moment later, and a reload before then would open the form again.
+  await expect(page).not.toHaveURL(/\/outcome/);
 }
 
 /** These two fill in and save the Outcome form that is open. */

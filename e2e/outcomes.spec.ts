@@ -78,6 +78,8 @@ test('a draft comes back whole after a restart, for its own student only, until 
   await input(page, 'Notes').fill(notes);
   await button(page, 'Back').click();
   await button(page, 'Continue').click();
+  await expect(input(page, 'Notes')).toHaveValue(notes);
+  await expect(page).toHaveURL(/\/outcome/);
 
   await page.goto(`/assignments/${other.id}/outcome`);
   await expect(input(page, 'Notes')).toHaveValue('');

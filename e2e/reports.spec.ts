@@ -58,6 +58,7 @@ test('a coordinator filters the overview, follows a figure and exports it', asyn
 
   await button(page, /^Housing 1/).click();
   await expect(shown(page, '1 attempt')).toBeVisible();
+  await expect(page).toHaveURL(/housing/);
   await page.reload();
   await expect(shown(page, '1 attempt')).toBeVisible();
   const rows = csvRows(String(await downloaded(page, 'Export these records')));
