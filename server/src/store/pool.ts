@@ -13,6 +13,8 @@ export function createPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     ...config,
     types,
+    // Compiling takes longer than any of our queries, and stale statistics set it off mid-import.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A database machine that loses power closes nothing, and a query would wait on it for ever.
     keepAlive: true,

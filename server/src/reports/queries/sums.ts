@@ -22,7 +22,7 @@ const DAYS_WAITED = sql`greatest(0, date_part('epoch', "firstContactAt" - "creat
 /** With the default 4 MB a large district's year is sorted on disk, and takes twice as long. */
 function withRoomToHash<Row>(db: Sql, query: RawBuilder<Row>): Promise<Row[]> {
   return db.transaction().execute(async (transaction) => {
-    await sql`set local work_mem = '48MB'; set local jit = off`.execute(transaction);
+    await sql`set local work_mem = '48MB'`.execute(transaction);
     return (await query.execute(transaction)).rows;
   });
 }
