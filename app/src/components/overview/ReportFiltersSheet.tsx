@@ -21,7 +21,8 @@ const asOption = (value: string) => ({ value, label: value });
 export function ReportFiltersSheet({ filters, onApply, onClose }: ReportFiltersSheetProps) {
   const { district, isCoordinator } = useSession();
   const today = useToday();
-  const years = unique([...district.years, academicYearOf(today)]).sort();
+  const thisYear = academicYearOf(today);
+  const years = unique([...district.years, thisYear, filters.year ?? thisYear]).sort();
   const form = useSchemaForm(reportFiltersSchema, { ...BLANK, ...filters }, onApply);
 
   function choosePeriod(year: string) {
