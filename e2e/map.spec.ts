@@ -123,7 +123,6 @@ test('a pin can be placed by a tap, by an address, or by keyboard', async ({ pag
   const { id } = await district.addStudent({ address: '9 Unmapped Way' });
   const neighbor = HOUSES[700];
   await signIn(page, district.coordinator);
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto(`/students/${id}`);
   await button(page, 'Place pin').click();
   await expect(button(page, 'Save pin')).toBeDisabled();

@@ -12,6 +12,8 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     viewport: PHONE,
     timezoneId: TEST_TIME_ZONE,
+    // A click can miss a sheet that is still sliding. sheets.spec.ts runs with motion.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

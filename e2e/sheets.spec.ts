@@ -1,5 +1,7 @@
 import { button, expect, input, openTab, signIn, test } from './fixtures';
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('focus goes into a sheet and its dialog, stays there, and comes back', async ({
   page,
   district,
@@ -33,7 +35,7 @@ test('focus comes back from a sheet that replaced another', async ({ page, distr
   await signIn(page, district.coordinator);
   await openTab(page, 'Team');
   await member.click();
-  await button(page, 'Change name').click();
+  await button(page, 'Change name').press('Enter');
   await expect(page.getByRole('dialog', { name: 'Change name' })).toBeVisible();
   await page.mouse.click(10, 10);
   await expect(member).toBeFocused();
