@@ -1,6 +1,6 @@
 // The Outcome form's rules: what it starts with, what applies, and the changes that it becomes.
 import type { Assignment, AssignmentType } from '../assignments';
-import { changedFields, refuse, type Instant } from '../common';
+import { differences, refuse, type Instant } from '../common';
 import { stopFor, type Route } from '../routes';
 import type { NewChange } from '../sync';
 import { isInFuture } from './record';
@@ -35,9 +35,7 @@ function asShown<Entry extends Outcome>(entry: Entry): Entry {
 
 /** Only what was changed, so that a correction cannot undo another that it never saw. */
 export function correctedFields(opened: Outcome, corrected: Outcome): Partial<Outcome> {
-  const after = asShown(corrected);
-  const changed = changedFields(asShown(opened), after);
-  return Object.fromEntries(changed.map((name) => [name, after[name]]));
+  return differences(asShown(opened), asShown(corrected));
 }
 
 /** Siblings start ticked when the advocate came for them too, on the same route. */

@@ -1,6 +1,5 @@
 import { check, monthField, monthOf, type Door, type RouteFilters } from '@porchlight/domain';
 import { useCallback, useState, type ReactNode } from 'react';
-import { NotLoaded } from '../../components/common';
 import { useTeamMileage, useTrips } from '../../hooks/routes/useMileage';
 import { useOwnRoutes } from '../../hooks/routes/useOwnRoutes';
 import { useRouteDetail, type RouteDetail } from '../../hooks/routes/useRouteDetail';
@@ -8,7 +7,6 @@ import { useAdvocates } from '../../hooks/team/useAdvocates';
 import { useClient, useQueue, useServices, useSession, useWork } from '../../hooks/useClient';
 import { usePagedQuery } from '../../hooks/useServerData';
 import { useToday } from '../../hooks/useToday';
-import { DetailPage } from '../../layouts';
 import { MileageScreen } from '../../screens/private/routes/MileageScreen';
 import { RouteImportScreen } from '../../screens/private/routes/RouteImportScreen';
 import { RouteScreen } from '../../screens/private/routes/RouteScreen';
@@ -16,6 +14,7 @@ import { RoutesScreen } from '../../screens/private/routes/RoutesScreen';
 import { TeamMileageScreen } from '../../screens/private/routes/TeamMileageScreen';
 import { TeamRoutesScreen } from '../../screens/private/routes/TeamRoutesScreen';
 import type { PageProps, Pages } from '../pages';
+import { Waiting } from './Waiting';
 
 const linksFrom = ({ navigation }: PageProps<'Routes'>) => ({
   onOpen: ({ id }: { id: string }) => navigation.navigate('Route', { id }),
@@ -58,13 +57,8 @@ function RoutesPage(page: PageProps<'Routes'>) {
 }
 
 function WithRoute({ id, children }: { id: string; children: (detail: RouteDetail) => ReactNode }) {
-  const { detail, error, refetch } = useRouteDetail(id);
-  if (detail) return children(detail);
-  return (
-    <DetailPage title="Route">
-      <NotLoaded error={error} onRetry={refetch} />
-    </DetailPage>
-  );
+  const { detail, ...loading } = useRouteDetail(id);
+  return detail ? children(detail) : <Waiting title="Route" {...loading} />;
 }
 
 function RoutePage({ navigation, route: { params } }: PageProps<'Route'>) {
