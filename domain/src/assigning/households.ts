@@ -1,7 +1,10 @@
 import type { AssignmentType } from '../assignments';
-import { compareText, groupBy, householdKey } from '../common';
+import { byId, compareText, groupBy, householdKey } from '../common';
 import { pointOf, type Point } from '../geo';
+import { groupByHome } from '../routes';
 import type { Student } from '../students';
+
+type Resident = Pick<Student, 'id' | 'address'>;
 
 export interface Splittable {
   student: Pick<Student, 'id' | 'address' | 'lat' | 'lng'>;
@@ -12,6 +15,7 @@ export interface Splittable {
 
 export interface Household {
   key: string;
+  address: string;
   /** How many referrals it has. */
   size: number;
 }
@@ -26,20 +30,27 @@ export type Cutter<Home> = (line: Home[]) => [Home[], Home[]];
 
 const DIRECTIONS_TRIED = 12;
 
-/** A student with no address is a household of their own. */
-export const homeOf = ({ id, address }: Pick<Student, 'id' | 'address'>) =>
-  householdKey(address) || id;
+/** Gives each of these students the first of them who lives in the same home. */
+export function firstAtHome(students: Resident[]): (student: Resident) => Resident {
+  const homes = groupByHome(byId(students).values(), ({ address }) => address);
+  const firsts = new Map(homes.flatMap((home) => home.map(({ id }) => [id, home[0]] as const)));
+  return (student) => firsts.get(student.id) ?? student;
+}
 
 export const sumOf = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
 
-export function householdsOf(referrals: Splittable[]): { doors: Door[]; others: Household[] } {
+export function householdsOf(
+  referrals: Splittable[],
+  homeOf: (student: Resident) => Resident,
+): { doors: Door[]; others: Household[] } {
   const doors: Door[] = [];
   const others: Household[] = [];
-  for (const [key, members] of groupBy(referrals, ({ student }) => homeOf(student))) {
+  for (const [{ id, address }, members] of groupBy(referrals, ({ student }) => homeOf(student))) {
     const point = members.map(({ student }) => pointOf(student)).find(Boolean);
     const isVisited = members.some(({ type }) => type === 'home_visit');
-    if (point && isVisited) doors.push({ key, size: members.length, point });
-    else others.push({ key, size: members.length });
+    const household = { key: id, address: householdKey(address), size: members.length };
+    if (point && isVisited) doors.push({ ...household, point });
+    else others.push(household);
   }
   return { doors, others };
 }
@@ -57,7 +68,9 @@ export function divideByPlace(doors: Door[], cut: Cutter<Door>): [Door[], Door[]
   const tries = Array.from({ length: DIRECTIONS_TRIED }, (_, index) => {
     const angle = (2 * Math.PI * index) / DIRECTIONS_TRIED;
     const along = (door: Door) => east(door) * Math.cos(angle) + north(door) * Math.sin(angle);
-    const halves = cut([...doors].sort((a, b) => along(a) - along(b) || compareText(a.key, b.key)));
+    const halves = cut(
+      [...doors].sort((a, b) => along(a) - along(b) || compareText(a.address, b.address)),
+    );
     const spread = sumOf(halves.map((half) => scatter(half.map(east)) + scatter(half.map(north))));
     return { halves, spread };
   });
@@ -66,7 +79,7 @@ export function divideByPlace(doors: Door[], cut: Cutter<Door>): [Door[], Door[]
 
 /** Without pins, a shared street is the best sign that two homes are neighbors. */
 export function divideByStreet(homes: Household[], cut: Cutter<Household>) {
-  const streetFirst = ({ key }: Household) =>
-    key.replace(/^(\d+)\S* (.*)/, (_, number, street) => `${street} ${number.padStart(8)}`);
+  const streetFirst = ({ address }: Household) =>
+    address.replace(/^(\d+)\S* (.*)/, (_, number, street) => `${street} ${number.padStart(8)}`);
   return cut([...homes].sort((a, b) => compareText(streetFirst(a), streetFirst(b))));
 }

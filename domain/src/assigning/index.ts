@@ -1,3 +1,2 @@
-export { homeOf } from './households';
 export * from './referrals';
 export * from './split';

@@ -13,7 +13,7 @@ const advocates = [
   { id: 'other pat', name: 'Pat Lee', email: 'plee@example.org' },
 ];
 const defaults = { type: 'home_visit', dueDate: '2025-03-04', referralReason: 'Absent' };
-const openWork = [{ studentId: '100', type: 'phone_call' }];
+const openWork = [{ student: { id: '100' }, type: 'phone_call' }];
 const match = (...rows) =>
   matchReferrals(
     rows.map((row, index) => ({ line: index + 2, studentNumber: '100', ...row })),

@@ -6,9 +6,7 @@ import { REFERRAL_FILE_LIMITS, type Problem, type ReferralFileRow } from '../fil
 import { studentName, studentNumberField, studentNumberMatcher, type Student } from '../students';
 
 export interface OpenWork {
-  studentId: string;
-  /** The student's `homeOf`. */
-  home: string;
+  student: Pick<Student, 'id' | 'address'>;
   type: AssignmentType;
   advocateId: string;
 }
@@ -61,7 +59,7 @@ export function matchReferrals(
 ): { referrals: Referral[]; problems: Problem[] } {
   const findStudent = studentNumberMatcher(students, ({ studentNumber }) => studentNumber);
   const findAdvocates = advocateFinder(advocates);
-  const open = new Set(openWork.map(({ studentId, type }) => workKey(studentId, type)));
+  const open = new Set(openWork.map(({ student, type }) => workKey(student.id, type)));
   const referrals = new Map<string, Referral>();
 
   /** Returns what is wrong with the row, if it cannot be taken. */

@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { groupBy } from '../common';
 import { straightTable } from '../geo';
 import { planStopOrder, tourLength } from '../ordering';
-import { homeOf } from './households';
 import { proposeSplit } from './split';
 
 const teamWith = (...loads) =>
@@ -39,7 +38,7 @@ const referralsInHomesOf = (most) =>
         Array.from({ length: size }, (_, child) => ({
           ...visit(
             `${home}.${child}`,
-            child % 2 ? `${home} ELM ST.` : `${home} Elm Street`,
+            `${home} ${['Elm Street', 'ELM ST.', 'Elm St, Salem', 'Elm St, Salem, OR 97301'][child]}`,
             ...(at ?? []),
           ),
           ...(isCall && child === 0 && { type: 'phone_call' }),
@@ -116,8 +115,11 @@ test('a household follows the advocate that its referral names, or who already h
     visit('d', '3 Elm St'),
   ];
   const held = [
-    { home: homeOf(referrals[2].student), advocateId: busy.id },
-    { home: homeOf(referrals[3].student), advocateId: 'someone outside the split' },
+    {
+      student: { id: 'a sibling', address: `${referrals[2].student.address}, Salem` },
+      advocateId: busy.id,
+    },
+    { student: referrals[3].student, advocateId: 'someone outside the split' },
   ];
   expect(proposeSplit(referrals, [busy, idle], held).map(({ advocateId }) => advocateId)).toEqual([
     busy.id,

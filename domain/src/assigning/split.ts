@@ -2,8 +2,9 @@
 // cut to match, so that each advocate ends with one compact area and caseloads come out level.
 import type { TeamMember } from '../accounts';
 import { byId } from '../common';
-import { divideByPlace, divideByStreet, homeOf, householdsOf, sumOf } from './households';
+import { divideByPlace, divideByStreet, firstAtHome, householdsOf, sumOf } from './households';
 import type { Cutter, Household, Splittable } from './households';
+import type { OpenWork } from './referrals';
 
 type Member = Pick<TeamMember, 'id' | 'openCount'>;
 
@@ -80,25 +81,27 @@ function level(placings: Placing[], team: Member[]): void {
 export function proposeSplit<Referral extends Splittable>(
   referrals: Referral[],
   team: Member[],
-  held: { home: string; advocateId: string }[] = [],
+  held: Pick<OpenWork, 'student' | 'advocateId'>[] = [],
 ): (Referral & { advocateId: string })[] {
   const loads = byId(team.map(({ id, openCount }) => ({ id, openCount })));
+  const homeOf = firstAtHome([...referrals, ...held].map(({ student }) => student));
   const advocateAt = new Map<string, string>();
-  for (const { home, advocateId } of held) {
-    if (loads.has(advocateId)) advocateAt.set(home, advocateId);
+  for (const { student, advocateId } of held) {
+    if (loads.has(advocateId)) advocateAt.set(homeOf(student).id, advocateId);
   }
   for (const { student, advocateId } of referrals) {
-    if (advocateId) advocateAt.set(homeOf(student), advocateId);
+    if (advocateId) advocateAt.set(homeOf(student).id, advocateId);
   }
   const advocateOf = ({ student, advocateId }: Referral) =>
-    advocateId ?? advocateAt.get(homeOf(student)) ?? '';
+    advocateId ?? advocateAt.get(homeOf(student).id) ?? '';
 
   for (const referral of referrals) {
     const caseload = loads.get(advocateOf(referral));
     if (caseload) caseload.openCount += 1;
   }
   const members = [...loads.values()];
-  const { doors, others } = householdsOf(referrals.filter((referral) => !advocateOf(referral)));
+  const unplaced = referrals.filter((referral) => !advocateOf(referral));
+  const { doors, others } = householdsOf(unplaced, homeOf);
   const driven = counted(share(doors, members, divideByPlace));
   // Those that cost no driving come first, so that they are the first to be moved.
   const placings = [...counted(share(others, members, divideByStreet)), ...driven];

@@ -149,12 +149,22 @@ onBothStores('assignments in bulk', (server) => {
       students: [referred],
       openWork: [
         {
-          studentId: siblings.studentId,
-          home: '7 lookup ln',
+          student: { id: siblings.studentId, address },
           type: 'home_visit',
           advocateId: advocate.id,
         },
       ],
     });
+  });
+
+  test('a sibling’s open work is found when their address is written another way', async () => {
+    const pin = { lat: 44.51234, lng: -123.21234 };
+    const address = '9 Lookup Ln, Salem, OR 97301';
+    const { studentNumber } = await district.addStudent({ ...pin, address: '9 Lookup Lane' });
+    await district.assign({ student: { ...pin, address } });
+    const found = await ok(
+      coordinator.post('/referrals/lookup', { studentNumbers: [studentNumber] }),
+    );
+    expect(found.openWork).toMatchObject([{ student: { address } }]);
   });
 });
