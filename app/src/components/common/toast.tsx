@@ -43,16 +43,11 @@ const config: ToastConfig = Object.fromEntries(
 
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-let latest: ToastShowParams & { until: number } = { until: 0 };
-
-function showLatest() {
-  const visibilityTime = latest.until - performance.now();
-  if (visibilityTime > 0) Toast.show({ ...latest, visibilityTime });
-}
+// React draws a store's change at once. The library's own state would wait behind other work.
+const useLatest = create<ToastShowParams & { until: number }>(() => ({ until: 0 }));
 
 function show(type: keyof typeof KINDS, text1: string, text2?: string) {
-  latest = { type, text1, text2, until: performance.now() + KINDS[type].visibleMs };
-  showLatest();
+  useLatest.setState({ type, text1, text2, until: performance.now() + KINDS[type].visibleMs });
   AccessibilityInfo.announceForAccessibility([text1, text2].filter(Boolean).join('. '));
   if (type !== 'info') feel(type);
 }
@@ -69,6 +64,7 @@ const useHosts = create<string[]>(() => []);
 export function ToastHost() {
   const id = useId();
   const isOnTop = useHosts((hosts) => hosts.at(-1) === id);
+  const latest = useLatest();
   const topOffset = useSafeAreaInsets().top + 12;
   const motion = useReducedMotion() ? AT_ONCE : undefined;
 
@@ -77,8 +73,9 @@ export function ToastHost() {
     return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
   }, [id]);
   useLayoutEffect(() => {
-    if (isOnTop) showLatest();
-  }, [isOnTop]);
+    const visibilityTime = latest.until - performance.now();
+    if (isOnTop && visibilityTime > 0) Toast.show({ ...latest, visibilityTime });
+  }, [isOnTop, latest]);
 
   if (!isOnTop) return null;
   return <Toast config={config} swipeable={false} topOffset={topOffset} animationConfig={motion} />;
