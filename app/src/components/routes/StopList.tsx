@@ -39,12 +39,15 @@ interface StopListProps {
   ref: Ref<StopListHandle>;
 }
 
-/** Fifty rows take a while, so when more than a screenful are new, the rest of the page goes first. */
+const nextStopIn = (rows: DoorRow[]) => rows.findIndex(({ door }) => door[0].state === 'pending');
+
+/** Rows take a while, so the top of the page goes first when many are new or the next stop is. */
 function useDrawnRows(latest: DoorRow[]) {
   const earlier = useDeferredValue(latest, []);
-  const isQuick = latest.filter((row) => !earlier.includes(row)).length <= ROWS_ON_A_SCREEN;
-  if (isQuick) return { rows: latest, isWhole: true };
   const isWhole = earlier.length > 0;
+  const isQuick = latest.filter((row) => !earlier.includes(row)).length <= ROWS_ON_A_SCREEN;
+  const hasMovedOn = isWhole && nextStopIn(latest) !== nextStopIn(earlier);
+  if (isQuick && !hasMovedOn) return { rows: latest, isWhole: true };
   return { rows: isWhole ? earlier : latest.slice(0, ROWS_ON_A_SCREEN), isWhole };
 }
 
