@@ -1,6 +1,6 @@
 // Not a FlashList. In a browser that reuses rows out of order, which Tab and screen readers then
 // follow, and it lays the page out several times for each row that scrolls in.
-import { useVirtualizer } from '@tanstack/react-virtual';
+import { measureElement, useVirtualizer } from '@tanstack/react-virtual';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtualList.types';
@@ -24,6 +24,8 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>) {
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  // Each row whose height was guessed wrong costs a second render, so guess from the first row.
+  const rowHeight = useRef(USUAL_ROW_HEIGHT);
   const count = data?.length ?? 0;
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
   const virtualizer = useVirtualizer({
@@ -33,7 +35,12 @@ export function VirtualList<Item>({
       (index: number) => (data?.[index] ? keyExtractor(data[index], index) : index),
       [data, keyExtractor],
     ),
-    estimateSize: () => USUAL_ROW_HEIGHT,
+    estimateSize: () => rowHeight.current,
+    measureElement(row, entry, list) {
+      const height = measureElement(row, entry, list);
+      if (height > 0 && list.indexFromElement(row) === 0) rowHeight.current = height;
+      return height;
+    },
     overscan: Math.ceil(drawDistance / USUAL_ROW_HEIGHT),
     scrollMargin: headerHeight,
   });
@@ -44,7 +51,10 @@ export function VirtualList<Item>({
   useEffect(() => {
     if (lastDrawn !== undefined && lastDrawn >= count - ROWS_BEFORE_END) reachEnd();
   }, [lastDrawn, count]);
-  useEffect(() => void scroller.current?.scrollTo({ top: 0 }), [topFor]);
+  useEffect(() => {
+    // Even a scroll to where it is makes the browser lay the page out.
+    if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
+  }, [topFor, virtualizer]);
 
   return (
     <div
@@ -62,6 +72,8 @@ export function VirtualList<Item>({
           style={{
             minHeight: virtualizer.getTotalSize(),
             paddingTop: rows[0] ? rows[0].start - headerHeight : 0,
+            // Or each row that passes under the mouse is drawn again as hovered.
+            pointerEvents: virtualizer.isScrolling ? 'none' : undefined,
           }}
         >
           {rows.map(({ key, index }) => (
@@ -69,7 +81,7 @@ export function VirtualList<Item>({
               key={key}
               ref={virtualizer.measureElement}
               data-index={index}
-              className="plain-box"
+              className="plain-box contain-content"
             >
               {data?.[index] && renderItem({ item: data[index], index })}
               {Separator && index < count - 1 && <Separator />}

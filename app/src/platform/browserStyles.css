@@ -51,9 +51,9 @@ option {
 }
 
 :where(.plain-text) {
-  position: relative;
   display: inline;
   text-align: start;
+  unicode-bidi: plaintext;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }

@@ -24,7 +24,6 @@ export function PlainText(props: TextProps) {
   if (Object.keys(others).length > 0) return <Text {...props} />;
   return (
     <div
-      dir="auto"
       className={clsx('plain-text', numberOfLines && 'line-clamp-1 max-w-full', className)}
       style={numberOfLines ? { WebkitLineClamp: numberOfLines } : undefined}
     >

@@ -27,7 +27,7 @@ export function DonutChart({ slices, children }: DonutChartProps) {
           <Donut slices={slices} size={DONUT_SIZE} />
         </Suspense>
       </View>
-      {children}
+      <View className="items-center">{children}</View>
     </View>
   );
 }
