@@ -22,6 +22,10 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
+const WITH_COMMAS = new Intl.NumberFormat('en-US');
+
+export const formatCount = (count: number) => WITH_COMMAS.format(count);
+
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }

@@ -1,4 +1,4 @@
-import { countOf, type BulkResult } from '@porchlight/domain';
+import { countOf, formatCount, type BulkResult } from '@porchlight/domain';
 import { Banner } from '../common';
 import { LongGroup } from './LongGroup';
 
@@ -20,7 +20,7 @@ export function BulkResults({ results, done }: BulkResultsProps) {
   const changed = results.filter((result) => !result.error && !result.unchanged);
   const summary = [
     `${countOf(changed.length, 'assignment')} ${done}.`,
-    unchanged.length > 0 && `${unchanged.length.toLocaleString('en-US')} needed no change.`,
+    unchanged.length > 0 && `${formatCount(unchanged.length)} needed no change.`,
     refused.length > 0 && `${countOf(refused.length, 'was', 'were')} not ${done}.`,
   ];
   return (

@@ -1,3 +1,4 @@
+import { formatCount } from '@porchlight/domain';
 import type { ReactNode } from 'react';
 import { Box, Group, Icon, RowText } from '../common';
 import { useShowMore } from './useShowMore';
@@ -18,7 +19,7 @@ export function LongGroup({ title, header, rows, tone, shownAtFirst = 5 }: LongG
   const { shown, moreButton } = useShowMore(rows, shownAtFirst);
   if (rows.length === 0) return null;
   return (
-    <Group title={title && `${title} (${rows.length.toLocaleString('en-US')})`}>
+    <Group title={title && `${title} (${formatCount(rows.length)})`}>
       {header}
       {shown.map((row, index) => (
         <Box key={index} className="flex-row items-center gap-3 py-2.5">

@@ -1,4 +1,4 @@
-import { isOpen, listLength, MAX_SELECTION } from '@porchlight/domain';
+import { formatCount, isOpen, listLength, MAX_SELECTION } from '@porchlight/domain';
 import type { AssignmentStatus, BulkTarget } from '@porchlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -13,8 +13,6 @@ interface SelectionBarProps {
   list: AssignmentList;
   status?: AssignmentStatus;
 }
-
-const figure = (count: number) => count.toLocaleString('en-US');
 
 export function SelectionBar({
   selection,
@@ -50,7 +48,7 @@ export function SelectionBar({
       <View className="shrink grow-[20] flex-row flex-wrap items-center gap-x-2">
         <IconButton bare icon="close" label="Stop selecting" onPress={selection.end} />
         <Text variant="label" role="status" aria-live="polite">
-          {offlineReason ?? `${figure(size)} selected`}
+          {offlineReason ?? `${formatCount(size)} selected`}
         </Text>
         {!offlineReason && size < Math.min(matching, MAX_SELECTION) && (
           <Button
@@ -58,8 +56,8 @@ export function SelectionBar({
             look="link"
             label={
               matching > MAX_SELECTION
-                ? `Select the first ${figure(MAX_SELECTION)}`
-                : `Select all ${figure(matching)}`
+                ? `Select the first ${formatCount(MAX_SELECTION)}`
+                : `Select all ${formatCount(matching)}`
             }
             onPress={selection.selectMatching}
           />

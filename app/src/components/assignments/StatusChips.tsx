@@ -1,4 +1,9 @@
-import { STATUS_LABELS, type AssignmentStatus, type StatusCounts } from '@porchlight/domain';
+import {
+  formatCount,
+  STATUS_LABELS,
+  type AssignmentStatus,
+  type StatusCounts,
+} from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
@@ -13,7 +18,8 @@ interface StatusChipProps {
 
 /** The count sits above its label, so that all four fit across the smallest phone. */
 const StatusChip = memo(function StatusChip({ status, count, isChosen, change }: StatusChipProps) {
-  const [label, figure] = [STATUS_LABELS[status], count?.toLocaleString('en-US')];
+  const label = STATUS_LABELS[status];
+  const figure = count === undefined ? undefined : formatCount(count);
   return (
     <Touchable
       role="checkbox"

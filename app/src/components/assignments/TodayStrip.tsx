@@ -1,4 +1,10 @@
-import { countOf, pendingStops, type Route, type WorkSummary } from '@porchlight/domain';
+import {
+  countOf,
+  formatCount,
+  pendingStops,
+  type Route,
+  type WorkSummary,
+} from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -104,7 +110,7 @@ export const TodayStrip = memo(function TodayStrip({
           >
             <View className="flex-row items-center justify-between gap-2">
               <Text variant="title" color={tone}>
-                {count.toLocaleString('en-US')}
+                {formatCount(count)}
               </Text>
               <Icon name={icon} size={16} color={tone} />
             </View>

@@ -2,6 +2,7 @@ import {
   countOf,
   DAY_PARTS,
   FEWEST_ATTEMPTS_FOR_A_RATE,
+  formatCount,
   formatShare,
   groupBy,
   WEEKDAYS,
@@ -12,7 +13,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { InlineEmpty, optionsOf, Segments, Text, Touchable } from '../common';
-import { formatCount } from '../reports/wording';
 import { ColumnHeading } from './FigureCell';
 import { Panel } from './Panel';
 import type { OverviewPartProps } from './types';

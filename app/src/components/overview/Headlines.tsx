@@ -1,11 +1,10 @@
-import { countOf, formatShare } from '@porchlight/domain';
+import { countOf, formatCount, formatShare } from '@porchlight/domain';
 import type { AssignmentType, Overview, RecordFilters } from '@porchlight/domain';
 import clsx from 'clsx';
 import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { StatCard } from '../common';
-import { formatCount } from '../reports/wording';
 import type { OverviewPartProps } from './types';
 
 type Headline = ComponentProps<typeof StatCard> & { records: RecordFilters };

@@ -1,8 +1,12 @@
-import { ABSENCE_REASON_LABELS, formatShare, type AbsenceReason } from '@porchlight/domain';
+import {
+  ABSENCE_REASON_LABELS,
+  formatCount,
+  formatShare,
+  type AbsenceReason,
+} from '@porchlight/domain';
 import { View } from 'react-native';
 import { usePalette, type ColorName } from '../../theme';
 import { InlineEmpty, optionsOf, Text, Touchable } from '../common';
-import { formatCount } from '../reports/wording';
 import { DonutChart } from './charts';
 import { Dot, Panel } from './Panel';
 import type { OverviewPartProps } from './types';

@@ -1,8 +1,7 @@
-import { formatShare, type NamedTally, type RecordFilters } from '@porchlight/domain';
+import { formatCount, formatShare, type NamedTally, type RecordFilters } from '@porchlight/domain';
 import { useState } from 'react';
 import { useShowMore } from '../assignments/useShowMore';
 import { Box, Text, Touchable } from '../common';
-import { formatCount } from '../reports/wording';
 import { FigureCell } from './FigureCell';
 import { Panel } from './Panel';
 

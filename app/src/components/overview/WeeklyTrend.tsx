@@ -1,10 +1,16 @@
-import { addDays, formatDate, type Overview, type WeekTally } from '@porchlight/domain';
+import {
+  addDays,
+  formatCount,
+  formatDate,
+  type Overview,
+  type WeekTally,
+} from '@porchlight/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { usePalette } from '../../theme';
 import { Button, Text } from '../common';
-import { formatCount, formatRange } from '../reports/wording';
+import { formatRange } from '../reports/wording';
 import { TREND_AXIS_WIDTH, TrendChart } from './charts';
 import { ColumnHeading, FigureCell } from './FigureCell';
 import { Dot, Panel } from './Panel';

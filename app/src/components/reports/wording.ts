@@ -8,8 +8,6 @@ import {
 } from '@porchlight/domain';
 import type { DateRange, RecordFilters, User } from '@porchlight/domain';
 
-export const formatCount = (count: number) => count.toLocaleString('en-US');
-
 export function formatRange({ from, to }: DateRange): string {
   if (from === to) return formatDate(to);
   const isOneYear = from.slice(0, 4) === to.slice(0, 4);

@@ -1,4 +1,4 @@
-import { countOf, CSV_MIME_TYPE, csvFile, ROSTER_FIELDS } from '@porchlight/domain';
+import { countOf, CSV_MIME_TYPE, csvFile, formatCount, ROSTER_FIELDS } from '@porchlight/domain';
 import type { Problem, RosterField, RosterSummary } from '@porchlight/domain';
 import { View } from 'react-native';
 import { shareFile } from '../../platform/shareFile';
@@ -32,7 +32,7 @@ function CountRow({ names, counts }: { names: Counted[]; counts: Record<Counted,
           key={name}
           {...COUNT_LOOKS[name]}
           {...(counts[name] === 0 && { tone: 'muted' })}
-          figure={counts[name].toLocaleString('en-US')}
+          figure={formatCount(counts[name])}
           className="flex-1"
         />
       ))}

@@ -1,3 +1,4 @@
+import { formatCount } from '@porchlight/domain';
 import { View } from 'react-native';
 import type { StudentTicking } from '../../hooks/students/useStudentTicking';
 import { useOfflineReason } from '../../hooks/useClient';
@@ -20,7 +21,7 @@ export function TickingBar({
     >
       <IconButton bare icon="close" label="Stop selecting" onPress={ticking.end} />
       <Text variant="label" role="status" aria-live="polite" className="shrink grow">
-        {offlineReason ?? `${size.toLocaleString('en-US')} selected`}
+        {offlineReason ?? `${formatCount(size)} selected`}
       </Text>
       {!offlineReason && (
         <Button small look="link" label="Select all" onPress={ticking.tickMatching} />

@@ -1,4 +1,4 @@
-import { ROLE_LABELS, type TeamMember } from '@porchlight/domain';
+import { formatCount, ROLE_LABELS, type TeamMember } from '@porchlight/domain';
 import { useWhen } from '../../hooks/account/useWhen';
 import { PersonCard, Pill } from '../common';
 
@@ -21,10 +21,10 @@ export function MemberCard({ member, isSelf, onPress }: MemberCardProps) {
           {!active && <Pill label="Deactivated" />}
           {active && invited && <Pill label="Invited" tone="warning" icon="mail-outline" />}
           {(inTheField || openCount > 0) && (
-            <Pill label={`${openCount.toLocaleString('en-US')} open`} tone="accent" />
+            <Pill label={`${formatCount(openCount)} open`} tone="accent" />
           )}
           {overdueCount > 0 && (
-            <Pill label={`${overdueCount.toLocaleString('en-US')} overdue`} tone="danger" />
+            <Pill label={`${formatCount(overdueCount)} overdue`} tone="danger" />
           )}
         </>
       )}

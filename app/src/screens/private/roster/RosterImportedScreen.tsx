@@ -1,4 +1,4 @@
-import { countOf, type RosterSummary } from '@porchlight/domain';
+import { countOf, formatCount, type RosterSummary } from '@porchlight/domain';
 import { View } from 'react-native';
 import { Banner, Button } from '../../../components/common';
 import { RosterFindings } from '../../../components/roster/RosterFindings';
@@ -26,7 +26,7 @@ export function RosterImportedScreen({ summary, onAssign, onDone }: RosterImport
         <Banner
           tone="success"
           title="Roster imported"
-          message={`${countOf(counts.new, 'student')} added and ${counts.changed.toLocaleString('en-US')} updated.`}
+          message={`${countOf(counts.new, 'student')} added and ${formatCount(counts.changed)} updated.`}
         />
         <RosterFindings summary={summary} />
       </PageScroll>

@@ -1,4 +1,4 @@
-import { countOf } from '@porchlight/domain';
+import { countOf, formatCount } from '@porchlight/domain';
 import { View } from 'react-native';
 import { EmptyState, ProgressBar } from '../../../components/common';
 import { StopImportGuard } from '../../../components/roster/StopImportGuard';
@@ -17,9 +17,7 @@ export function RosterProgressScreen({ task, done, total }: RosterProgress) {
         <EmptyState
           {...TASKS[task]}
           hint={
-            total > 0
-              ? `${done.toLocaleString('en-US')} of ${countOf(total, 'student')}`
-              : 'Reading the rows'
+            total > 0 ? `${formatCount(done)} of ${countOf(total, 'student')}` : 'Reading the rows'
           }
           action={
             <View className="w-64">
