@@ -55,7 +55,7 @@ export function formatMiles({ miles, approximate }: { miles: number; approximate
   return `${approximate ? 'approx. ' : ''}${miles.toFixed(1)} mi`;
 }
 
-export function formatMinutes(minutes: number): string {
+function formatMinutes(minutes: number): string {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 

@@ -9,7 +9,7 @@ import { columnsFor, isStudentRow, readRosterRow, type Person, type RosterRow } 
 import { repeatsAddress, sameName, samePerson, samePhone } from './sameness';
 import type { RosterEntry } from './types';
 
-export const MAX_ROSTER_STUDENTS = 100_000;
+const MAX_ROSTER_STUDENTS = 100_000;
 
 const ROWS_AT_A_TIME = 250;
 

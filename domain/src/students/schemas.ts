@@ -4,7 +4,7 @@ import { latitude, longitude } from '../geo/schemas';
 import type { Contact, StudentEdit, StudentFilters, StudentInput } from './types';
 
 export const MAX_CONTACTS = 12;
-export const MAX_SAFETY_NOTE_LENGTH = 500;
+const MAX_SAFETY_NOTE_LENGTH = 500;
 
 /** The most characters that each kind of text may have. */
 export const STUDENT_LIMITS = {
