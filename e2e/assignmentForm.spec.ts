@@ -1,7 +1,7 @@
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
 import { cards, chip, tableRows } from './assignmentList';
-import { button, expect, input, shown, signIn, test } from './fixtures';
+import { button, expect, input, loseNextReply, shown, signIn, test } from './fixtures';
 import { TABLET } from './viewports';
 
 test('acceptance 2: a new student’s home visit reaches its advocate under Assigned', async ({
@@ -71,11 +71,7 @@ test('a follow-up fills in the form, and a lost reply costs neither a double nor
   await ok(district.advocate.post(`/assignments/${id}/attempts`, contact({ followUp: true })));
   await signIn(page, district.coordinator);
   await page.goto(`/assignments/new?followUpOf=${id}&dueDate=2099-01-05`);
-  await page.route(
-    '**/api/assignments',
-    (route) => route.fetch().then(() => route.fulfill({ status: 502 })),
-    { times: 1 },
-  );
+  await loseNextReply(page, '/assignments');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(input(page, 'Due date')).toHaveValue('2099-01-05');

@@ -49,6 +49,12 @@ export const choose = (page: Page, name: string | RegExp) =>
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+/** The server does the work, and the page never hears that it did. */
+export const loseNextReply = (page: Page, path: string) =>
+  page.route(`**/api${path}`, (route) => route.fetch().then(() => route.fulfill({ status: 502 })), {
+    times: 1,
+  });
+
 export async function signIn(page: Page, { email, password }: Login) {
   await page.goto('/');
   await input(page, 'Email').fill(email);

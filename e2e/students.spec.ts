@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 import { ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
-import { button, choose, expect, input, openTab, shown, signIn, test } from './fixtures';
+import {
+  button,
+  choose,
+  expect,
+  input,
+  loseNextReply,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './fixtures';
 
 const card = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
@@ -31,11 +41,7 @@ test('a student is added with a contact and a safety note, once the number is fr
   await expectAccessible(page);
 
   await input(page, 'Student number').fill('12');
-  await page.route(
-    '**/api/students',
-    (route) => route.fetch().then(() => route.fulfill({ status: 502 })),
-    { times: 1 },
-  );
+  await loseNextReply(page, '/students');
   await button(page, 'Add student').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await input(page, 'Home language').fill('Spanish');
