@@ -20,6 +20,8 @@ module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: !isPhone },
   // Each weight is a font file of its own, so `font-bold` picks a family.
   corePlugins: { fontWeight: false },
   theme: {

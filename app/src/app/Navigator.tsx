@@ -9,7 +9,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { Box } from '../components/common';
 import { useSession } from '../hooks/useClient';
 import { useIsWide } from '../hooks/useIsWide';
 import { BottomBar, SideBar } from '../layouts';
@@ -89,7 +90,7 @@ export function Navigator({ role }: { role: Role | undefined }) {
         screenLayout={screenLayout}
         // Outside the stack, so that the side bar stays while a detail page is open.
         layout={({ state, navigation, children }) => (
-          <View className="flex-1 flex-row bg-page">
+          <Box className="flex-1 flex-row bg-page">
             {role && isWide && (
               <SideBar
                 destinations={destinationsFor(role, true, currentTab(state.routes), (screen) =>
@@ -97,8 +98,8 @@ export function Navigator({ role }: { role: Role | undefined }) {
                 )}
               />
             )}
-            <View className="flex-1">{children}</View>
-          </View>
+            <Box className="flex-1">{children}</Box>
+          </Box>
         )}
       >
         {role && <Stack.Screen name="Tabs" component={Tabs} />}

@@ -1,15 +1,15 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useColorScheme } from 'nativewind';
+import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ToastHost } from '../components/common';
+import { Box, ToastHost } from '../components/common';
 import { useAppliedAppearance } from '../hooks/useAppearance';
 import '../platform/browserStyles.css';
 import { GestureRoot } from '../platform/GestureRoot';
 import type { watchForReleases } from '../platform/releases';
-import { useIsDark } from '../theme';
+import { IsDarkContext } from '../theme';
 import { FONTS } from '../theme/fonts';
 import { ClientProvider } from './ClientProvider';
 import { ReleaseBanner } from './ReleaseBanner';
@@ -22,8 +22,17 @@ export interface AppParts extends SessionProps {
   watchForReleases?: typeof watchForReleases;
 }
 
-// "auto" draws white on white when the system reports its theme as "unspecified".
-const ThemedStatusBar = () => <StatusBar style={useIsDark() ? 'light' : 'dark'} />;
+function Themed({ children }: { children: ReactNode }) {
+  useAppliedAppearance();
+  const isDark = useColorScheme().colorScheme === 'dark';
+  return (
+    <IsDarkContext value={isDark}>
+      {children}
+      {/* "auto" draws white on white when the system reports its theme as "unspecified". */}
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+    </IsDarkContext>
+  );
+}
 
 export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts) {
   void SplashScreen.preventAutoHideAsync();
@@ -31,7 +40,6 @@ export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts
   return function App() {
     const [fontsLoaded, fontError] = useFonts(FONTS);
     const ready = fontsLoaded || fontError !== null;
-    useAppliedAppearance();
     useEffect(() => {
       if (ready) SplashScreen.hide();
     }, [ready]);
@@ -39,18 +47,19 @@ export function createApp({ serverUrl, notifierFor, watchForReleases }: AppParts
     return (
       <GestureRoot style={{ flex: 1 }}>
         <SafeAreaProvider>
-          <View className="flex-1 bg-page">
-            {watchForReleases && <ReleaseBanner watch={watchForReleases} />}
-            <ServerGate builtIn={serverUrl}>
-              {(url) => (
-                <ClientProvider serverUrl={url}>
-                  {ready && <Session notifierFor={notifierFor} />}
-                </ClientProvider>
-              )}
-            </ServerGate>
-          </View>
-          <ToastHost />
-          <ThemedStatusBar />
+          <Themed>
+            <Box className="flex-1 bg-page">
+              {watchForReleases && <ReleaseBanner watch={watchForReleases} />}
+              <ServerGate builtIn={serverUrl}>
+                {(url) => (
+                  <ClientProvider serverUrl={url}>
+                    {ready && <Session notifierFor={notifierFor} />}
+                  </ClientProvider>
+                )}
+              </ServerGate>
+            </Box>
+            <ToastHost />
+          </Themed>
         </SafeAreaProvider>
       </GestureRoot>
     );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { FormScroll, IconButton, Text } from '../components/common';
+import { Box, FormScroll, IconButton, Text } from '../components/common';
 import { PageFrame } from './PageFrame';
 
 interface DetailPageProps {
@@ -19,14 +18,14 @@ export function DetailPage({ title, action, footer, children }: DetailPageProps)
   const navigation = useNavigation();
   return (
     <PageFrame>
-      <View className="flex-row items-center gap-2 px-4 py-3">
+      <Box className="flex-row items-center gap-2 px-4 py-3">
         <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         <Text variant="section" heading={1} numberOfLines={2} className="flex-1 text-center">
           {title}
         </Text>
-        <View className="min-w-[48px] items-end">{action}</View>
-      </View>
-      <View className="flex-1">{children}</View>
+        <Box className="min-w-[48px] items-end">{action}</Box>
+      </Box>
+      <Box className="flex-1">{children}</Box>
       {footer ? <PageFooter>{footer}</PageFooter> : null}
     </PageFrame>
   );
@@ -34,9 +33,9 @@ export function DetailPage({ title, action, footer, children }: DetailPageProps)
 
 export function PageFooter({ children }: { children: ReactNode }) {
   return (
-    <View className="border-t border-line">
-      <View className="w-full max-w-2xl gap-2 self-center px-4 py-3">{children}</View>
-    </View>
+    <Box className="border-t border-line">
+      <Box className="w-full max-w-2xl gap-2 self-center px-4 py-3">{children}</Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Logo, Text, Touchable, type IconName } from '../components/common';
+import { Box, Icon, Logo, Text, Touchable, type IconName } from '../components/common';
 
 export interface Destination {
   label: string;
@@ -35,19 +35,19 @@ function Tab({
       aria-selected={current}
       onPress={onPress}
       className={clsx(
-        'min-h-14 items-center',
+        'relative min-h-14 items-center',
         inline ? 'flex-row gap-3 px-4' : 'justify-center gap-1',
         className,
       )}
     >
-      {marked && current && <View className="absolute top-0 h-0.5 w-3/5 rounded-b-md bg-accent" />}
+      {marked && current && <Box className="absolute top-0 h-0.5 w-3/5 rounded-b-md bg-accent" />}
       <Icon name={icon} size={22} color={color} />
       <Text
         variant={variants[current ? 0 : 1]}
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={marked && { fontSize: 10 }}
+        style={marked ? { fontSize: 10 } : undefined}
       >
         {label}
       </Text>
@@ -57,17 +57,17 @@ function Tab({
 
 export function BottomBar({ destinations }: BarProps) {
   return (
-    <View
+    <Box
       role="navigation"
       className="border-t border-line bg-page"
       style={{ paddingBottom: useSafeAreaInsets().bottom }}
     >
-      <View role="tablist" className="flex-row">
+      <Box role="tablist" className="flex-row">
         {destinations.map((destination) => (
           <Tab key={destination.label} {...destination} marked className="flex-1" />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -75,17 +75,17 @@ export function SideBar({ destinations }: BarProps) {
   const { top, left } = useSafeAreaInsets();
   const inline = useWindowDimensions().width >= DESKTOP_WIDTH;
   return (
-    <View
+    <Box
       role="navigation"
       className="border-r border-line bg-page"
       style={{ paddingTop: top, paddingLeft: left }}
     >
       <ScrollView contentContainerClassName={clsx('gap-4 px-2 py-5', inline ? 'w-56' : 'w-28')}>
-        <View className={clsx('flex-row items-center gap-3', inline ? 'px-3' : 'justify-center')}>
+        <Box className={clsx('flex-row items-center gap-3', inline ? 'px-3' : 'justify-center')}>
           <Logo size={40} />
           {inline && <Text variant="section">Porchlight</Text>}
-        </View>
-        <View role="tablist" aria-orientation="vertical" className="gap-1">
+        </Box>
+        <Box role="tablist" aria-orientation="vertical" className="gap-1">
           {destinations.map((destination) => (
             <Tab
               key={destination.label}
@@ -94,8 +94,8 @@ export function SideBar({ destinations }: BarProps) {
               className={clsx('rounded-xl py-2', destination.current && 'bg-accent-tint')}
             />
           ))}
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }

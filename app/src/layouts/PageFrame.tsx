@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, Text } from '../components/common';
+import { Box, Icon, Text } from '../components/common';
 import { useOnline, useSessionState } from '../hooks/useClient';
 
 function OfflineBanner() {
   const isSignedIn = useSessionState().phase === 'signedIn';
   if (useOnline() || !isSignedIn) return null;
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       className="flex-row items-center justify-center gap-2 bg-warning-tint px-4 py-1.5"
@@ -17,7 +17,7 @@ function OfflineBanner() {
       <Text variant="caption" className="shrink">
         Offline. Outcomes and route changes will send later.
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -31,7 +31,7 @@ export function PageFrame({
 }) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <View
+    <Box
       role="main"
       className="flex-1 bg-page"
       style={{
@@ -46,6 +46,6 @@ export function PageFrame({
         <OfflineBanner />
         {children}
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconButton, Text } from '../components/common';
+import { Box, IconButton, Text } from '../components/common';
 import { useAttentionCount } from '../hooks/attention/useAttentionCount';
 import { useIsWide } from '../hooks/useIsWide';
 import { PageFrame } from './PageFrame';
@@ -30,9 +29,9 @@ interface TabHeaderProps {
 
 export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHeaderProps) {
   return (
-    <View className="flex-row items-center gap-2 px-4 pb-3 pt-4">
+    <Box className="flex-row items-center gap-2 px-4 pb-3 pt-4">
       {/* These are large already, so they grow only a little with the text size. */}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text
           variant="lead"
           color="muted"
@@ -50,10 +49,10 @@ export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHe
         >
           {title}
         </Text>
-      </View>
+      </Box>
       {actions}
       <Bell />
-    </View>
+    </Box>
   );
 });
 
@@ -62,7 +61,7 @@ export function TabPage({ children, ...header }: TabHeaderProps & { children: Re
   return (
     <PageFrame aboveTabBar={!useIsWide()}>
       <TabHeader {...header} />
-      <View className="flex-1">{children}</View>
+      <Box className="flex-1">{children}</Box>
     </PageFrame>
   );
 }

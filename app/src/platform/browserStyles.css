@@ -46,6 +46,7 @@ option {
   flex-direction: column;
   flex-shrink: 0;
   align-content: flex-start;
+  align-items: stretch;
   min-width: 0;
   min-height: 0;
 }
@@ -56,4 +57,20 @@ option {
   unicode-bidi: plaintext;
   white-space: pre-wrap;
   overflow-wrap: break-word;
+}
+
+:where(button.plain-box) {
+  touch-action: manipulation;
+}
+
+/* Or it would still dim when pressed. */
+:where(button.plain-box:disabled) {
+  pointer-events: none;
+}
+
+.plain-glyph {
+  font-family: ionicons;
+  line-height: normal;
+  text-align: start;
+  user-select: none;
 }

@@ -1,8 +1,13 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { JSXElementConstructor } from 'react';
 import { Pressable, View } from 'react-native';
-import type { BoxProps, TapBoxProps } from './plain.types';
+import { usePalette } from '../theme';
+import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
-/** A View that only lays out its children, for the rows of long lists. */
+/**
+ * A View that is neither measured nor dragged. To hold an `absolute` child, or to lie over an
+ * `absolute` sibling, it needs the class `relative`.
+ */
 export const Box: JSXElementConstructor<BoxProps> = View;
 
 /** A Box that takes taps and clicks. The keyboard and screen readers need a control inside it. */
@@ -10,4 +15,10 @@ export function TapBox(props: TapBoxProps) {
   return <Pressable accessible={false} tabIndex={-1} {...props} />;
 }
 
+export const PlainButton: JSXElementConstructor<PlainButtonProps> = Pressable;
+
 export { Text as PlainText } from 'react-native';
+
+export function Glyph({ color, ...props }: GlyphProps) {
+  return <Ionicons aria-hidden color={usePalette()[color]} {...props} />;
+}

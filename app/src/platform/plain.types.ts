@@ -1,13 +1,27 @@
-import type { ReactNode } from 'react';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { CSSProperties, ReactNode } from 'react';
+import type { ViewProps, ViewStyle } from 'react-native';
+import type { ColorName } from '../theme';
 
-export interface BoxProps {
-  role?: 'table' | 'row' | 'columnheader' | 'cell' | 'group';
-  'aria-label'?: string;
+type AriaProp = Extract<keyof ViewProps, 'role' | `aria-${string}`>;
+
+export interface BoxProps extends Pick<ViewProps, AriaProp | 'accessible' | 'collapsable'> {
   className?: string;
-  style?: { flexBasis: number; flexGrow: number; flexShrink: number };
+  /** Only what a phone and a browser both read. */
+  style?: Pick<ViewStyle & CSSProperties, keyof ViewStyle & keyof CSSProperties>;
   children?: ReactNode;
 }
 
-export interface TapBoxProps extends BoxProps {
+export interface TapBoxProps extends Omit<BoxProps, 'accessible' | 'collapsable'> {
   onPress: () => void;
+}
+
+export interface PlainButtonProps extends TapBoxProps {
+  disabled?: boolean;
+}
+
+export interface GlyphProps {
+  name: keyof typeof Ionicons.glyphMap;
+  size: number;
+  color: ColorName;
 }

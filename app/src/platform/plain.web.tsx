@@ -1,10 +1,13 @@
-// react-native-web readies every View and Text for gestures and measuring, which costs several
-// times as much as the element itself. These skip that; browserStyles.css has their defaults.
+// react-native-web readies every element for gestures and measuring, and gives each a paint layer,
+// which costs several times as much as the element itself. These skip that; browserStyles.css has
+// their defaults.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
-import { Text, type TextProps } from 'react-native';
-import type { BoxProps, TapBoxProps } from './plain.types';
+import type { CSSProperties, HTMLAttributes } from 'react';
+import type { TextProps } from 'react-native';
+import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
-export function Box({ className, ...props }: BoxProps) {
+export function Box({ className, accessible, collapsable, ...props }: BoxProps) {
   return <div className={clsx('plain-box', className)} {...props} />;
 }
 
@@ -13,21 +16,51 @@ export function TapBox({ className, onPress, ...props }: TapBoxProps) {
     <div
       tabIndex={-1}
       onClick={onPress}
-      className={clsx('plain-box cursor-pointer outline-none', className)}
+      className={clsx('plain-box cursor-pointer web:[outline:0]', className)}
       {...props}
     />
   );
 }
 
-export function PlainText(props: TextProps) {
-  const { className, numberOfLines, children, ...others } = props;
-  if (Object.keys(others).length > 0) return <Text {...props} />;
+export function PlainButton({ className, onPress, ...props }: PlainButtonProps) {
+  return (
+    <button
+      type="button"
+      // Without it Safari gives a clicked button no focus, and a sheet has nowhere to hand it back.
+      tabIndex={0}
+      onClick={(event) => {
+        // As on a phone, only the innermost control is pressed.
+        event.stopPropagation();
+        onPress();
+      }}
+      className={clsx('plain-box', className)}
+      {...props}
+    />
+  );
+}
+
+export function PlainText({
+  className,
+  style,
+  numberOfLines,
+  selectable,
+  allowFontScaling,
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps & HTMLAttributes<HTMLElement> & { style?: CSSProperties }) {
   return (
     <div
       className={clsx('plain-text', numberOfLines && 'line-clamp-1 max-w-full', className)}
-      style={numberOfLines ? { WebkitLineClamp: numberOfLines } : undefined}
-    >
-      {children}
+      style={numberOfLines ? { ...style, WebkitLineClamp: numberOfLines } : style}
+      {...props}
+    />
+  );
+}
+
+export function Glyph({ name, size, color }: GlyphProps) {
+  return (
+    <div aria-hidden className="plain-glyph" style={{ fontSize: size, color: `var(--${color})` }}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </div>
   );
 }

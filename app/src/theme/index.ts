@@ -1,4 +1,4 @@
-import { useColorScheme } from 'nativewind';
+import { createContext, use } from 'react';
 import palette from './palette.json';
 
 export type ColorName = keyof typeof palette.light;
@@ -14,7 +14,10 @@ export const TINT_CLASSES: Record<Tone, string> = {
   muted: 'bg-fill',
 };
 
-export const useIsDark = () => useColorScheme().colorScheme === 'dark';
+// NativeWind's hook never lets go of a component that has called it, so only the root does.
+export const IsDarkContext = createContext(false);
+
+export const useIsDark = () => use(IsDarkContext);
 
 /** Colour values, for the props that cannot take a class. */
 export function usePalette(): Record<ColorName, string> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { PageFrame } from '../../layouts';
-import { IconButton, Text } from '../common';
+import { Box, IconButton, Text } from '../common';
 
 interface AuthPageProps {
   picture?: ReactNode;
@@ -16,23 +16,23 @@ export function AuthPage({ picture, title, lead, onBack, children }: AuthPagePro
   return (
     <PageFrame>
       {onBack && (
-        <View className="px-4 py-3">
+        <Box className="px-4 py-3">
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-        </View>
+        </Box>
       )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="w-full max-w-md grow justify-center gap-5 self-center px-8 pb-16 pt-4"
       >
-        <View className="mb-2 items-center gap-2">
-          {picture ? <View className="mb-3">{picture}</View> : null}
+        <Box className="mb-2 items-center gap-2">
+          {picture ? <Box className="mb-3">{picture}</Box> : null}
           <Text variant={picture ? 'name' : 'page'} heading={1} className="text-center">
             {title}
           </Text>
           <Text color="muted" className="max-w-full text-center">
             {lead}
           </Text>
-        </View>
+        </Box>
         {children}
       </ScrollView>
     </PageFrame>

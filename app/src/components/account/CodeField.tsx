@@ -1,9 +1,9 @@
 import { CODE_LENGTH } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
-import { Field, Text } from '../common';
+import { Box, Field, Text } from '../common';
 
 const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
 // iOS sends no touches to a view that is wholly transparent, and pasting needs a long press.
@@ -22,10 +22,10 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>) {
   const next = Math.min(value.length, CODE_LENGTH - 1);
   return (
     <Field label="Code" error={error}>
-      <View>
-        <View aria-hidden className="flex-row justify-between gap-2">
+      <Box className="relative">
+        <Box aria-hidden className="flex-row justify-between gap-2">
           {PLACES.map((place) => (
-            <View
+            <Box
               key={place}
               className={clsx(
                 'min-h-16 flex-1 items-center justify-center rounded-xl',
@@ -37,9 +37,9 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>) {
               <Text variant="name" maxFontSizeMultiplier={1.5}>
                 {value[place]}
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
         <TextInput
           aria-label="Code"
           aria-invalid={Boolean(error)}
@@ -54,7 +54,7 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>) {
           className="absolute inset-0 text-[1rem] text-transparent"
           style={ALL_BUT_INVISIBLE}
         />
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,9 +1,9 @@
 import { passwordAdvice } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useRef, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
-import { Icon, Text } from '../common';
+import { Box, Icon, Text } from '../common';
 import { PasswordField } from './CredentialFields';
 
 const BAR_CLASSES = ['bg-danger', 'bg-warning', 'bg-success'];
@@ -14,10 +14,10 @@ function Strength({ value, error }: FieldBinding<string>) {
   // However long it is, a password that the server refused is weak.
   const bars = error ? Math.min(met, 1) : met;
   return (
-    <View className="gap-1">
-      <View aria-hidden className="mb-2 flex-row gap-2">
+    <Box className="gap-1">
+      <Box aria-hidden className="mb-2 flex-row gap-2">
         {advice.map(({ label }, index) => (
-          <View
+          <Box
             key={label}
             className={clsx(
               'h-1 flex-1 rounded-full',
@@ -25,10 +25,10 @@ function Strength({ value, error }: FieldBinding<string>) {
             )}
           />
         ))}
-      </View>
-      <View role="list" className="gap-1">
+      </Box>
+      <Box role="list" className="gap-1">
         {advice.map((step) => (
-          <View
+          <Box
             key={step.label}
             accessible
             role="listitem"
@@ -43,10 +43,10 @@ function Strength({ value, error }: FieldBinding<string>) {
             <Text variant="secondary" color={step.met ? 'ink' : 'muted'} className="flex-1">
               {step.label}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -61,7 +61,7 @@ export function NewPasswordFields({ password, repeated, onSubmit, ref }: NewPass
   const second = useRef<TextInput>(null);
   return (
     <>
-      <View className="gap-3">
+      <Box className="gap-3">
         <PasswordField
           ref={ref}
           label="New password"
@@ -72,7 +72,7 @@ export function NewPasswordFields({ password, repeated, onSubmit, ref }: NewPass
           {...password}
         />
         <Strength {...password} />
-      </View>
+      </Box>
       <PasswordField
         ref={second}
         label="Confirm new password"

@@ -1,10 +1,9 @@
 import { countOf } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { QueueState } from '../../client';
 import { useWhen } from '../../hooks/account/useWhen';
 import { messageOf } from '../../hooks/useSchemaForm';
 import type { Tone } from '../../theme';
-import { Button, Group, GroupRow, Text, type IconName } from '../common';
+import { Box, Button, Group, GroupRow, Text, type IconName } from '../common';
 
 interface Status {
   icon: IconName;
@@ -40,7 +39,7 @@ export function SyncGroup({ queue, attentionCount, onSync, onOpen }: SyncGroupPr
   const times = { 'Last sent': lastSentAt, 'Last received': lastReceivedAt };
   return (
     <Group title="Sync">
-      <View className="gap-1 pb-3">
+      <Box className="gap-1 pb-3">
         <GroupRow
           {...statusOf(queue)}
           trailing={
@@ -48,14 +47,14 @@ export function SyncGroup({ queue, attentionCount, onSync, onOpen }: SyncGroupPr
           }
         />
         {Object.entries(times).map(([label, at]) => (
-          <View key={label} className="flex-row flex-wrap justify-between gap-x-3">
+          <Box key={label} className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="secondary" color="muted">
               {label}
             </Text>
             <Text variant="secondary">{at ? when(at) : 'nothing yet'}</Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       <GroupRow
         icon="cloud-upload-outline"
         tone={pending.length > 0 ? 'warning' : 'accent'}

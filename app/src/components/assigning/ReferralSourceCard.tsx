@@ -1,7 +1,6 @@
 import { countOf } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { ReferralSource, ReferralSourcing } from '../../hooks/assigning/useReferralSource';
-import { Banner, Button, Group, GroupRow } from '../common';
+import { Banner, Box, Button, Group, GroupRow } from '../common';
 import { ProblemRows } from './ProblemRows';
 
 export function ReferralSourceCard({
@@ -33,13 +32,13 @@ export function ReferralSourceCard({
         />
       </Group>
       {ambiguousDate ? (
-        <View className="gap-3">
+        <Box className="gap-3">
           <Banner
             tone="warning"
             title="Which comes first in this file’s dates?"
             message={`${ambiguousDate} can be read two ways.`}
           />
-          <View className="flex-row gap-3">
+          <Box className="flex-row gap-3">
             <Button
               small
               look="tinted"
@@ -54,8 +53,8 @@ export function ReferralSourceCard({
               onPress={() => chooseDateOrder('dayFirst')}
               className="flex-1"
             />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : (
         rows.length === 0 && <ProblemRows problems={problems} />
       )}

@@ -1,8 +1,7 @@
 import { formatDate, gradeLabel, type AssignmentFilters } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { ListSettings, SheetFilter } from '../../hooks/assignments/useListView';
 import { useAdvocates } from '../../hooks/team/useAdvocates';
-import { Button, Icon, Text, Touchable } from '../common';
+import { Box, Button, Icon, Text, Touchable } from '../common';
 
 const LABELS: Record<Exclude<SheetFilter, 'advocateId'>, (filters: AssignmentFilters) => string> = {
   school: ({ school = '' }) => school,
@@ -21,12 +20,12 @@ function FilterChip({ label, onRemove }: { label: string; onRemove: () => void }
       onPress={onRemove}
       className="min-h-11 max-w-full justify-center"
     >
-      <View className="flex-row items-center gap-1 rounded-full bg-accent-tint py-1.5 pl-3 pr-2">
+      <Box className="flex-row items-center gap-1 rounded-full bg-accent-tint py-1.5 pl-3 pr-2">
         <Text variant="label" color="accent" className="shrink">
           {label}
         </Text>
         <Icon name="close" size={16} color="accent" />
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -41,7 +40,7 @@ export function ActiveFilters({ settings }: { settings: ListSettings }) {
   const { chosen, sheetFilters, change, clear } = settings;
   if (sheetFilters.length === 0) return null;
   return (
-    <View className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
+    <Box className="-my-1.5 flex-row flex-wrap items-center gap-x-2">
       {sheetFilters.map((name) => {
         const remove = () => change({ [name]: undefined });
         return name === 'advocateId' ? (
@@ -51,6 +50,6 @@ export function ActiveFilters({ settings }: { settings: ListSettings }) {
         );
       })}
       <Button small look="link" label="Clear all" onPress={clear} />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,9 @@
 import { assignmentFiltersSchema, refuse } from '@porchlight/domain';
 import type { AssignmentFilters } from '@porchlight/domain';
-import { View } from 'react-native';
 import { NO_SHEET_FILTERS, type ListSettings } from '../../hooks/assignments/useListView';
 import { useSession } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { Button, DateField, SelectField, SwitchRow } from '../common';
+import { Box, Button, DateField, SelectField, SwitchRow } from '../common';
 import { Sheet } from '../modals';
 import { GRADE_OPTIONS, schoolOptions } from '../students/options';
 import { AdvocateField } from './AdvocateField';
@@ -52,7 +51,7 @@ export function FiltersSheet({
       title="Filters"
       onClose={onClose}
       footer={
-        <View className="flex-row gap-3">
+        <Box className="flex-row gap-3">
           <Button
             look="secondary"
             label="Clear filters"
@@ -60,7 +59,7 @@ export function FiltersSheet({
             className="flex-1"
           />
           <Button label="Apply filters" onPress={form.submit} className="flex-1" />
-        </View>
+        </Box>
       }
     >
       <SelectField
@@ -78,7 +77,7 @@ export function FiltersSheet({
       {isCoordinator && (
         <AdvocateField anyone placeholder="All advocates" {...form.field('advocateId')} />
       )}
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <DateField
           clearable
           label="Due from"
@@ -86,11 +85,11 @@ export function FiltersSheet({
           {...form.field('dueFrom')}
         />
         <DateField clearable label="Due to" className="grow basis-56" {...form.field('dueTo')} />
-      </View>
-      <View>
+      </Box>
+      <Box>
         <SwitchRow label="Overdue only" {...form.field('overdue')} />
         <SwitchRow label="Follow-up due" {...form.field('followUpDue')} />
-      </View>
+      </Box>
     </Sheet>
   );
 }

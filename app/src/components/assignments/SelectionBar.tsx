@@ -1,11 +1,10 @@
 import { formatCount, isOpen, listLength, MAX_SELECTION } from '@porchlight/domain';
 import type { AssignmentStatus, BulkTarget } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
 import type { Selection } from '../../hooks/assignments/useSelection';
 import { useOfflineReason } from '../../hooks/useClient';
-import { Button, IconButton, Text } from '../common';
+import { Box, Button, IconButton, Text } from '../common';
 import { BULK_ACTIONS, BulkEditSheet, type BulkAction } from './BulkEditSheet';
 
 interface SelectionBarProps {
@@ -40,12 +39,12 @@ export function SelectionBar({
     });
   }
   return (
-    <View
+    <Box
       role="toolbar"
       aria-label="Selection"
       className="flex-row flex-wrap items-center gap-x-4 border-t border-line bg-card px-2 py-1"
     >
-      <View className="shrink grow-[20] flex-row flex-wrap items-center gap-x-2">
+      <Box className="shrink grow-[20] flex-row flex-wrap items-center gap-x-2">
         <IconButton bare icon="close" label="Stop selecting" onPress={selection.end} />
         <Text variant="label" role="status" aria-live="polite">
           {offlineReason ?? `${formatCount(size)} selected`}
@@ -62,8 +61,8 @@ export function SelectionBar({
             onPress={selection.selectMatching}
           />
         )}
-      </View>
-      <View className="shrink grow flex-row flex-wrap gap-1.5 py-1">
+      </Box>
+      <Box className="shrink grow flex-row flex-wrap gap-1.5 py-1">
         {(Object.keys(BULK_ACTIONS) as BulkAction[]).map((action) => (
           <Button
             key={action}
@@ -75,13 +74,13 @@ export function SelectionBar({
             className="grow"
           />
         ))}
-      </View>
+      </Box>
       {asked && (
         <BulkEditSheet
           {...asked}
           onClose={(didRun) => (didRun ? selection.end() : setAsked(undefined))}
         />
       )}
-    </View>
+    </Box>
   );
 }

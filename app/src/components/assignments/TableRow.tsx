@@ -68,8 +68,8 @@ export const TableRow = memo(function TableRow({
       role="row"
       onPress={open}
       className={clsx(
-        'relative min-h-14 flex-row items-center border-b border-line pl-3',
-        isOpen ? 'bg-fill' : 'hover:bg-fill active:bg-fill',
+        'min-h-14 flex-row items-center border-b border-line pl-3',
+        isOpen ? 'relative bg-fill' : 'hover:bg-fill active:bg-fill',
       )}
     >
       {isOpen && <Box className="absolute bottom-0 left-0 top-0 w-[3px] bg-accent" />}
@@ -92,10 +92,8 @@ export const TableRow = memo(function TableRow({
           onPress={open}
           className="min-h-11 min-w-11 max-w-full justify-center"
         >
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" color="muted">
             {[withType && TYPE_LABELS[type], ...facts].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>

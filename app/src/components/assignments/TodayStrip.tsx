@@ -7,10 +7,9 @@ import {
 } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { ALL, NO_SHEET_FILTERS, type ListSettings } from '../../hooks/assignments/useListView';
 import { TINT_CLASSES, type Tone } from '../../theme';
-import { Icon, ProgressBar, Text, Touchable } from '../common';
+import { Box, Icon, ProgressBar, Text, Touchable } from '../common';
 
 export interface RouteLink {
   /** Without one the tile offers to plan the day. */
@@ -58,16 +57,16 @@ function RouteTile({ route, onPress }: RouteLink) {
       onPress={onPress}
       className={clsx(TILE, 'grow-[6] border-transparent bg-accent-tint')}
     >
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <Text variant="title" color="accent">
           {progress?.text ?? 'Not planned'}
         </Text>
         {progress && route.state === 'in_progress' && (
-          <View className="flex-1">
+          <Box className="flex-1">
             <ProgressBar label="Stops finished" done={progress.done} total={progress.total} />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Text variant="caption">Today’s route</Text>
     </Touchable>
   );
@@ -84,7 +83,7 @@ export const TodayStrip = memo(function TodayStrip({
   const { chosen, change, clear } = settings;
   const everything = { ...NO_SHEET_FILTERS, status: undefined, year: ALL, type: ALL } as const;
   return (
-    <View
+    <Box
       role="group"
       aria-label="Today"
       className={clsx('flex-row flex-wrap content-stretch gap-2', className)}
@@ -108,16 +107,16 @@ export const TodayStrip = memo(function TodayStrip({
               isShown ? 'border-ink' : 'border-transparent',
             )}
           >
-            <View className="flex-row items-center justify-between gap-2">
+            <Box className="flex-row items-center justify-between gap-2">
               <Text variant="title" color={tone}>
                 {formatCount(count)}
               </Text>
               <Icon name={icon} size={16} color={tone} />
-            </View>
+            </Box>
             <Text variant="caption">{label}</Text>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 });

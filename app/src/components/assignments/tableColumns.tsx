@@ -24,9 +24,7 @@ export interface Column extends ColumnSize {
 function Lines({ text, detail, late }: { text: string; detail?: string; late?: boolean }) {
   return (
     <>
-      <Text variant="secondary" numberOfLines={2}>
-        {text}
-      </Text>
+      <Text variant="secondary">{text}</Text>
       {detail ? (
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
           {detail}

@@ -1,9 +1,8 @@
 import { formatInstant, type Instant } from '@porchlight/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import type { Tone } from '../../theme';
-import { Card, IconTile, Text, type IconName } from '../common';
+import { Box, Card, IconTile, Text, type IconName } from '../common';
 
 /** Holds a row of these lists to a readable width on a tablet. */
 export const NOTICE_COLUMN = 'w-full max-w-2xl self-center';
@@ -31,29 +30,29 @@ export function NoticeCard({
   const { timeZone } = useSession().district;
   return (
     <Card className={NOTICE_COLUMN}>
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <IconTile name={icon} shape="small" tone={tone} />
-        <View className="flex-1 justify-center">
+        <Box className="flex-1 justify-center">
           <Text variant="title">{subject ?? title}</Text>
           {subject !== undefined && (
             <Text variant="secondary" color="muted">
               {title}
             </Text>
           )}
-        </View>
+        </Box>
         <Text variant="caption" color="muted" className="pt-1">
           {formatInstant(timeZone, at, timePattern)}
         </Text>
-      </View>
+      </Box>
       {children}
     </Card>
   );
 }
 
 export function Quote({ children }: { children: ReactNode }) {
-  return <View className="gap-1 rounded-xl bg-fill p-3">{children}</View>;
+  return <Box className="gap-1 rounded-xl bg-fill p-3">{children}</Box>;
 }
 
 export function NoticeButtons({ children }: { children: ReactNode }) {
-  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+  return <Box className="flex-row flex-wrap gap-2">{children}</Box>;
 }

@@ -1,8 +1,7 @@
 import { studentName, type DetailsProposal, type Instant, type Student } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useOfflineReason, useServices } from '../../hooks/useClient';
 import { useRefreshServerData } from '../../hooks/useServerData';
-import { Button, Text, toast } from '../common';
+import { Box, Button, Text, toast } from '../common';
 import { NoticeButtons, NoticeCard, Quote } from './NoticeCard';
 
 function Difference({ label, from, to }: { label: string; from: string; to?: string }) {
@@ -38,7 +37,7 @@ function Proposal({ student, proposal }: { student: Student; proposal: DetailsPr
     );
   }
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Text variant="secondary">From {proposal.byName}</Text>
       <Difference label="New address" from={student.address} to={proposal.address} />
       <Difference label="New phone" from={student.guardianPhone} to={proposal.guardianPhone} />
@@ -46,7 +45,7 @@ function Proposal({ student, proposal }: { student: Student; proposal: DetailsPr
         <Button {...online} label="Accept" onPress={() => decide(true)} />
         <Button {...online} look="secondary" label="Decline" onPress={() => decide(false)} />
       </NoticeButtons>
-    </View>
+    </Box>
   );
 }
 

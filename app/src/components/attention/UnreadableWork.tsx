@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useClient } from '../../hooks/useClient';
-import { Banner, Button } from '../common';
+import { Banner, Box, Button } from '../common';
 import { Dialog } from '../modals';
 import { NOTICE_COLUMN } from './NoticeCard';
 
@@ -9,7 +8,7 @@ export function UnreadableWork() {
   const client = useClient();
   const [isAsking, setAsking] = useState(false);
   return (
-    <View className={NOTICE_COLUMN}>
+    <Box className={NOTICE_COLUMN}>
       <Banner
         tone="warning"
         title="Some changes may not have been sent"
@@ -26,6 +25,6 @@ export function UnreadableWork() {
           onClose={() => setAsking(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import { Text } from './Text';
 
 function initialsOf(name: string): string {
@@ -12,7 +12,7 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, large }: { name: string; large?: boolean }) {
   return (
-    <View
+    <Box
       aria-hidden
       className={clsx(
         'items-center justify-center rounded-full bg-accent-tint',
@@ -27,6 +27,6 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
       >
         {initialsOf(name)}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSpokenOnIos } from '../../hooks/useSpokenOnIos';
+import { Box } from '../../platform/plain';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,14 +33,14 @@ export function Banner({
   useSpokenOnIos(tone === 'danger' ? message : null);
   if (!message) return null;
   return (
-    <View
+    <Box
       className={clsx(
         'flex-row flex-wrap items-center gap-x-2 rounded-lg px-3',
         TINT_CLASSES[tone],
       )}
     >
       <Icon name={icon} color={tone} />
-      <View
+      <Box
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"
         className="flex-1 basis-32 py-2.5"
@@ -51,8 +51,8 @@ export function Banner({
           </Text>
         ) : null}
         <Text variant="secondary">{message}</Text>
-      </View>
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { Box } from '../../platform/plain';
 import { usePalette } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
@@ -49,7 +50,7 @@ export function Button({
   const disabled = Boolean(props.disabled || disabledBecause);
   const { surface, color } = LOOKS[look];
   return (
-    <View className={clsx('gap-1', className)}>
+    <Box className={clsx('gap-1', className)}>
       <Touchable
         aria-label={spokenLabel ?? label}
         aria-busy={busy}
@@ -80,6 +81,6 @@ export function Button({
           {disabledBecause}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }

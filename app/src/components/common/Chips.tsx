@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from '../../platform/plain';
 import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,7 +39,7 @@ export function Chips<Value>({
   scroll,
 }: ChoiceProps<Value> & { scroll?: boolean }) {
   const group = (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       className={clsx('flex-row gap-2', scroll ? 'px-4' : 'flex-wrap')}
@@ -52,7 +53,7 @@ export function Chips<Value>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </Box>
   );
   if (!scroll) return group;
   return (

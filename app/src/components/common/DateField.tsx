@@ -6,9 +6,9 @@ import {
   type PlainDate,
 } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { DateInput } from '../../platform/DateInput';
+import { Box } from '../../platform/plain';
 import { Field, InputBox, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -54,8 +54,8 @@ export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Inst
   }
   return (
     <Field {...field}>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="grow basis-40">
+      <Box className="flex-row flex-wrap gap-3">
+        <Box className="grow basis-40">
           <InputBox invalid={Boolean(field.error)}>
             <DateInput
               label={`${field.label}: date`}
@@ -64,8 +64,8 @@ export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Inst
               onChange={(picked) => change(picked, time)}
             />
           </InputBox>
-        </View>
-        <View className="grow basis-36">
+        </Box>
+        <Box className="grow basis-36">
           <InputBox invalid={Boolean(field.error)}>
             <DateInput
               label={`${field.label}: time`}
@@ -74,8 +74,8 @@ export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Inst
               onChange={(picked) => change(date, picked)}
             />
           </InputBox>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Field>
   );
 }

@@ -1,8 +1,9 @@
 import { Refusal } from '@porchlight/domain';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { OFFLINE } from '../../api/types';
 import { messageOf } from '../../hooks/useSchemaForm';
+import { Box } from '../../platform/plain';
 import { usePalette, type Tone } from '../../theme';
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-10">
+    <Box className="grow items-center justify-center gap-2 px-6 py-10">
       <IconTile name={icon} shape="large" tone={tone} />
       <Text variant="dialog" heading={2} className="mt-2 text-center">
         {title}
@@ -28,18 +29,18 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps)
           {hint}
         </Text>
       ) : null}
-      {action ? <View className="mt-3 gap-2">{action}</View> : null}
-    </View>
+      {action ? <Box className="mt-3 gap-2">{action}</Box> : null}
+    </Box>
   );
 }
 
 export function InlineEmpty({ message }: { message: string }) {
   return (
-    <View className="rounded-2xl border border-dashed border-outline p-5">
+    <Box className="rounded-2xl border border-dashed border-outline p-5">
       <Text variant="secondary" color="muted" className="text-center">
         {message}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -53,9 +54,9 @@ export function NotLoaded({ error, onRetry }: NotLoadedProps) {
   const { accent } = usePalette();
   if (!error) {
     return (
-      <View className="grow items-center justify-center py-16">
+      <Box className="grow items-center justify-center py-16">
         <ActivityIndicator aria-label="Loading" size="large" color={accent} />
-      </View>
+      </Box>
     );
   }
   const code = error instanceof Refusal ? error.code : null;

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSpokenOnIos } from '../../hooks/useSpokenOnIos';
+import { Box } from '../../platform/plain';
 import { useRevealedOnError } from './FormScroll';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -27,20 +28,20 @@ export function Field({
   useSpokenOnIos(error && `${label}: ${error}`);
   return (
     <View ref={useRevealedOnError(error)} className={clsx('gap-2', className)}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label" className="min-w-0 shrink">
           {label}
         </Text>
         {aside}
-      </View>
+      </Box>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" className="flex-row items-center gap-1">
+        <Box role="alert" aria-live="polite" className="flex-row items-center gap-1">
           <Icon name="alert-circle" size={16} color="danger" />
           <Text variant="caption" color="danger" className="flex-1">
             {error}
           </Text>
-        </View>
+        </Box>
       ) : (
         hint !== undefined && (
           <Text variant="caption" color="muted">
@@ -54,7 +55,7 @@ export function Field({
 
 export function InputBox({ invalid, children }: { invalid?: boolean; children: ReactNode }) {
   return (
-    <View
+    <Box
       className={clsx(
         'min-h-12 flex-row items-center rounded-xl border',
         'web:-outline-offset-1 web:outline-accent web:focus-within:outline web:focus-within:outline-2',
@@ -62,6 +63,6 @@ export function InputBox({ invalid, children }: { invalid?: boolean; children: R
       )}
     >
       {children}
-    </View>
+    </Box>
   );
 }

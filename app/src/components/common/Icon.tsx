@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { TINT_CLASSES, usePalette, type ColorName, type Tone } from '../../theme';
+import { Box, Glyph } from '../../platform/plain';
+import type { GlyphProps } from '../../platform/plain.types';
+import { TINT_CLASSES, type ColorName, type Tone } from '../../theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 interface IconProps {
   name: IconName;
@@ -14,7 +14,7 @@ interface IconProps {
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <Glyph name={name} size={size} color={color} />;
 });
 
 const TILE_SHAPES = {
@@ -33,8 +33,8 @@ interface IconTileProps {
 export function IconTile({ name, shape = 'tile', tone = 'accent' }: IconTileProps) {
   const { className, iconSize } = TILE_SHAPES[shape];
   return (
-    <View className={clsx('items-center justify-center', className, TINT_CLASSES[tone])}>
+    <Box className={clsx('items-center justify-center', className, TINT_CLASSES[tone])}>
       <Icon name={name} size={iconSize} color={tone} />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { Box } from '../../platform/plain';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toast } from './toast';
@@ -37,11 +37,12 @@ export function IconButton({
         'items-center justify-center rounded-full',
         bare ? 'h-[44px] w-[44px]' : 'h-[48px] w-[48px] bg-fill',
         disabled && 'opacity-40',
+        count > 0 && 'relative',
       )}
     >
       <Icon name={icon} size={22} color={bare ? 'muted' : 'ink'} />
       {count > 0 && (
-        <View
+        <Box
           aria-hidden
           className={clsx(
             'absolute -right-1 -top-1 min-h-[22px] min-w-[22px] items-center justify-center rounded-full px-1',
@@ -51,7 +52,7 @@ export function IconButton({
           <Text variant="badge" color="on-solid">
             {count > 99 ? '99+' : count}
           </Text>
-        </View>
+        </Box>
       )}
     </Touchable>
   );

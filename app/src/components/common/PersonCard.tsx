@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import { Avatar } from './Avatar';
 import { Card, CardMark } from './Card';
 import { Text } from './Text';
@@ -18,13 +18,13 @@ export function PersonCard({ name, detail, children, ...card }: PersonCardProps)
   return (
     <Card {...card} className="flex-row items-center">
       <Avatar name={name} />
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="title">{name}</Text>
         <Text variant="secondary" color="muted">
           {detail}
         </Text>
-        {children ? <View className="mt-1 flex-row flex-wrap gap-2">{children}</View> : null}
-      </View>
+        {children ? <Box className="mt-1 flex-row flex-wrap gap-2">{children}</Box> : null}
+      </Box>
       {card.onPress && <CardMark checked={card.checked} />}
     </Card>
   );

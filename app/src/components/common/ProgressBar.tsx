@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 
 interface ProgressBarProps {
   label: string;
@@ -9,7 +9,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, done, total }: ProgressBarProps) {
   const percent = total > 0 ? Math.round((100 * done) / total) : 0;
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -17,7 +17,7 @@ export function ProgressBar({ label, done, total }: ProgressBarProps) {
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-line"
     >
-      <View className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
-    </View>
+      <Box className="h-full rounded-full bg-accent" style={{ width: `${percent}%` }} />
+    </Box>
   );
 }

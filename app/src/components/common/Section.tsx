@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import type { Tone } from '../../theme';
 import { Card } from './Card';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -15,22 +15,22 @@ interface SectionProps {
 
 export function Section({ title, aside, children }: SectionProps) {
   return (
-    <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+    <Box className="gap-3">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="section" heading={2} className="min-w-0 shrink">
           {title}
         </Text>
         {aside}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 
 /** An overline above one card of rows. */
 export function Group({ title, children }: { title?: string; children: ReactNode }) {
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {title ? (
         <Text variant="overline" color="muted" heading={2} className="ml-1">
           {title}
@@ -38,12 +38,12 @@ export function Group({ title, children }: { title?: string; children: ReactNode
       ) : null}
       <Card flush>
         {Children.toArray(children).map((row, index) => (
-          <View key={index} className={index > 0 ? 'border-t border-line px-4' : 'px-4'}>
+          <Box key={index} className={index > 0 ? 'border-t border-line px-4' : 'px-4'}>
             {row}
-          </View>
+          </Box>
         ))}
       </Card>
-    </View>
+    </Box>
   );
 }
 
@@ -58,7 +58,7 @@ interface GroupRowProps {
 }
 
 export function GroupRow({ icon, tone, onPress, trailing, ...text }: GroupRowProps) {
-  const Row = onPress ? Touchable : View;
+  const Row = onPress ? Touchable : Box;
   return (
     <Row {...(onPress && { onPress })} className="flex-row items-center gap-3 py-3">
       <IconTile name={icon} tone={tone} />

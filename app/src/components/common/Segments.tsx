@@ -1,12 +1,12 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -30,6 +30,6 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

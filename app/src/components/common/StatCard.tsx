@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import type { Tone } from '../../theme';
 import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
@@ -17,20 +17,20 @@ interface StatCardProps {
 export function StatCard({ icon, caption, figure, detail, tone, ...card }: StatCardProps) {
   return (
     <Card {...card}>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <IconTile name={icon} shape="small" tone={tone} />
         <Text variant="secondary" color="muted" className="flex-1">
           {caption}
         </Text>
-      </View>
-      <View>
+      </Box>
+      <Box>
         <Text variant="hero">{figure}</Text>
         {detail ? (
           <Text variant="caption" color="muted">
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
     </Card>
   );
 }

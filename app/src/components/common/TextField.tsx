@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Box } from '../../platform/plain';
 import { usePalette } from '../../theme';
 import { Field, InputBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -66,9 +67,9 @@ export function TextField({
 export function SearchField(input: InputProps) {
   return (
     <InputBox>
-      <View className="-mr-2 pl-3">
+      <Box className="-mr-2 pl-3">
         <Icon name="search" />
-      </View>
+      </Box>
       <Input
         role="searchbox"
         autoCapitalize="none"

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
+import { Box } from '../../platform/plain';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,14 +14,14 @@ interface ToggleProps {
 
 export function RowText({ label, detail }: Pick<ToggleProps, 'label' | 'detail'>) {
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Text>{label}</Text>
       {detail ? (
         <Text variant="secondary" color="muted">
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -53,14 +53,14 @@ function Toggle({
       {role === 'checkbox' && <Tick checked={value} />}
       <RowText {...text} />
       {role === 'switch' && (
-        <View
+        <Box
           className={clsx(
             'h-[30px] w-[50px] rounded-full p-[3px]',
             value ? 'items-end bg-accent-solid' : 'items-start bg-outline',
           )}
         >
-          <View className="h-[24px] w-[24px] rounded-full bg-on-solid" />
-        </View>
+          <Box className="h-[24px] w-[24px] rounded-full bg-on-solid" />
+        </Box>
       )}
     </Touchable>
   );

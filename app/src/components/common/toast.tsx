@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { messageOf } from '../../hooks/useSchemaForm';
 import { feel } from '../../platform/haptics';
+import { Box } from '../../platform/plain';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -22,9 +23,9 @@ const config: ToastConfig = Object.fromEntries(
     ({ text1, text2, isVisible }) => (
       <View pointerEvents="none" role="status" className="w-[90%] max-w-md">
         {isVisible && (
-          <View className={clsx('flex-row items-center gap-3 rounded-xl px-4 py-3', className)}>
+          <Box className={clsx('flex-row items-center gap-3 rounded-xl px-4 py-3', className)}>
             <Icon name={icon} size={18} color="on-solid" />
-            <View className="flex-1">
+            <Box className="flex-1">
               <Text variant="label" color="on-solid">
                 {text1}
               </Text>
@@ -33,8 +34,8 @@ const config: ToastConfig = Object.fromEntries(
                   {text2}
                 </Text>
               ) : null}
-            </View>
-          </View>
+            </Box>
+          </Box>
         )}
       </View>
     ),

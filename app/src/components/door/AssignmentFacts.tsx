@@ -1,9 +1,8 @@
 import { formatDate, pointOf } from '@porchlight/domain';
 import type { AssignmentDetail } from '@porchlight/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { Group, IconTile, Pill, Text, type IconName } from '../common';
+import { Box, Group, IconTile, Pill, Text, type IconName } from '../common';
 
 interface FactProps {
   icon: IconName;
@@ -15,9 +14,9 @@ interface FactProps {
 function Fact({ icon, label, lines, children }: FactProps) {
   const known = lines.filter(Boolean);
   return (
-    <View className="flex-row gap-3 py-3">
+    <Box className="flex-row gap-3 py-3">
       <IconTile name={icon} />
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="caption" color="muted">
           {label}
         </Text>
@@ -28,8 +27,8 @@ function Fact({ icon, label, lines, children }: FactProps) {
         ))}
         {known.length === 0 && <Text color="muted">None on file</Text>}
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -8,10 +8,9 @@ import {
   isOverdue,
 } from '@porchlight/domain';
 import type { AssignmentDetail } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
-import { Pill, StatusPill, Text, WaitingPill } from '../common';
+import { Box, Pill, StatusPill, Text, WaitingPill } from '../common';
 import { StudentHeading } from '../students/StudentHeading';
 
 export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail }) {
@@ -20,7 +19,7 @@ export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail
   const { timeZone } = useSession().district;
   const last = assignment.attempts.filter(({ voided }) => !voided).at(-1);
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <StudentHeading
         student={student}
         lines={[
@@ -28,7 +27,7 @@ export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail
           `Student ID ${student.studentNumber}`,
         ]}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <StatusPill status={assignment.status} />
         {isOverdue(assignment, today) && <Pill label="Overdue" tone="danger" />}
         {followUpDate !== null && (
@@ -39,12 +38,12 @@ export function AssignmentHeading({ assignment }: { assignment: AssignmentDetail
           />
         )}
         <WaitingPill recordId={assignment.id} />
-      </View>
+      </Box>
       {last && (
         <Text variant="secondary" color="muted">
           Last attempt {formatInstant(timeZone, happenedAt(last), 'MMM D')}: {describeAttempt(last)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

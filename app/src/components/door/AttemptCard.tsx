@@ -1,10 +1,9 @@
 import { describeAttempt, describeFollowUp, formatInstant } from '@porchlight/domain';
 import type { Attempt, Outcome, Revision } from '@porchlight/domain';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { useWaitingAttempts } from '../../hooks/door/useWaitingAttempts';
 import { useSession } from '../../hooks/useClient';
-import { Button, Card, Pill, Text } from '../common';
+import { Box, Button, Card, Pill, Text } from '../common';
 
 interface OutcomeTextProps {
   outcome: Outcome;
@@ -17,7 +16,7 @@ export function OutcomeText({ outcome, author, withdrawn }: OutcomeTextProps) {
   const { timeZone } = useSession().district;
   const color = withdrawn ? 'muted' : 'ink';
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text variant="label" color={color} className={clsx(withdrawn && 'line-through')}>
         {describeAttempt(outcome)}
       </Text>
@@ -34,7 +33,7 @@ export function OutcomeText({ outcome, author, withdrawn }: OutcomeTextProps) {
           {describeFollowUp(outcome)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -42,12 +41,12 @@ export function AttemptFlags({ attempt }: { attempt: Attempt }) {
   const { voided, revisions, byPhone, clockSuspect } = attempt;
   if (revisions.length === 0 && !byPhone && !clockSuspect) return null;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {voided && <Pill label="Voided" tone="danger" />}
       {!voided && revisions.length > 0 && <Pill label="Corrected" />}
       {byPhone && <Pill label="By phone" icon="call" />}
       {clockSuspect && <Pill label="Time may be wrong" tone="warning" icon="time-outline" />}
-    </View>
+    </Box>
   );
 }
 
@@ -55,7 +54,7 @@ function RevisionText({ revision, waiting }: { revision: Revision; waiting: bool
   const { timeZone } = useSession().district;
   const { voided, byName, at, reason, before } = revision;
   return (
-    <View className="gap-1 rounded-xl bg-fill p-3">
+    <Box className="gap-1 rounded-xl bg-fill p-3">
       <Text variant="badge">
         {voided ? 'Voided' : 'Corrected'} by {byName}
       </Text>
@@ -71,7 +70,7 @@ function RevisionText({ revision, waiting }: { revision: Revision; waiting: bool
           <OutcomeText outcome={before} withdrawn />
         </>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -86,7 +85,7 @@ export function AttemptCard({ attempt, onCorrect }: { attempt: Attempt; onCorrec
       {[...attempt.revisions].reverse().map((revision) => (
         <RevisionText key={revision.id} revision={revision} waiting={waiting.has(revision.id)} />
       ))}
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <Text variant="caption" color={isWaiting ? 'warning' : 'muted'} className="flex-1">
           {isWaiting
             ? 'Saved on this device, waiting to send'
@@ -102,7 +101,7 @@ export function AttemptCard({ attempt, onCorrect }: { attempt: Attempt; onCorrec
             onPress={onCorrect}
           />
         )}
-      </View>
+      </Box>
     </Card>
   );
 }

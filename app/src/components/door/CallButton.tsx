@@ -2,9 +2,8 @@ import { calleesOf, hasDoorWarnings, isClosed } from '@porchlight/domain';
 import type { AssignmentWithStudent, Callee } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { openDialer } from '../../platform/links';
-import { Button, GroupRow, Text, type ButtonProps } from '../common';
+import { Box, Button, GroupRow, Text, type ButtonProps } from '../common';
 import { Sheet } from '../modals';
 import { DoorWarnings } from './DoorWarnings';
 
@@ -48,7 +47,7 @@ export function CallButton({ assignment, ...button }: CallButtonProps) {
       {step === 'choosing' ? (
         <Sheet title="Choose a number" onClose={close}>
           <DoorWarnings student={student} />
-          <View>
+          <Box>
             {callees.map((callee) => (
               <GroupRow
                 key={callee.dialed}
@@ -58,7 +57,7 @@ export function CallButton({ assignment, ...button }: CallButtonProps) {
                 onPress={() => call(callee)}
               />
             ))}
-          </View>
+          </Box>
         </Sheet>
       ) : (
         step && (

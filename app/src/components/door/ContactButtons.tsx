@@ -1,9 +1,8 @@
 import { isOpenVisit, type AssignmentDetail } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useHousehold } from '../../hooks/door/useHousehold';
 import { useSession } from '../../hooks/useClient';
-import { Button } from '../common';
+import { Box, Button } from '../common';
 import { AddToRouteSheet } from '../routes/AddToRouteSheet';
 import { CallButton } from './CallButton';
 import { NavigateButton } from './NavigateButton';
@@ -15,7 +14,7 @@ export function ContactButtons({ assignment }: { assignment: AssignmentDetail })
   const drives = !useSession().isCoordinator && assignment.type === 'home_visit';
   const household = useHousehold([assignment]) ?? assignment;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <CallButton {...IN_ROW} assignment={household} />
       {drives && <NavigateButton {...IN_ROW} assignment={household} />}
       {drives && isOpenVisit(assignment) && (
@@ -30,6 +29,6 @@ export function ContactButtons({ assignment }: { assignment: AssignmentDetail })
       {choosingRoute && (
         <AddToRouteSheet assignment={assignment} onClose={() => setChoosingRoute(false)} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import { isClosed, type Assignment, type PlainDate } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useStatusMove } from '../../hooks/door/useStatusMove';
 import { useOfflineReason } from '../../hooks/useClient';
-import { Button, toast } from '../common';
+import { Box, Button, toast } from '../common';
 import { CloseSheet } from './CloseSheet';
 
 interface CoordinatorButtonsProps {
@@ -22,7 +21,7 @@ export function CoordinatorButtons({ onEdit, ...closing }: CoordinatorButtonsPro
     toast.success('Assignment reopened');
   }
   return (
-    <View className="flex-row gap-3">
+    <Box className="flex-row gap-3">
       {isClosed(closing.assignment) ? (
         <Button {...online} look="secondary" label="Reopen" onPress={reopen} />
       ) : (
@@ -32,6 +31,6 @@ export function CoordinatorButtons({ onEdit, ...closing }: CoordinatorButtonsPro
           {isClosing && <CloseSheet {...closing} onClose={() => setClosing(false)} />}
         </>
       )}
-    </View>
+    </Box>
   );
 }

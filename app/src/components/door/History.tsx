@@ -1,16 +1,15 @@
 import { countOf, formatInstant, mayRevise, STATUS_LABELS, timelineOf } from '@porchlight/domain';
 import type { AssignmentDetail, StatusChange } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { Icon, InlineEmpty, Section, Text } from '../common';
+import { Box, Icon, InlineEmpty, Section, Text } from '../common';
 import { AttemptCard } from './AttemptCard';
 
 function StatusChangeRow({ change: { status, at, byName, note } }: { change: StatusChange }) {
   const { timeZone } = useSession().district;
   return (
-    <View className="flex-row gap-3 px-4">
+    <Box className="flex-row gap-3 px-4">
       <Icon name="swap-horizontal" />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="label">
           {status === 'assigned' ? 'Back to' : 'Marked'} {STATUS_LABELS[status]}
         </Text>
@@ -22,8 +21,8 @@ function StatusChangeRow({ change: { status, at, byName, note } }: { change: Sta
             {note}
           </Text>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -13,10 +13,10 @@ import type {
   Student,
   Unfinished,
 } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { FieldBinding, SchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import {
+  Box,
   Chips,
   DateField,
   DateTimeField,
@@ -70,7 +70,7 @@ export function PersonField({ form, student }: FieldsProps & { student: Student 
     onChange: (personContacted: string) => form.set({ personContacted }),
   };
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <TextField
         {...person}
         label="Person contacted"
@@ -80,7 +80,7 @@ export function PersonField({ form, student }: FieldsProps & { student: Student 
         error={form.errorAt('personContacted')}
       />
       {known.length > 0 && <Chips {...person} scroll label="People on file" options={known} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,19 +1,18 @@
 import { doorAddress, studentName, TYPE_LABELS } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { OutcomeForm } from '../../hooks/door/useOutcomeForm';
 import type { OutcomeSubject } from '../../hooks/door/useOutcomeSubject';
-import { Button, Text } from '../common';
+import { Box, Button, Text } from '../common';
 
 export function OutcomeHeading({ subject, form }: { subject: OutcomeSubject; form: OutcomeForm }) {
   const { assignment, route, arrivedAt } = subject;
   const { byPhone } = form.values;
   const isVisit = assignment.type === 'home_visit';
   return (
-    <View>
+    <Box>
       <Text variant="dialog" heading={2}>
         {studentName(assignment.student)}
       </Text>
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <Box className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="secondary" color="muted" className="flex-1 basis-40">
           {isVisit && !byPhone ? doorAddress(assignment, route) : TYPE_LABELS.phone_call}
         </Text>
@@ -26,7 +25,7 @@ export function OutcomeHeading({ subject, form }: { subject: OutcomeSubject; for
             onPress={() => form.set({ byPhone: !byPhone, result: null })}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

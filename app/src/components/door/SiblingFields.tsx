@@ -2,9 +2,8 @@
 import { studentName } from '@porchlight/domain';
 import type { AssignmentDetail, SiblingEntry } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { OutcomeForm } from '../../hooks/door/useOutcomeForm';
-import { Button, Card, CheckRow, Text } from '../common';
+import { Box, Button, Card, CheckRow, Text } from '../common';
 import { NotesField, ReasonField } from './OutcomeFields';
 
 function setSibling(form: OutcomeForm, index: number, changes: Partial<SiblingEntry>) {
@@ -20,7 +19,7 @@ export function SiblingTicks({
   siblings: AssignmentDetail[];
 }) {
   return (
-    <View role="group" aria-label="Also record this for" className="-mb-2">
+    <Box role="group" aria-label="Also record this for" className="-mb-2">
       <Text variant="label">Also record this for</Text>
       {siblings.map(({ id, student }, index) => (
         <CheckRow
@@ -30,7 +29,7 @@ export function SiblingTicks({
           onChange={(ticked) => setSibling(form, index, { ticked })}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

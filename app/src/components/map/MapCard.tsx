@@ -7,7 +7,7 @@ import { hasRoomForZoomButtons } from '../../platform/map/camera';
 import { StreetMap } from '../../platform/map/StreetMap';
 import type { MapHandle, StreetMapProps } from '../../platform/map/types';
 import { useSize } from '../../platform/map/useSize';
-import { Icon, IconButton, Text } from '../common';
+import { Box, Icon, IconButton, Text } from '../common';
 
 interface MapCardProps extends Omit<StreetMapProps, 'ref' | 'reducedMotion'> {
   /** Brought into view whenever it changes, and zoomed in on. */
@@ -32,16 +32,16 @@ export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardPro
       onLayout={onLayout}
     >
       {mapProps.frame.length === 0 ? (
-        <View className="flex-1 items-center justify-center gap-2 p-6">
+        <Box className="flex-1 items-center justify-center gap-2 p-6">
           <Icon name="map-outline" size={32} />
           <Text variant="secondary" color="muted" className="text-center">
             {emptyHint}
           </Text>
-        </View>
+        </Box>
       ) : (
         <>
           <StreetMap ref={map} reducedMotion={reducedMotion} {...mapProps} />
-          <View className="absolute right-2 top-2 rounded-full border border-line bg-card">
+          <Box className="absolute right-2 top-2 rounded-full border border-line bg-card">
             <IconButton
               bare
               icon="refresh-outline"
@@ -64,7 +64,7 @@ export function MapCard({ focus, emptyHint, className, ...mapProps }: MapCardPro
                 />
               </>
             )}
-          </View>
+          </Box>
         </>
       )}
     </View>

@@ -7,12 +7,12 @@ import {
 } from '@porchlight/domain';
 import type { Point } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTileSource } from '../../hooks/map/useTileSource';
 import { useServices } from '../../hooks/useClient';
 import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
 import type { MapLine } from '../../platform/map/types';
-import { Banner, Button, Text, TextField } from '../common';
+import { Banner, Box, Button, Text, TextField } from '../common';
 import { Sheet } from '../modals';
 import { MapCard } from './MapCard';
 import { PlacePin } from './Pins';
@@ -94,7 +94,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
         onPick={(point) => setPin(roundPoint(point))}
         className="h-[304px]"
       />
-      <View>
+      <Box>
         <Text role="status" variant="secondary">
           {pin ? `The pin is at ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'No pin yet'}
         </Text>
@@ -103,7 +103,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
             {HOW_TO}
           </Text>
         )}
-      </View>
+      </Box>
     </Sheet>
   );
 }

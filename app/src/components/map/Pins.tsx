@@ -1,8 +1,7 @@
 import type { StopState } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Text, type IconName, type TextColor } from '../common';
+import { Box, Icon, Text, type IconName, type TextColor } from '../common';
 
 const LOOKS: Record<StopState, { surface: string; color: TextColor; badge?: IconName }> = {
   pending: { surface: 'border-on-solid bg-accent-solid', color: 'on-solid' },
@@ -12,16 +11,16 @@ const LOOKS: Record<StopState, { surface: string; color: TextColor; badge?: Icon
 
 function PinBox({ selected, children }: { selected?: boolean; children: ReactNode }) {
   return (
-    <View
+    <Box
       aria-hidden
       collapsable={false}
       className={clsx(
-        'h-[44px] w-[44px] items-center justify-center rounded-full border-[3px]',
+        'relative h-[44px] w-[44px] items-center justify-center rounded-full border-[3px]',
         selected ? 'border-ink bg-card' : 'border-transparent bg-transparent',
       )}
     >
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -35,7 +34,7 @@ export const StopPin = memo(function StopPin({ text, state, selected }: StopPinP
   const { surface, color, badge } = LOOKS[state];
   return (
     <PinBox selected={selected}>
-      <View
+      <Box
         className={clsx('h-[30px] items-center justify-center rounded-full border-2', surface)}
         style={{ width: text.length > 3 ? 44 : text.length > 2 ? 36 : 30 }}
       >
@@ -47,11 +46,11 @@ export const StopPin = memo(function StopPin({ text, state, selected }: StopPinP
         >
           {text}
         </Text>
-      </View>
+      </Box>
       {badge && (
-        <View className="absolute -right-0.5 -top-0.5 h-[16px] w-[16px] items-center justify-center rounded-full border border-outline bg-card">
+        <Box className="absolute -right-0.5 -top-0.5 h-[16px] w-[16px] items-center justify-center rounded-full border border-outline bg-card">
           <Icon name={badge} size={12} color="ink" />
-        </View>
+        </Box>
       )}
     </PinBox>
   );
@@ -61,9 +60,9 @@ export const StopPin = memo(function StopPin({ text, state, selected }: StopPinP
 export function PlacePin({ icon }: { icon: IconName }) {
   return (
     <PinBox>
-      <View className="h-[28px] w-[28px] items-center justify-center rounded-lg border-2 border-page bg-ink">
+      <Box className="h-[28px] w-[28px] items-center justify-center rounded-lg border-2 border-page bg-ink">
         <Icon name={icon} size={14} color="page" />
-      </View>
+      </Box>
     </PinBox>
   );
 }

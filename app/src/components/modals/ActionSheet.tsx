@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { GroupRow, toast, type IconName } from '../common';
+import { Box, GroupRow, toast, type IconName } from '../common';
 import { Sheet } from './Sheet';
 
 export interface Action {
@@ -25,7 +24,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
+      <Box>
         {actions
           .filter((action) => action !== false)
           .map((action) => (
@@ -40,7 +39,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
               }
             />
           ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { messageOf } from '../../hooks/useSchemaForm';
-import { Banner, Button, Text } from '../common';
+import { Banner, Box, Button, Text } from '../common';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -48,7 +48,7 @@ export function Dialog({
         <Text color="muted">{message}</Text>
         {children}
         <Banner message={failure} />
-        <View className="mt-2 flex-row flex-wrap justify-end gap-3">
+        <Box className="mt-2 flex-row flex-wrap justify-end gap-3">
           <Button small look="secondary" label={cancelLabel} onPress={onClose} />
           <Button
             small
@@ -56,7 +56,7 @@ export function Dialog({
             label={confirmLabel}
             onPress={confirm}
           />
-        </View>
+        </Box>
       </ScrollView>
     </Overlay>
   );

@@ -1,6 +1,5 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
-import { Icon, RowText, Touchable, type ChoiceProps } from '../common';
+import { Box, Icon, RowText, Touchable, type ChoiceProps } from '../common';
 import { Sheet } from './Sheet';
 
 /** Picks one option and closes. */
@@ -13,7 +12,7 @@ export function OptionSheet<Value>({
 }: ChoiceProps<Value> & { onClose: () => void }) {
   return (
     <Sheet title={label} onClose={onClose}>
-      <View role="radiogroup" aria-label={label} className="gap-1">
+      <Box role="radiogroup" aria-label={label} className="gap-1">
         {options.map((option) => (
           <Touchable
             key={String(option.value)}
@@ -32,7 +31,7 @@ export function OptionSheet<Value>({
             {option.value === value && <Icon name="checkmark-circle" color="accent" />}
           </Touchable>
         ))}
-      </View>
+      </Box>
     </Sheet>
   );
 }

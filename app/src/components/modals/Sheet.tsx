@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { FormScroll, IconButton, Text } from '../common';
+import { Box, FormScroll, IconButton, Text } from '../common';
 import { Overlay, type OverlayProps } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -25,14 +25,14 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       className={clsx('bg-black/40', isWide ? 'justify-center' : 'justify-end')}
     >
       <Animated.View style={[{ width: '100%', maxWidth: 560, maxHeight: '90%' }, slide]}>
-        <View
+        <Box
           className={clsx(
-            'shrink bg-page',
+            'relative shrink bg-page',
             isWide ? 'rounded-[32px] border border-line' : 'rounded-t-[32px]',
           )}
           style={{ paddingBottom: isWide ? 8 : bottom }}
         >
-          <View className="flex-row items-end pr-4">
+          <Box className="flex-row items-end pr-4">
             <View
               {...dragHandlers}
               className="flex-1 pb-2 pl-6 pt-7 web:touch-none web:select-none"
@@ -43,7 +43,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             </View>
 
             <IconButton bare icon="close" label="Dismiss" onPress={onClose} />
-          </View>
+          </Box>
           {!isWide && (
             <View
               pointerEvents="none"
@@ -51,8 +51,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             />
           )}
           <FormScroll className="gap-4 px-6 pb-4 pt-2">{children}</FormScroll>
-          {footer ? <View className="gap-2 px-6 pb-4 pt-2">{footer}</View> : null}
-        </View>
+          {footer ? <Box className="gap-2 px-6 pb-4 pt-2">{footer}</Box> : null}
+        </Box>
       </Animated.View>
     </Overlay>
   );

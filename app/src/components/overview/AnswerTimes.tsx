@@ -10,9 +10,8 @@ import {
 import type { AnswerTime, AssignmentType } from '@porchlight/domain';
 import clsx from 'clsx';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { InlineEmpty, optionsOf, Segments, Text, Touchable } from '../common';
+import { Box, InlineEmpty, optionsOf, Segments, Text, Touchable } from '../common';
 import { ColumnHeading } from './FigureCell';
 import { Panel } from './Panel';
 import type { OverviewPartProps } from './types';
@@ -38,11 +37,10 @@ function Cell({ time, bestRate, onPress }: CellProps) {
   const rate = contacts === null ? null : formatShare(contacts, attempts);
   const tried = countOf(attempts, 'attempt');
   const said = rate ? `${rate} of ${tried}` : `${tried}, too few for a rate`;
-  const Box = onPress ? Touchable : View;
+  const Tile = onPress ? Touchable : Box;
   return (
-    <Box
-      accessible
-      {...(onPress ? { onPress } : { role: 'img' })}
+    <Tile
+      {...(onPress ? { onPress } : { accessible: true, role: 'img' })}
       aria-label={`${dayName(weekday)}, ${DAY_PARTS[dayPart]?.label}: ${said}`}
       className={clsx(
         'min-h-12 flex-1 items-center justify-center rounded-lg',
@@ -57,7 +55,7 @@ function Cell({ time, bestRate, onPress }: CellProps) {
           {rate ? `of ${formatCount(attempts)}` : `only ${attempts}`}
         </Text>
       )}
-    </Box>
+    </Tile>
   );
 }
 
@@ -84,23 +82,23 @@ export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
       {daysTried.length === 0 ? (
         <InlineEmpty message="None were made in this period." />
       ) : (
-        <View className="gap-1">
-          <View className="flex-row items-end gap-1 pl-10">
+        <Box className="gap-1">
+          <Box className="flex-row items-end gap-1 pl-10">
             {DAY_PARTS.map(({ label }) => (
               <ColumnHeading key={label} label={label} />
             ))}
-          </View>
+          </Box>
           {daysTried.map(([weekday, parts]) => (
-            <View key={dayName(weekday)} className="flex-row items-center gap-1">
+            <Box key={dayName(weekday)} className="flex-row items-center gap-1">
               <Text variant="label" className="w-9" maxFontSizeMultiplier={1.1}>
                 {dayName(weekday).slice(0, 3)}
               </Text>
               {parts.map((time) => (
                 <Cell key={time.dayPart} time={time} bestRate={bestRate} onPress={opener(time)} />
               ))}
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
     </Panel>
   );

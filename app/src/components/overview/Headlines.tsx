@@ -2,9 +2,9 @@ import { countOf, formatCount, formatShare } from '@porchlight/domain';
 import type { AssignmentType, Overview, RecordFilters } from '@porchlight/domain';
 import clsx from 'clsx';
 import type { ComponentProps } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
-import { StatCard } from '../common';
+import { Box, StatCard } from '../common';
 import type { OverviewPartProps } from './types';
 
 type Headline = ComponentProps<typeof StatCard> & { records: RecordFilters };
@@ -79,7 +79,7 @@ export function Headlines({ overview, onOpen }: OverviewPartProps) {
   const isCramped = headlines.some(({ figure }) => figure.length * fontScale > CHARACTERS_THAT_FIT);
   const width = clsx(useIsWide() ? 'basis-1/5' : 'basis-2/5', isCramped ? 'min-w-52' : 'min-w-36');
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Box className="flex-row flex-wrap gap-3">
       {headlines.map(({ records, ...card }) => (
         <StatCard
           key={card.caption}
@@ -88,6 +88,6 @@ export function Headlines({ overview, onOpen }: OverviewPartProps) {
           onPress={() => onOpen(records)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

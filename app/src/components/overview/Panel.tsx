@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Card, Text } from '../common';
+import { Box, Card, Text } from '../common';
 
 interface PanelProps {
   title: string;
@@ -11,7 +10,7 @@ interface PanelProps {
 export function Panel({ title, caption, children }: PanelProps) {
   return (
     <Card className="grow">
-      <View>
+      <Box>
         <Text variant="section" heading={2}>
           {title}
         </Text>
@@ -20,12 +19,12 @@ export function Panel({ title, caption, children }: PanelProps) {
             {caption}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
     </Card>
   );
 }
 
 export function Dot({ color }: { color: string }) {
-  return <View className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />;
+  return <Box className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />;
 }

@@ -4,9 +4,8 @@ import {
   formatShare,
   type AbsenceReason,
 } from '@porchlight/domain';
-import { View } from 'react-native';
 import { usePalette, type ColorName } from '../../theme';
-import { InlineEmpty, optionsOf, Text, Touchable } from '../common';
+import { Box, InlineEmpty, optionsOf, Text, Touchable } from '../common';
 import { DonutChart } from './charts';
 import { Dot, Panel } from './Panel';
 import type { OverviewPartProps } from './types';
@@ -35,7 +34,7 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
       {contacts === 0 ? (
         <InlineEmpty message="Reasons appear here after the first contact." />
       ) : (
-        <View className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
+        <Box className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
           <DonutChart slices={slices}>
             <Text variant="dialog" maxFontSizeMultiplier={1.2}>
               {formatCount(contacts)}
@@ -44,7 +43,7 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
               {contacts === 1 ? 'contact' : 'contacts'}
             </Text>
           </DonutChart>
-          <View className="shrink grow basis-72">
+          <Box className="shrink grow basis-72">
             {slices.map(({ reason, label, value, color }) => (
               <Touchable
                 key={reason}
@@ -65,8 +64,8 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
                 </Text>
               </Touchable>
             ))}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
     </Panel>
   );

@@ -6,10 +6,9 @@ import {
   type WeekTally,
 } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { usePalette } from '../../theme';
-import { Button, Text } from '../common';
+import { Box, Button, Text } from '../common';
 import { formatRange } from '../reports/wording';
 import { TREND_AXIS_WIDTH, TrendChart } from './charts';
 import { ColumnHeading, FigureCell } from './FigureCell';
@@ -32,12 +31,12 @@ function axisLabels(weeks: WeekTally[]): string[] {
 
 function Key({ color, label }: { color: string; label: string }) {
   return (
-    <View className="shrink flex-row items-center gap-2">
+    <Box className="shrink flex-row items-center gap-2">
       <Dot color={color} />
       <Text variant="secondary" className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -50,22 +49,22 @@ function WeekTable({ weeks, onOpen }: Pick<Overview, 'weeks'> & Pick<OverviewPar
     />
   );
   return (
-    <View>
-      <View className="flex-row pb-2">
-        <View className="flex-[2]" />
+    <Box>
+      <Box className="flex-row pb-2">
+        <Box className="flex-[2]" />
         <ColumnHeading label="Contacts" />
         <ColumnHeading label="Year before" />
-      </View>
+      </Box>
       {[...weeks].reverse().map((week) => (
-        <View key={week.from} className="flex-row items-center border-t border-line">
+        <Box key={week.from} className="flex-row items-center border-t border-line">
           <Text variant="secondary" className="flex-[2]">
             {formatRange(week)}
           </Text>
           {cellFor(week)}
           {cellFor(week.lastYear)}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -79,9 +78,9 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
   return (
     <Panel title="Weekly trend" caption="Contacts made each week">
       {weeks.length > 1 && (
-        <View>
+        <Box>
           <TrendChart current={current} earlier={earlier} />
-          <View
+          <Box
             aria-hidden
             className="flex-row justify-between"
             style={{ marginLeft: TREND_AXIS_WIDTH }}
@@ -91,10 +90,10 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
                 {label}
               </Text>
             ))}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-1">
+      <Box className="flex-row flex-wrap items-center gap-x-5 gap-y-1">
         <Key color={accent} label={`This period: ${total(current)}`} />
         <Key color={outline} label={`Same weeks a year before: ${total(earlier)}`} />
         <Button
@@ -104,7 +103,7 @@ export function WeeklyTrend({ overview, onOpen }: OverviewPartProps) {
           className="ml-auto"
           onPress={() => setShowsTable(!showsTable)}
         />
-      </View>
+      </Box>
       {showsTable && <WeekTable weeks={weeks} onOpen={onOpen} />}
     </Panel>
   );

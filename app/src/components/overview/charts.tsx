@@ -2,6 +2,7 @@
 // and the page does without it if its download fails.
 import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Box } from '../common';
 import type * as Charts from './giftedCharts';
 
 const DONUT_SIZE = 150;
@@ -21,14 +22,17 @@ type DonutChartProps = Pick<Charts.DonutProps, 'slices'> & { children: ReactNode
 /** Its children go in the hole. */
 export function DonutChart({ slices, children }: DonutChartProps) {
   return (
-    <View className="items-center justify-center" style={{ width: DONUT_SIZE, height: DONUT_SIZE }}>
+    <Box
+      className="relative items-center justify-center"
+      style={{ width: DONUT_SIZE, height: DONUT_SIZE }}
+    >
       <View aria-hidden pointerEvents="none" className="absolute">
         <Suspense>
           <Donut slices={slices} size={DONUT_SIZE} />
         </Suspense>
       </View>
-      <View className="items-center">{children}</View>
-    </View>
+      <Box className="relative items-center">{children}</Box>
+    </Box>
   );
 }
 

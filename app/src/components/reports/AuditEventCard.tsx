@@ -1,8 +1,7 @@
 import { describeAuditEvent, formatInstant } from '@porchlight/domain';
 import type { AuditEvent, AuditKind } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { Card, Icon, IconTile, Text, type IconName } from '../common';
+import { Box, Card, Icon, IconTile, Text, type IconName } from '../common';
 
 const ICONS: Record<AuditKind, IconName> = {
   casework: 'clipboard-outline',
@@ -20,12 +19,12 @@ export function AuditEventCard({ event, onPress }: { event: AuditEvent; onPress?
   return (
     <Card onPress={onPress} className="flex-row items-center">
       <IconTile name={ICONS[kind]} tone={kind === 'exports' ? 'warning' : 'accent'} />
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="secondary">{sentence}</Text>
         <Text variant="caption" color="muted">
           {[formatInstant(timeZone, event.at, 'h:mm A'), detail].filter(Boolean).join(' · ')}
         </Text>
-      </View>
+      </Box>
       {onPress && <Icon name="chevron-forward" />}
     </Card>
   );

@@ -1,11 +1,10 @@
 import type { AttemptFilters, ReferralFilters } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useExports } from '../../hooks/reports/useExports';
 import { useSession } from '../../hooks/useClient';
 import { messageOf } from '../../hooks/useSchemaForm';
-import { Banner, GroupRow, Text } from '../common';
+import { Banner, Box, GroupRow, Text } from '../common';
 import { Sheet } from '../modals';
 import { ServerActionRow } from './ServerActionRow';
 
@@ -34,7 +33,7 @@ export function ExportSheet({ filters, attemptFilters = filters, onClose }: Expo
         share them with care.
       </Text>
       <Banner message={failure} />
-      <View>
+      <Box>
         <ServerActionRow
           icon="clipboard-outline"
           label="Assignments"
@@ -56,7 +55,7 @@ export function ExportSheet({ filters, attemptFilters = filters, onClose }: Expo
             navigation.navigate('Mileage');
           }}
         />
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../common';
+import { Box, Icon, Text, Touchable } from '../common';
 
 interface FilterBarProps {
   labels: string[];
@@ -13,7 +12,7 @@ interface FilterBarProps {
 export function FilterBar({ labels, onPress, children }: FilterBarProps) {
   const summary = labels.join(' · ');
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <Touchable
         aria-label={`Filters: ${summary}`}
         onPress={onPress}
@@ -26,6 +25,6 @@ export function FilterBar({ labels, onPress, children }: FilterBarProps) {
         <Icon name="chevron-down" />
       </Touchable>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,15 +1,14 @@
 import type { PlainDate } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useAdvocates } from '../../hooks/team/useAdvocates';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
-import { Banner, Button, DateField, SelectField } from '../common';
+import { Banner, Box, Button, DateField, SelectField } from '../common';
 
 export function DateRangeFields({ from, to }: Record<'from' | 'to', FieldBinding<PlainDate>>) {
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Box className="flex-row flex-wrap gap-3">
       <DateField label="From" clearable className="grow basis-52" {...from} />
       <DateField label="To" clearable className="grow basis-52" {...to} />
-    </View>
+    </Box>
   );
 }
 
@@ -39,10 +38,10 @@ export function FilterButtons({ form, onClear }: FilterButtonsProps) {
   return (
     <>
       <Banner message={form.failure} />
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <Button look="secondary" label="Clear filters" className="grow" onPress={onClear} />
         <Button label="Apply" className="grow basis-32" onPress={form.submit} />
-      </View>
+      </Box>
     </>
   );
 }

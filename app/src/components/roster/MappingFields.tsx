@@ -1,9 +1,8 @@
 import { ROSTER_FIELD_NAMES, ROSTER_FIELDS, sampleOfColumn } from '@porchlight/domain';
 import type { ColumnMapping, RosterField } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import type { RosterFile, RosterFileChooser } from '../../hooks/roster/useRosterFile';
-import { Button, Section, SelectField, Text } from '../common';
+import { Box, Button, Section, SelectField, Text } from '../common';
 
 /** The mapped fields, and those that every roster should have unless another stands in. */
 function mainFields(mapping: ColumnMapping): RosterField[] {
@@ -29,7 +28,7 @@ export function MappingFields({ file: { table, mapping, fault }, onMap }: Mappin
       <Text variant="secondary" color="muted">
         Check where each detail comes from. Only these columns leave this device.
       </Text>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      <Box className="flex-row flex-wrap gap-x-3 gap-y-4">
         {fields.map((field) => (
           <SelectField
             key={field}
@@ -42,7 +41,7 @@ export function MappingFields({ file: { table, mapping, fault }, onMap }: Mappin
             className="flex-1 basis-64"
           />
         ))}
-      </View>
+      </Box>
       {fields.length < ROSTER_FIELD_NAMES.length && (
         <Button
           small

@@ -1,9 +1,8 @@
 import { countOf, CSV_MIME_TYPE, csvFile, formatCount, ROSTER_FIELDS } from '@porchlight/domain';
 import type { Problem, RosterField, RosterSummary } from '@porchlight/domain';
-import { View } from 'react-native';
 import { shareFile } from '../../platform/shareFile';
 import { LongGroup } from '../assignments/LongGroup';
-import { Banner, Button, Section, StatCard } from '../common';
+import { Banner, Box, Button, Section, StatCard } from '../common';
 
 const fieldLabel = (name: string) =>
   name === 'contacts' ? 'Other contacts' : ROSTER_FIELDS[name as RosterField].label;
@@ -26,7 +25,7 @@ type Counted = keyof typeof COUNT_LOOKS;
 
 function CountRow({ names, counts }: { names: Counted[]; counts: Record<Counted, number> }) {
   return (
-    <View className="flex-row gap-3">
+    <Box className="flex-row gap-3">
       {names.map((name) => (
         <StatCard
           key={name}
@@ -36,7 +35,7 @@ function CountRow({ names, counts }: { names: Counted[]; counts: Record<Counted,
           className="flex-1"
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -52,10 +51,10 @@ export function RosterFindings({
   const counts = { ...summary.counts, problems: problems.length };
   return (
     <>
-      <View className="gap-3">
+      <Box className="gap-3">
         <CountRow names={['new', 'changed']} counts={counts} />
         <CountRow names={['unchanged', 'problems']} counts={counts} />
-      </View>
+      </Box>
       {zerosRestored > 0 && (
         <Banner
           tone="accent"

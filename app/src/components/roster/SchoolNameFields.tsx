@@ -1,7 +1,6 @@
 import { isSchoolCode, schoolNameFor, STUDENT_LIMITS } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { RosterFile, RosterFileChooser } from '../../hooks/roster/useRosterFile';
-import { Section, Text, TextField } from '../common';
+import { Box, Section, Text, TextField } from '../common';
 
 interface SchoolNameFieldsProps {
   file: RosterFile;
@@ -22,7 +21,7 @@ export function SchoolNameFields({
           left blank keeps its code.
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+      <Box className="flex-row flex-wrap gap-x-3 gap-y-4">
         {codes.map((code) => (
           <TextField
             key={code}
@@ -35,7 +34,7 @@ export function SchoolNameFields({
             className="flex-1 basis-64"
           />
         ))}
-      </View>
+      </Box>
     </Section>
   );
 }

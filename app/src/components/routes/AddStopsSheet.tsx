@@ -9,13 +9,12 @@ import {
   toAddStops,
 } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { usePlannedVisits } from '../../hooks/routes/useOwnRoutes';
 import type { RouteDetail } from '../../hooks/routes/useRouteDetail';
 import { useRouteEditor } from '../../hooks/routes/useRouteEditor';
 import { messageOf } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
-import { Banner, Button, InlineEmpty, SearchField, Tick, Touchable } from '../common';
+import { Banner, Box, Button, InlineEmpty, SearchField, Tick, Touchable } from '../common';
 import { Sheet } from '../modals';
 import { VisitLines } from './VisitLines';
 
@@ -98,7 +97,7 @@ export function AddStopsSheet({ route, visits, onClose }: RouteDetail & { onClos
           }
         />
       )}
-      <View>
+      <Box>
         {found.slice(0, shownCount).map(({ visit }) => (
           <Touchable
             key={visit.id}
@@ -111,7 +110,7 @@ export function AddStopsSheet({ route, visits, onClose }: RouteDetail & { onClos
             <VisitLines visit={visit} today={today} plannedOn={planned.get(visit.id)} />
           </Touchable>
         ))}
-      </View>
+      </Box>
       {found.length > shownCount && (
         <Button
           small

@@ -8,12 +8,11 @@ import {
 } from '@porchlight/domain';
 import type { AssignmentWithStudent, Route } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useOwnRoutes, usePlannedVisits } from '../../hooks/routes/useOwnRoutes';
 import { useClient, useWork } from '../../hooks/useClient';
 import { messageOf } from '../../hooks/useSchemaForm';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
-import { Banner, Button, GroupRow, InlineEmpty, toast } from '../common';
+import { Banner, Box, Button, GroupRow, InlineEmpty, toast } from '../common';
 import { Sheet } from '../modals';
 import { NewRouteSheet } from './RouteFormSheet';
 import { alreadyOn, shortDay } from './wording';
@@ -69,7 +68,7 @@ export function AddToRouteSheet({ assignment, onClose }: AddToRouteSheetProps) {
       {routes.length === 0 && (
         <InlineEmpty message="You have no open routes. Make one for this visit." />
       )}
-      <View>
+      <Box>
         {routes.map((route) => {
           const obstacle = obstacleOn(route, assignment.id);
           const summary = `${countOf(route.stops.length, 'stop')} · ${ROUTE_STATE_LABELS[route.state]}`;
@@ -84,7 +83,7 @@ export function AddToRouteSheet({ assignment, onClose }: AddToRouteSheetProps) {
             />
           );
         })}
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -15,8 +15,7 @@ import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
-import { Box } from '../../platform/plain';
-import { Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
+import { Box, Button, IconButton, Pill, Text, Touchable, WaitingPill } from '../common';
 import { NavigateButton } from '../door/NavigateButton';
 import { doorName, doorNumber } from './wording';
 

@@ -2,9 +2,8 @@ import { countOf, MAX_STOPS, studentName } from '@porchlight/domain';
 import type { ImportPreview, LeftOutRow, MatchedRow, Route } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TINT_CLASSES, type Tone } from '../../theme';
-import { Banner, Card, List, Pill, Text } from '../common';
+import { Banner, Box, Card, List, Pill, Text } from '../common';
 import { alreadyOn } from './wording';
 
 interface Line {
@@ -46,12 +45,12 @@ function matchedLine({ line, visit, stop, zerosRestored }: MatchedRow, plannedOn
 const LineCard = memo(function LineCard({ line, verdict, tone, who, detail, warnings }: Line) {
   return (
     <Card flush className="gap-0.5 px-4 py-3">
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <Text variant="title" className="flex-1">
           {who ?? 'Unreadable row'}
         </Text>
         <Pill label={verdict} tone={tone} />
-      </View>
+      </Box>
       <Text variant="secondary" color="muted">
         {[`Line ${line}`, detail].filter(Boolean).join(' · ')}
       </Text>
@@ -67,14 +66,14 @@ const LineCard = memo(function LineCard({ line, verdict, tone, who, detail, warn
 function Count({ count, label, tone }: { count: number; label: string; tone: Tone }) {
   const color = count > 0 ? tone : 'muted';
   return (
-    <View className={clsx('grow basis-24 rounded-2xl px-1 py-3', TINT_CLASSES[color])}>
+    <Box className={clsx('grow basis-24 rounded-2xl px-1 py-3', TINT_CLASSES[color])}>
       <Text variant="label" color={color} className="text-center">
         <Text variant="name" color={color}>
           {count}
         </Text>
         {`\n${label}`}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -102,9 +101,9 @@ export function ImportPreviewList({ preview, planned, header }: ImportPreviewLis
       data={lines}
       renderItem={({ item }) => <LineCard {...item} />}
       ListHeaderComponent={
-        <View className="gap-3 pb-3">
+        <Box className="gap-3 pb-3">
           {header}
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             <Count count={matched.length} label="matched" tone="success" />
             <Count count={unmatched.length} label="unmatched" tone="danger" />
             <Count
@@ -112,7 +111,7 @@ export function ImportPreviewList({ preview, planned, header }: ImportPreviewLis
               label={duplicates.length === 1 ? 'duplicate' : 'duplicates'}
               tone="warning"
             />
-          </View>
+          </Box>
           {overCap.length > 0 && (
             <Banner
               tone="warning"
@@ -125,7 +124,7 @@ export function ImportPreviewList({ preview, planned, header }: ImportPreviewLis
               message={`Leading zeros were put back on ${countOf(restored, 'student ID')}. Spreadsheets often drop them.`}
             />
           )}
-        </View>
+        </Box>
       }
     />
   );

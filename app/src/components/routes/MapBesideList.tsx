@@ -1,8 +1,8 @@
 import { sharedPoint, type Route } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { IconButton } from '../common';
+import { useWindowDimensions } from 'react-native';
+import { Box, IconButton } from '../common';
 import { RouteMap } from '../map/RouteMap';
 
 // Fifty pins take a while to draw, and a tap elsewhere should not wait for them.
@@ -27,23 +27,23 @@ export function MapBesideList({ children, ...map }: MapBesideListProps) {
       ? 'h-[26%]'
       : 'h-[34%]';
   return (
-    <View className={clsx('flex-1', isBeside && 'flex-row-reverse')}>
+    <Box className={clsx('flex-1', isBeside && 'flex-row-reverse')}>
       {(isBeside || sharedPoint(drawn.stops)) && (
-        <View className={isBeside ? 'flex-1 pb-4 pr-4 pt-3' : `px-4 pb-1 ${phoneHeight}`}>
+        <Box className={isBeside ? 'flex-1 pb-4 pr-4 pt-3' : `relative px-4 pb-1 ${phoneHeight}`}>
           <SteadyMap {...map} route={drawn} className="flex-1" />
           {!isBeside && (
-            <View className="absolute left-6 top-2 rounded-full border border-line bg-card">
+            <Box className="absolute left-6 top-2 rounded-full border border-line bg-card">
               <IconButton
                 bare
                 icon={enlarged ? 'contract' : 'expand'}
                 label={enlarged ? 'Smaller map' : 'Larger map'}
                 onPress={() => setEnlarged(!enlarged)}
               />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
       )}
-      <View className={isBeside ? 'w-2/5 min-w-[360px]' : 'flex-1'}>{children}</View>
-    </View>
+      <Box className={isBeside ? 'w-2/5 min-w-[360px]' : 'flex-1'}>{children}</Box>
+    </Box>
   );
 }

@@ -8,10 +8,9 @@ import {
   type Trip,
 } from '@porchlight/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { DetailPage } from '../../layouts';
-import { Button, EmptyState, IconButton, List, NotLoaded, StatCard, Text } from '../common';
+import { Box, Button, EmptyState, IconButton, List, NotLoaded, StatCard, Text } from '../common';
 
 type Row = Pick<Trip, 'id' | 'miles' | 'doors' | 'approximate'>;
 
@@ -32,7 +31,7 @@ function MonthStepper({ month, onMonthChange }: MonthProps) {
   const isLatest = month >= monthOf(useToday());
   const step = (months: number) => onMonthChange(addMonths(month, months));
   return (
-    <View className="flex-row items-center px-4 pb-2">
+    <Box className="flex-row items-center px-4 pb-2">
       <IconButton bare icon="chevron-back" label="Previous month" onPress={() => step(-1)} />
       <Text variant="title" heading={2} aria-live="polite" className="flex-1 text-center">
         {formatDate(`${month}-01`, 'MMMM YYYY')}
@@ -44,7 +43,7 @@ function MonthStepper({ month, onMonthChange }: MonthProps) {
         disabled={isLatest}
         onPress={() => step(1)}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -55,7 +54,7 @@ function MonthTotal({ rows }: { rows: Row[] }) {
   );
   const approximate = rows.some((row) => row.approximate);
   return (
-    <View className="gap-2 pb-3">
+    <Box className="gap-2 pb-3">
       <StatCard
         icon="car-outline"
         caption={approximate ? 'Miles driven (approx.)' : 'Miles driven'}
@@ -67,7 +66,7 @@ function MonthTotal({ rows }: { rows: Row[] }) {
           An “approx.” leg is a straight line, or leads to a door with no location.
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -99,7 +98,7 @@ export function MileageLog<Item extends Row>({
         )
       }
     >
-      <View className="w-full max-w-2xl flex-1 self-center">
+      <Box className="w-full max-w-2xl flex-1 self-center">
         <MonthStepper {...month} />
         {rows ? (
           <List
@@ -118,7 +117,7 @@ export function MileageLog<Item extends Row>({
         ) : (
           <NotLoaded error={error} onRetry={refetch} />
         )}
-      </View>
+      </Box>
     </DetailPage>
   );
 }

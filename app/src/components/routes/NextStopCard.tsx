@@ -10,8 +10,7 @@ import {
 import { useHousehold } from '../../hooks/door/useHousehold';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
-import { Box } from '../../platform/plain';
-import { Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
+import { Box, Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
 import { NavigateButton } from '../door/NavigateButton';

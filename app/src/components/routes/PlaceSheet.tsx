@@ -1,12 +1,11 @@
 import { placeSearchSchema, refuse, sharedPoint, type Place, type Route } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useOwnRoutes } from '../../hooks/routes/useOwnRoutes';
 import { useClient, useOfflineReason } from '../../hooks/useClient';
 import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { currentPosition } from '../../platform/location';
-import { Banner, GroupRow, TextField } from '../common';
+import { Banner, Box, GroupRow, TextField } from '../common';
 import { PinSheet } from '../map/PinSheet';
 import { FormSheet } from '../modals';
 
@@ -71,7 +70,7 @@ export function PlaceSheet({ route, end, onClose }: PlaceSheetProps) {
       onClose={onClose}
     >
       <Banner message={failure} />
-      <View>
+      <Box>
         {start && (
           <GroupRow
             icon="repeat"
@@ -103,7 +102,7 @@ export function PlaceSheet({ route, end, onClose }: PlaceSheetProps) {
             onPress={() => choice.run(null)}
           />
         )}
-      </View>
+      </Box>
       <TextField
         label="Address"
         hint="Your coordinators can see this point."

@@ -1,11 +1,10 @@
 import { countOf, isOverdue, routeDateSchema, toCreateRoute } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDayPlan } from '../../hooks/routes/useDayPlan';
 import { useClient } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
-import { DateField, Field, InlineEmpty, Segments, Text } from '../common';
+import { Box, DateField, Field, InlineEmpty, Segments, Text } from '../common';
 import { FormSheet } from '../modals';
 import { VisitLines } from './VisitLines';
 import { suggestedName } from './wording';
@@ -54,12 +53,12 @@ export function PlanDaySheet({ onCreated, onClose }: PlanDaySheetProps) {
         </Text>
       )}
       {visits.map((visit, index) => (
-        <View key={visit.id} className="flex-row gap-3">
+        <Box key={visit.id} className="flex-row gap-3">
           <Text variant="title" color="accent" className="min-w-6 text-center">
             {isOrdered ? index + 1 : ''}
           </Text>
           <VisitLines visit={visit} today={today} plannedOn={planned.get(visit.id)} />
-        </View>
+        </Box>
       ))}
     </FormSheet>
   );

@@ -7,10 +7,9 @@ import {
   totalDrive,
 } from '@porchlight/domain';
 import type { PlainDate, Route, RouteState } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
 import type { Tone } from '../../theme';
-import { DatedCard, Pill, ProgressBar, Text, WaitingPill } from '../common';
+import { Box, DatedCard, Pill, ProgressBar, Text, WaitingPill } from '../common';
 
 const STATE_TONES: Record<RouteState, Tone> = {
   draft: 'muted',
@@ -20,10 +19,10 @@ const STATE_TONES: Record<RouteState, Tone> = {
 
 export function RoutePills({ route: { id, state } }: { route: Route }) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <Pill label={ROUTE_STATE_LABELS[state]} tone={STATE_TONES[state]} />
       <WaitingPill recordId={id} />
-    </View>
+    </Box>
   );
 }
 
@@ -32,12 +31,12 @@ export function RouteProgress({ route }: { route: Route }) {
   const total = route.stops.length;
   const finished = total - pendingStops(route).length;
   return (
-    <View className="max-w-md flex-row items-center gap-3">
-      <View className="flex-1">
+    <Box className="max-w-md flex-row items-center gap-3">
+      <Box className="flex-1">
         <ProgressBar label="Stops finished" done={finished} total={total} />
-      </View>
+      </Box>
       <Text variant="badge" color="muted">{`${finished} of ${total}`}</Text>
-    </View>
+    </Box>
   );
 }
 

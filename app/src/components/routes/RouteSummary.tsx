@@ -1,7 +1,6 @@
 import { countOf, formatDrive, totalDrive, type Route } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { Text } from '../common';
+import { Box, Text } from '../common';
 import { RoutePills, RouteProgress } from './RouteCard';
 import { shortDay } from './wording';
 
@@ -13,15 +12,15 @@ export function RouteSummary({ route }: { route: Route }) {
     countOf(route.stops.length, 'stop'),
   ];
   return (
-    <View className="gap-2">
-      <View>
+    <Box className="gap-2">
+      <Box>
         <Text variant="section" heading={2}>{`Total ${formatDrive(totalDrive(route))}`}</Text>
         <Text variant="secondary" color="muted">
           {facts.filter(Boolean).join(' · ')}
         </Text>
-      </View>
+      </Box>
       <RoutePills route={route} />
       <RouteProgress route={route} />
-    </View>
+    </Box>
   );
 }

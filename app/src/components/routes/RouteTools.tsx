@@ -1,7 +1,6 @@
 import { formatMiles, MAX_STOPS, pendingStops, toMiles, type Route } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { Optimization, Optimizer } from '../../hooks/routes/useOptimizer';
-import { Banner, Button } from '../common';
+import { Banner, Box, Button } from '../common';
 
 const NO_POSITION = {
   denied:
@@ -29,8 +28,8 @@ export function RouteTools({ route, optimizer, onAdd, onImport }: RouteToolsProp
   const { optimize, undo, result } = optimizer;
   const hasRoom = route.stops.length < MAX_STOPS;
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap gap-1.5">
+    <Box className="gap-2">
+      <Box className="flex-row flex-wrap gap-1.5">
         {hasRoom && (
           <Button small look="secondary" label="Add stops" className="grow" onPress={onAdd} />
         )}
@@ -46,7 +45,7 @@ export function RouteTools({ route, optimizer, onAdd, onImport }: RouteToolsProp
             onPress={optimize}
           />
         )}
-      </View>
+      </Box>
       {!hasRoom && <Banner tone="muted" message={`This route is full, at ${MAX_STOPS} stops.`} />}
       {result && (
         <Banner
@@ -64,6 +63,6 @@ export function RouteTools({ route, optimizer, onAdd, onImport }: RouteToolsProp
         icon="location"
         message={result?.noPosition && NO_POSITION[result.noPosition]}
       />
-    </View>
+    </Box>
   );
 }

@@ -11,6 +11,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { holds, keyOfRow, type DoorActions, type DoorRow } from '../../hooks/routes/useDoors';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { Box } from '../common';
 import { DoorCard, type RouteMode } from './DoorCard';
 import { ROW_GAP, StopRows } from './StopRows';
 
@@ -112,7 +113,7 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
         {header}
       </View>
       {drawnRows}
-      <View className="gap-3 pb-8 pt-4">{footer}</View>
+      <Box className="gap-3 pb-8 pt-4">{footer}</Box>
     </ScrollView>
   );
 }

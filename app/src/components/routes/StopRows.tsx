@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { type ScrollView } from 'react-native';
 import type { DoorRow } from '../../hooks/routes/useDoors';
+import { Box } from '../common';
 
 export const ROW_GAP = 8;
 
@@ -14,5 +15,5 @@ export interface StopRowsProps {
 
 /** The rows without dragging. */
 export function StopRows({ rows, renderRow }: StopRowsProps) {
-  return <View style={{ gap: ROW_GAP }}>{rows.map((row) => renderRow(row))}</View>;
+  return <Box style={{ gap: ROW_GAP }}>{rows.map((row) => renderRow(row))}</Box>;
 }

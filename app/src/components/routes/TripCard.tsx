@@ -1,7 +1,6 @@
 import { countOf, formatInstant, formatMiles, type Trip } from '@porchlight/domain';
-import { View } from 'react-native';
 import { useSession } from '../../hooks/useClient';
-import { Card, Icon, Text, Touchable } from '../common';
+import { Box, Card, Icon, Text, Touchable } from '../common';
 import { shortDay } from './wording';
 
 interface TripCardProps {
@@ -19,25 +18,25 @@ export function TripCard({ trip, open, onToggle }: TripCardProps) {
         onPress={onToggle}
         className="flex-row items-center gap-3 p-4"
       >
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="title">{shortDay(trip.date)}</Text>
           <Text variant="secondary" color="muted">
             {countOf(trip.doors, 'door')}
           </Text>
-        </View>
+        </Box>
         <Text variant="label">{formatMiles(trip)}</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       {open && (
-        <View className="gap-2 border-t border-line px-4 py-3">
+        <Box className="gap-2 border-t border-line px-4 py-3">
           {trip.legs.length === 0 && (
             <Text variant="secondary" color="muted">
               One door and no start point, so there is no drive to count.
             </Text>
           )}
           {trip.legs.map((leg, index) => (
-            <View key={index} className="flex-row items-center gap-3">
-              <View className="flex-1">
+            <Box key={index} className="flex-row items-center gap-3">
+              <Box className="flex-1">
                 <Text variant="secondary">{`${leg.from} to ${leg.to}`}</Text>
                 {leg.arrivedAt && (
                   <Text
@@ -45,13 +44,13 @@ export function TripCard({ trip, open, onToggle }: TripCardProps) {
                     color="muted"
                   >{`Arrived ${formatInstant(timeZone, leg.arrivedAt, 'h:mm A')}`}</Text>
                 )}
-              </View>
+              </Box>
               <Text variant="secondary" color="muted">
                 {formatMiles(leg)}
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
     </Card>
   );

@@ -1,7 +1,6 @@
 import { formatDate, isOverdue, pointOf, studentName } from '@porchlight/domain';
 import type { AssignmentWithStudent, PlainDate, Route } from '@porchlight/domain';
-import { View } from 'react-native';
-import { Text } from '../common';
+import { Box, Text } from '../common';
 import { alreadyOn } from './wording';
 
 interface VisitLinesProps {
@@ -20,7 +19,7 @@ export function VisitLines({ visit, today, plannedOn }: VisitLinesProps) {
     !pointOf(student) && 'No location',
   ];
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Text variant="title">{studentName(student)}</Text>
       <Text variant="secondary" color="muted">
         {student.address || 'No address'}
@@ -33,6 +32,6 @@ export function VisitLines({ visit, today, plannedOn }: VisitLinesProps) {
           {alreadyOn(plannedOn)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import { MAX_CONTACTS, type Contact } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { StudentForm } from '../../hooks/students/useStudentForm';
-import { Banner, Button, Card, Section, SwitchRow, TextField } from '../common';
+import { Banner, Box, Button, Card, Section, SwitchRow, TextField } from '../common';
 import { FIELD_ROW, HALF_ROW, NAME_INPUT, PHONE_INPUT } from './StudentFields';
 
 const BLANK: Contact = { name: '', relationship: '', phone: '', doNotContact: false };
@@ -26,7 +25,7 @@ function ContactCard({
   });
   const remove = () => form.set({ contacts: contacts.filter((_, at) => at !== index) });
   return (
-    <View role="group" aria-label={`Contact ${index + 1}`}>
+    <Box role="group" aria-label={`Contact ${index + 1}`}>
       <Card>
         <TextField
           label="Name"
@@ -43,17 +42,17 @@ function ContactCard({
           {...NAME_INPUT}
           {...field('name')}
         />
-        <View className={FIELD_ROW}>
+        <Box className={FIELD_ROW}>
           <TextField label="Relationship" className={HALF_ROW} {...field('relationship')} />
           <TextField label="Phone" className={HALF_ROW} {...PHONE_INPUT} {...field('phone')} />
-        </View>
+        </Box>
         <SwitchRow
           label="Do not contact"
           detail="Advocates are warned before they call or visit."
           {...field('doNotContact')}
         />
       </Card>
-    </View>
+    </Box>
   );
 }
 

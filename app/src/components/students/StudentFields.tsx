@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import type { StudentForm } from '../../hooks/students/useStudentForm';
-import { SelectField, TextField } from '../common';
+import { Box, SelectField, TextField } from '../common';
 import { GRADE_OPTIONS } from './options';
 import { SchoolField } from './SchoolField';
 
@@ -16,8 +15,8 @@ export const HALF_ROW = 'flex-1 basis-32';
 
 export function StudentFields({ form: { field } }: { form: StudentForm }) {
   return (
-    <View className="gap-4">
-      <View className={FIELD_ROW}>
+    <Box className="gap-4">
+      <Box className={FIELD_ROW}>
         <TextField
           label="First name"
           className={HALF_ROW}
@@ -25,8 +24,8 @@ export function StudentFields({ form: { field } }: { form: StudentForm }) {
           {...field('firstName')}
         />
         <TextField label="Last name" className={HALF_ROW} {...NAME_INPUT} {...field('lastName')} />
-      </View>
-      <View className={FIELD_ROW}>
+      </Box>
+      <Box className={FIELD_ROW}>
         <TextField
           label="Student number"
           className={HALF_ROW}
@@ -40,9 +39,9 @@ export function StudentFields({ form: { field } }: { form: StudentForm }) {
           options={GRADE_OPTIONS}
           {...field('grade')}
         />
-      </View>
+      </Box>
       <SchoolField {...field('school')} />
-      <View className={FIELD_ROW}>
+      <Box className={FIELD_ROW}>
         <TextField
           label="Guardian name"
           className={HALF_ROW}
@@ -55,7 +54,7 @@ export function StudentFields({ form: { field } }: { form: StudentForm }) {
           {...PHONE_INPUT}
           {...field('guardianPhone')}
         />
-      </View>
+      </Box>
       <TextField
         label="Address"
         hint="House number, street and ZIP code put the home on the map."
@@ -63,6 +62,6 @@ export function StudentFields({ form: { field } }: { form: StudentForm }) {
         {...field('address')}
       />
       <TextField label="Home language" {...NAME_INPUT} {...field('homeLanguage')} />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,9 @@
 import type { StudentFilters } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import type { StudentSearch } from '../../hooks/students/useStudentFilters';
 import { useSession } from '../../hooks/useClient';
-import { Chip, Icon, Text, Touchable, type ChoiceProps } from '../common';
+import { Box, Chip, Icon, Text, Touchable, type ChoiceProps } from '../common';
 import { OptionSheet } from '../modals';
 import { GRADE_OPTIONS, schoolOptions } from './options';
 
@@ -47,7 +46,7 @@ export const StudentFilterBar = memo(function StudentFilterBar({
 }: Omit<StudentFilters, 'q'> & Pick<StudentSearch, 'change'>) {
   const { schools } = useSession().district;
   return (
-    <View className="shrink flex-row flex-wrap gap-2">
+    <Box className="shrink flex-row flex-wrap gap-2">
       <MenuChip
         label="School"
         anyLabel="All schools"
@@ -67,6 +66,6 @@ export const StudentFilterBar = memo(function StudentFilterBar({
         selected={Boolean(filters.noLocation)}
         onPress={() => change({ noLocation: !filters.noLocation || undefined })}
       />
-    </View>
+    </Box>
   );
 });

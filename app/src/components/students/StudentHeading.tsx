@@ -1,12 +1,11 @@
 import { studentName, type Student } from '@porchlight/domain';
-import { View } from 'react-native';
-import { Avatar, Text } from '../common';
+import { Avatar, Box, Text } from '../common';
 
 export function StudentHeading({ student, lines }: { student: Student; lines: string[] }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <Avatar name={studentName(student)} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="name" heading={2}>
           {studentName(student)}
         </Text>
@@ -15,7 +14,7 @@ export function StudentHeading({ student, lines }: { student: Student; lines: st
             {line}
           </Text>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { formatCount } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { StudentTicking } from '../../hooks/students/useStudentTicking';
 import { useOfflineReason } from '../../hooks/useClient';
-import { Button, IconButton, Text } from '../common';
+import { Box, Button, IconButton, Text } from '../common';
 
 export function TickingBar({
   ticking,
@@ -14,7 +13,7 @@ export function TickingBar({
   const offlineReason = useOfflineReason();
   const { size } = ticking.ids;
   return (
-    <View
+    <Box
       role="toolbar"
       aria-label="Selection"
       className="flex-row flex-wrap items-center gap-2 border-t border-line bg-card py-2 pl-2 pr-4"
@@ -32,6 +31,6 @@ export function TickingBar({
         disabled={size === 0 || Boolean(offlineReason)}
         onPress={onAssign}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import { compareText, groupBy, type AssignmentDetail } from '@porchlight/domain';
-import { View } from 'react-native';
 import type { StudentWork } from '../../hooks/students/useStudentWork';
 import { AssignmentCard } from '../assignments/AssignmentCard';
-import { Button, InlineEmpty, NotLoaded, Section, Text } from '../common';
+import { Box, Button, InlineEmpty, NotLoaded, Section, Text } from '../common';
 
 interface WorkByYearProps {
   work: StudentWork;
@@ -23,7 +22,7 @@ export function WorkByYear({
         <InlineEmpty message="Nothing has been assigned for this student yet." />
       )}
       {years.map(([year, assignments]) => (
-        <View key={year} className="gap-2">
+        <Box key={year} className="gap-2">
           <Text variant="overline" color="muted" heading={3} className="ml-1">
             {year}
           </Text>
@@ -35,7 +34,7 @@ export function WorkByYear({
               onPress={onOpen}
             />
           ))}
-        </View>
+        </Box>
       ))}
       {hasMore && <Button small look="link" label="Show earlier" onPress={loadMore} />}
     </Section>

@@ -1,10 +1,9 @@
 import { countOf, LAST_COORDINATOR_MESSAGE, type TeamMember } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useTeamActions } from '../../hooks/team/useTeamActions';
 import { useOfflineReason } from '../../hooks/useClient';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
-import { Banner, GroupRow, Text, toast } from '../common';
+import { Banner, Box, GroupRow, Text, toast } from '../common';
 import { Sheet } from '../modals';
 import { HandOverSheet } from './HandOverSheet';
 import { RenameSheet } from './RenameSheet';
@@ -52,7 +51,7 @@ export function MemberSheet({ member, isLastCoordinator, onOpenWork, onClose }: 
         {email}
       </Text>
       <Banner tone="warning" icon="cloud-offline-outline" message={offlineReason} />
-      <View>
+      <Box>
         {openCount > 0 && (
           <GroupRow
             icon="clipboard-outline"
@@ -93,7 +92,7 @@ export function MemberSheet({ member, isLastCoordinator, onOpenWork, onClose }: 
             {...online(() => setMove('reactivate'))}
           />
         )}
-      </View>
+      </Box>
       {isLastCoordinator && (
         <Banner tone="muted" title="The only coordinator" message={LAST_COORDINATOR_MESSAGE} />
       )}

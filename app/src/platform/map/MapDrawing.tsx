@@ -1,7 +1,8 @@
 import type { FlatPoint } from '@porchlight/domain';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
 import { usePalette } from '../../theme';
+import { PlainButton } from '../plain';
 import { isInside, isInTheOpen, projection, type Camera, type Size } from './camera';
 import { spread } from './spread';
 import { MARKER_SIZE, type MapLine, type MapMarker } from './types';
@@ -18,7 +19,7 @@ interface MapDrawingProps {
 function PlacedMarker({ label, face, selected, onPress, spot }: MapMarker & { spot: FlatPoint }) {
   const style = { left: spot.x - HALF, top: spot.y - HALF, zIndex: selected ? 1 : 0 };
   return onPress ? (
-    <Pressable
+    <PlainButton
       role="button"
       aria-label={label}
       aria-current={selected}
@@ -27,7 +28,7 @@ function PlacedMarker({ label, face, selected, onPress, spot }: MapMarker & { sp
       style={style}
     >
       {face}
-    </Pressable>
+    </PlainButton>
   ) : (
     <View
       accessible

@@ -1,11 +1,10 @@
 import { boundsOf, centerOf, type Point } from '@porchlight/domain';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
-import { useColorScheme } from 'nativewind';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
-import { usePalette } from '../../theme';
+import { useIsDark, usePalette } from '../../theme';
 import { fitCamera, projection, type Size } from './camera';
 import { PlainMap } from './PlainMap';
 import type { StreetMapProps } from './types';
@@ -40,7 +39,7 @@ function DeviceMap({
   size,
 }: StreetMapProps & { size: Size }) {
   const palette = usePalette();
-  const { colorScheme } = useColorScheme();
+  const colorScheme = useIsDark() ? 'dark' : 'light';
   // Android refuses an animation of no length.
   const glideMs = reducedMotion ? 1 : GLIDE_MS;
   const framed = useMemo(() => regionAround(frame, size), [frame, size]);
@@ -81,7 +80,7 @@ function DeviceMap({
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={framed}
-      userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
+      userInterfaceStyle={colorScheme}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

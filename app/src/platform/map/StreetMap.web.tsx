@@ -1,10 +1,9 @@
 // MapLibre draws only the streets and the line. The markers are ours, so they are real buttons and
 // are there at once, also with no connection, no imported map or no WebGL.
-import { useColorScheme } from 'nativewind';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { Text, View } from 'react-native';
-import { usePalette } from '../../theme';
+import { useIsDark, usePalette } from '../../theme';
 import type { Camera } from './camera';
 import { MapDrawing } from './MapDrawing';
 import type { StreetLayer } from './streetLayer';
@@ -19,7 +18,7 @@ export function StreetMap(props: StreetMapProps) {
   const { size, onLayout } = useSize();
   const { camera, moveTo } = useCamera(props, size);
   const palette = usePalette();
-  const isDark = useColorScheme().colorScheme === 'dark';
+  const isDark = useIsDark();
   const container = useRef<HTMLDivElement>(null);
   const [streets, setStreets] = useState<StreetLayer>();
   const [isDrawing, setDrawing] = useState(false);

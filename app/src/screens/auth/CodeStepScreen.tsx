@@ -1,8 +1,7 @@
 import { CODE_LENGTH, resetCodeSchema } from '@porchlight/domain';
-import { View } from 'react-native';
 import { AuthPage } from '../../components/account/AuthPage';
 import { CodeField } from '../../components/account/CodeField';
-import { Banner, Button, Text, toast } from '../../components/common';
+import { Banner, Box, Button, Text, toast } from '../../components/common';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 interface CodeStepScreenProps {
@@ -42,12 +41,12 @@ export function CodeStepScreen({
       <Banner message={form.failure} />
       <CodeField {...form.field('code')} onChange={type} />
       <Button label="Continue" busy={form.busy} onPress={form.submit} />
-      <View>
+      <Box>
         <Text variant="secondary" color="muted" className="text-center">
           No email? Look in your spam folder.
         </Text>
         <Button small look="link" label="Send a new code" onPress={resend} />
-      </View>
+      </Box>
     </AuthPage>
   );
 }

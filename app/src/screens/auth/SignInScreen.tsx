@@ -1,9 +1,9 @@
 import { signInSchema, type Credentials } from '@porchlight/domain';
 import { useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { AuthPage } from '../../components/account/AuthPage';
 import { EmailField, PasswordField } from '../../components/account/CredentialFields';
-import { Banner, Button, Logo, Text } from '../../components/common';
+import { Banner, Box, Button, Logo, Text } from '../../components/common';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const NOTICES = {
@@ -64,12 +64,12 @@ export function SignInScreen({ reason, server, onSignIn, onForgot, onInvited }: 
       <Button label="Sign in" className="mt-2" busy={form.busy} onPress={form.submit} />
       <Button small look="link" label="I have an invitation" onPress={() => onInvited(email)} />
       {server && (
-        <View className="border-t border-line pt-4">
+        <Box className="border-t border-line pt-4">
           <Text variant="secondary" color="muted" className="text-center">
             {server.address}
           </Text>
           <Button small look="link" label="Change server" onPress={server.change} />
-        </View>
+        </Box>
       )}
     </AuthPage>
   );

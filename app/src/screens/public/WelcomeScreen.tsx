@@ -1,8 +1,8 @@
 import { serverAddressSchema } from '@porchlight/domain';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PorchPicture } from '../../components/account/PorchPicture';
-import { Banner, Button, Text, TextField } from '../../components/common';
+import { Banner, Box, Button, Text, TextField } from '../../components/common';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 interface WelcomeScreenProps {
@@ -18,12 +18,12 @@ export function WelcomeScreen({ address, onConnect, onCancel }: WelcomeScreenPro
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
         {/* The picture gives up its room to the keyboard. */}
-        <View className="min-h-24 flex-1">
-          <View className="absolute inset-0">
+        <Box className="relative min-h-24 flex-1">
+          <Box className="absolute inset-0">
             <PorchPicture />
-          </View>
-        </View>
-        <View
+          </Box>
+        </Box>
+        <Box
           className="w-full max-w-md gap-5 self-center px-8 pb-8"
           style={{ marginBottom: bottom }}
         >
@@ -50,7 +50,7 @@ export function WelcomeScreen({ address, onConnect, onCancel }: WelcomeScreenPro
           <Banner message={form.failure} />
           <Button label="Connect" busy={form.busy} onPress={form.submit} />
           {onCancel && <Button small look="link" label="Cancel" onPress={onCancel} />}
-        </View>
+        </Box>
       </ScrollView>
     </KeyboardAvoidingView>
   );

@@ -10,7 +10,7 @@ import { SelectionBar } from '../../../components/assignments/SelectionBar';
 import { SidePane } from '../../../components/assignments/SidePane';
 import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
-import { Button } from '../../../components/common';
+import { Box, Button } from '../../../components/common';
 import { useRowFocus } from '../../../hooks/assignments/useRowFocus';
 import { PageFrame, TabHeader } from '../../../layouts';
 import type { ListScreenProps } from './listScreenProps';
@@ -56,9 +56,9 @@ function Header({
   return (
     <>
       <TabHeader lead={greeting} title="Assignments" actions={actions} />
-      <View className="gap-2 px-4 pb-3">
+      <Box className="gap-2 px-4 pb-3">
         <ListControls listView={listView} />
-        <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+        <Box className="flex-row flex-wrap gap-x-4 gap-y-2">
           <StatusChips
             counts={list.counts}
             listView={listView}
@@ -70,10 +70,10 @@ function Header({
             routeLink={routeLink}
             className="shrink grow"
           />
-        </View>
+        </Box>
         <ActiveFilters settings={settings} />
         <ListNotices list={list} listView={listView} />
-      </View>
+      </Box>
     </>
   );
 }
@@ -110,11 +110,11 @@ export function AssignmentTableScreen({
         className="flex-1 flex-row"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       >
-        <View className="flex-1">
+        <Box className="flex-1">
           <Header {...props} width={isTall ? width - detailWidth : width} />
-          <View className="flex-1 flex-row">
+          <Box className="flex-1 flex-row">
             {/* Reversed, so that Tab comes to the selection's buttons before the endless rows. */}
-            <View className="mx-4 mb-4 flex-1 flex-col-reverse overflow-hidden rounded-2xl border border-line bg-card">
+            <Box className="mx-4 mb-4 flex-1 flex-col-reverse overflow-hidden rounded-2xl border border-line bg-card">
               {selection.isActive && (
                 <SelectionBar selection={selection} list={list} status={listView.view.status} />
               )}
@@ -134,10 +134,10 @@ export function AssignmentTableScreen({
                   />
                 }
               />
-            </View>
+            </Box>
             {!isTall && detail}
-          </View>
-        </View>
+          </Box>
+        </Box>
         {isTall && detail}
       </View>
     </PageFrame>

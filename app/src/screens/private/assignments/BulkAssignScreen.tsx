@@ -1,11 +1,10 @@
 import { countOf, REFERRAL_FILE_LIMITS } from '@porchlight/domain';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PlanChoices } from '../../../components/assigning/PlanChoices';
 import { PlanSummary } from '../../../components/assigning/PlanSummary';
 import { ReferralSourceCard } from '../../../components/assigning/ReferralSourceCard';
 import { BulkResults } from '../../../components/assignments/BulkResults';
-import { Banner, Button, EmptyState, ProgressBar } from '../../../components/common';
+import { Banner, Box, Button, EmptyState, ProgressBar } from '../../../components/common';
 import { LeaveGuard } from '../../../components/modals';
 import type { AssignmentPlan, PlanPreview } from '../../../hooks/assigning/useAssignmentPlan';
 import type { ReferralSource, ReferralSourcing } from '../../../hooks/assigning/useReferralSource';
@@ -116,7 +115,7 @@ function PreviewStep({ plan, preview }: { plan: AssignmentPlan; preview: PlanPre
     <>
       <Banner message={failure} />
       {plan.progress && <ProgressBar label="Assigning" {...plan.progress} />}
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <Button
           look="secondary"
           label="Change"
@@ -129,7 +128,7 @@ function PreviewStep({ plan, preview }: { plan: AssignmentPlan; preview: PlanPre
           onPress={assign}
           className="flex-1"
         />
-      </View>
+      </Box>
     </>
   );
   return (

@@ -1,6 +1,5 @@
 import { daysBetween, formatDate, type LateNoteFilters, type PlainDate } from '@porchlight/domain';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { LateNoteCard } from '../../../components/attention/LateNoteCard';
 import { NOTICE_COLUMN } from '../../../components/attention/NoticeCard';
 import { ProposalCard } from '../../../components/attention/ProposalCard';
@@ -8,6 +7,7 @@ import { RefusedCard } from '../../../components/attention/RefusedCard';
 import { UnreadableWork } from '../../../components/attention/UnreadableWork';
 import {
   Banner,
+  Box,
   Button,
   Chips,
   EmptyState,
@@ -66,8 +66,8 @@ export function NeedsAttentionScreen(props: NeedsAttentionScreenProps) {
   return (
     <DetailPage title="Needs attention">
       {isCoordinator && (
-        <View className="px-4 pb-2">
-          <View className={clsx(NOTICE_COLUMN, 'gap-3')}>
+        <Box className="px-4 pb-2">
+          <Box className={clsx(NOTICE_COLUMN, 'gap-3')}>
             <Chips label="Show" options={STATES} value={state} onChange={onStateChange} />
             {error !== null && rows.length > 0 && (
               <Banner
@@ -76,8 +76,8 @@ export function NeedsAttentionScreen(props: NeedsAttentionScreenProps) {
                 action={<Button small look="link" label="Try again" onPress={refresh} />}
               />
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       <List
         data={rows}

@@ -1,8 +1,8 @@
 import { COORDINATOR_MOVES, isClosed, isOpen, TYPE_LABELS } from '@porchlight/domain';
 import type { AssignmentDetail, PlainDate } from '@porchlight/domain';
-import { View } from 'react-native';
 import {
   Banner,
+  Box,
   Button,
   Group,
   GroupRow,
@@ -55,7 +55,7 @@ function Record(props: RecordProps) {
     <>
       <PageScroll>
         <AssignmentHeading assignment={assignment} />
-        <View className="gap-2">
+        <Box className="gap-2">
           {closed && !isCoordinator && (
             <Banner
               tone="muted"
@@ -72,7 +72,7 @@ function Record(props: RecordProps) {
           )}
           <DoorWarnings student={assignment.student} />
           <ContactButtons assignment={assignment} />
-        </View>
+        </Box>
         {/* An advocate needs the door first; a coordinator, what has been done. */}
         {!isCoordinator && <FamilyFacts assignment={assignment} />}
         <ReferralFacts assignment={assignment} />
@@ -117,14 +117,14 @@ export function AssignmentScreen({
   );
   if (!onHide) return <DetailPage title={title}>{content}</DetailPage>;
   return (
-    <View role="region" aria-label="Assignment details" className="flex-1">
-      <View className="flex-row items-center py-1 pl-4 pr-1">
+    <Box role="region" aria-label="Assignment details" className="flex-1">
+      <Box className="flex-row items-center py-1 pl-4 pr-1">
         <Text variant="overline" color="muted" className="flex-1">
           {title}
         </Text>
         <IconButton bare icon="close" label="Hide details" onPress={onHide} />
-      </View>
+      </Box>
       {content}
-    </View>
+    </Box>
   );
 }

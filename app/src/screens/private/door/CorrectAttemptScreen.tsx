@@ -1,8 +1,7 @@
 import { isOnlyContact, resultsFor, studentName } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Banner, Button, Text, TextField } from '../../../components/common';
+import { Banner, Box, Button, Text, TextField } from '../../../components/common';
 import {
   ContactFields,
   DateFields,
@@ -34,23 +33,23 @@ export function CorrectAttemptScreen({
   const footer = (
     <>
       <Banner message={form.failure} />
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <Button look="danger" label="Void" onPress={() => setVoiding(true)} />
         <Button label="Save correction" className="flex-1" busy={form.busy} onPress={form.submit} />
-      </View>
+      </Box>
     </>
   );
   return (
     <DetailPage title="Correct attempt" footer={footer}>
       <PageScroll>
-        <View>
+        <Box>
           <Text variant="dialog" heading={2}>
             {studentName(student)}
           </Text>
           <Text variant="secondary" color="muted">
             The earlier version stays in the history.
           </Text>
-        </View>
+        </Box>
         <TextField label="Reason for the correction" {...form.field('reason')} />
         <ContactFields form={form} results={resultsFor(type, attempt.byPhone)} />
         {contactMade && <PersonField form={form} student={student} />}

@@ -1,9 +1,8 @@
 import { ROLE_LABELS, type District, type User } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { SignOutButton } from '../../../components/account/SignOutButton';
 import { SyncGroup, type SyncGroupProps } from '../../../components/account/SyncGroup';
-import { Avatar, Group, GroupRow, optionsOf, Pill, Text } from '../../../components/common';
+import { Avatar, Box, Group, GroupRow, optionsOf, Pill, Text } from '../../../components/common';
 import { OptionSheet } from '../../../components/modals';
 import { APPEARANCE_LABELS, useAppearance } from '../../../hooks/useAppearance';
 import { PageScroll, TabPage } from '../../../layouts';
@@ -62,7 +61,7 @@ export function ProfileScreen({ user, district, onSignOut, ...sync }: ProfileScr
   return (
     <TabPage lead="Your" title="Profile">
       <PageScroll>
-        <View className="items-center">
+        <Box className="items-center">
           <Avatar large name={user.name} />
           <Text variant="name" className="mt-3 max-w-full text-center">
             {user.name}
@@ -70,11 +69,11 @@ export function ProfileScreen({ user, district, onSignOut, ...sync }: ProfileScr
           <Text variant="secondary" color="muted" className="max-w-full text-center">
             {user.email}
           </Text>
-          <View className="mt-3 max-w-full flex-row flex-wrap justify-center gap-2">
+          <Box className="mt-3 max-w-full flex-row flex-wrap justify-center gap-2">
             <Pill tone="accent" label={ROLE_LABELS[user.role]} />
             <Pill icon="business-outline" label={district.name} />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <SyncGroup {...sync} />
         <Group title="Reports">
           {REPORTS[user.role].map(({ page, ...row }) => (

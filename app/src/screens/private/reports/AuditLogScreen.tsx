@@ -1,8 +1,7 @@
 import { AUDIT_KIND_LABELS, formatInstant } from '@porchlight/domain';
 import type { AuditEvent, AuditFilters, User } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, EmptyState, List, NotLoaded, Text } from '../../../components/common';
+import { Box, Button, EmptyState, List, NotLoaded, Text } from '../../../components/common';
 import { AuditEventCard } from '../../../components/reports/AuditEventCard';
 import { AuditFiltersSheet } from '../../../components/reports/AuditFiltersSheet';
 import { FilterBar } from '../../../components/reports/FilterBar';
@@ -44,7 +43,7 @@ export function AuditLogScreen(props: AuditLogScreenProps) {
   function renderEvent({ item, index }: { item: AuditEvent; index: number }) {
     const studentId = item.studentName && item.studentId;
     return (
-      <View className="gap-2">
+      <Box className="gap-2">
         {dayOf(item) !== dayOf(log.items?.[index - 1]) && (
           <Text variant="overline" color="muted" heading={2} className="ml-1 mt-2">
             {dayOf(item)}
@@ -54,17 +53,17 @@ export function AuditLogScreen(props: AuditLogScreenProps) {
           event={item}
           onPress={studentId ? () => onOpenStudent(studentId) : undefined}
         />
-      </View>
+      </Box>
     );
   }
 
   const clear = <Button small look="tinted" label="Clear filters" onPress={() => apply({})} />;
   return (
     <DetailPage title="Audit log">
-      <View className="w-full max-w-2xl flex-1 self-center">
-        <View className="px-4 py-2">
+      <Box className="w-full max-w-2xl flex-1 self-center">
+        <Box className="px-4 py-2">
           <FilterBar labels={labelsFor(props)} onPress={() => setFiltering(true)} />
-        </View>
+        </Box>
         {log.items && !log.isStale ? (
           <List
             data={log.items}
@@ -80,7 +79,7 @@ export function AuditLogScreen(props: AuditLogScreenProps) {
         ) : (
           <NotLoaded error={log.error} onRetry={log.refetch} />
         )}
-      </View>
+      </Box>
       {filtering && (
         <AuditFiltersSheet filters={filters} onApply={apply} onClose={() => setFiltering(false)} />
       )}

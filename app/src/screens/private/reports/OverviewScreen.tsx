@@ -1,8 +1,7 @@
 import { countedBy, recordsBehind } from '@porchlight/domain';
 import type { Overview, RecordFilters, ReportFilters, User } from '@porchlight/domain';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Banner, Button, EmptyState, IconButton, NotLoaded } from '../../../components/common';
+import { Banner, Box, Button, EmptyState, IconButton, NotLoaded } from '../../../components/common';
 import { AnswerTimes } from '../../../components/overview/AnswerTimes';
 import { Headlines } from '../../../components/overview/Headlines';
 import { Reasons } from '../../../components/overview/Reasons';
@@ -27,14 +26,14 @@ function Breakdowns(part: FiguresProps) {
   return (
     <>
       <WeeklyTrend {...part} />
-      <View className="flex-row flex-wrap gap-5">
-        <View className="shrink grow basis-80">
+      <Box className="flex-row flex-wrap gap-5">
+        <Box className="shrink grow basis-80">
           <Reasons {...part} />
-        </View>
-        <View className="shrink grow basis-96">
+        </Box>
+        <Box className="shrink grow basis-96">
           <AnswerTimes {...part} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {useSession().isCoordinator && (
         <>
           <TallyTable

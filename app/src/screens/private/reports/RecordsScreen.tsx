@@ -1,6 +1,5 @@
 import { countOf, type CaseLine, type RecordFilters, type User } from '@porchlight/domain';
-import { View } from 'react-native';
-import { EmptyState, IconButton, List, NotLoaded, Text } from '../../../components/common';
+import { Box, EmptyState, IconButton, List, NotLoaded, Text } from '../../../components/common';
 import { RecordCard } from '../../../components/reports/RecordCard';
 import { filterLabels, recordsTitle } from '../../../components/reports/wording';
 import type { useRecords } from '../../../hooks/reports/useReports';
@@ -17,14 +16,14 @@ interface RecordsScreenProps {
 export function RecordsScreen({ filters, records, staff, onOpen, onExport }: RecordsScreenProps) {
   const { items, firstPage, error, refetch, loadMore } = records;
   const header = (
-    <View className="gap-0.5 pb-4 pt-2">
+    <Box className="gap-0.5 pb-4 pt-2">
       <Text variant="name" heading={2}>
         {countOf(firstPage?.total ?? 0, filters.unit)}
       </Text>
       <Text variant="secondary" color="muted">
         {filterLabels(filters, staff).join(' · ') || 'All years'}
       </Text>
-    </View>
+    </Box>
   );
   return (
     <DetailPage
@@ -34,7 +33,7 @@ export function RecordsScreen({ filters, records, staff, onOpen, onExport }: Rec
       }
     >
       {items ? (
-        <View className="w-full max-w-2xl flex-1 self-center">
+        <Box className="w-full max-w-2xl flex-1 self-center">
           <List
             data={items}
             drawDistance={300}
@@ -52,7 +51,7 @@ export function RecordsScreen({ filters, records, staff, onOpen, onExport }: Rec
             onEndReached={loadMore}
             onRefresh={refetch}
           />
-        </View>
+        </Box>
       ) : (
         <NotLoaded error={error} onRetry={refetch} />
       )}

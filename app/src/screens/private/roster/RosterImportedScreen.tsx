@@ -1,6 +1,5 @@
 import { countOf, formatCount, type RosterSummary } from '@porchlight/domain';
-import { View } from 'react-native';
-import { Banner, Button } from '../../../components/common';
+import { Banner, Box, Button } from '../../../components/common';
 import { RosterFindings } from '../../../components/roster/RosterFindings';
 import { DetailPage, PageScroll } from '../../../layouts';
 
@@ -16,10 +15,10 @@ export function RosterImportedScreen({ summary, onAssign, onDone }: RosterImport
     <DetailPage
       title="Import roster"
       footer={
-        <View className="flex-row flex-wrap gap-3">
+        <Box className="flex-row flex-wrap gap-3">
           <Button look="tinted" label="Assign referrals" className="grow" onPress={onAssign} />
           <Button label="Done" className="grow" onPress={onDone} />
-        </View>
+        </Box>
       }
     >
       <PageScroll>

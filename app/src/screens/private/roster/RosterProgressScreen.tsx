@@ -1,6 +1,5 @@
 import { countOf, formatCount } from '@porchlight/domain';
-import { View } from 'react-native';
-import { EmptyState, ProgressBar } from '../../../components/common';
+import { Box, EmptyState, ProgressBar } from '../../../components/common';
 import { StopImportGuard } from '../../../components/roster/StopImportGuard';
 import type { RosterProgress } from '../../../hooks/roster/useRosterImport';
 import { DetailPage, PageScroll } from '../../../layouts';
@@ -20,9 +19,9 @@ export function RosterProgressScreen({ task, done, total }: RosterProgress) {
             total > 0 ? `${formatCount(done)} of ${countOf(total, 'student')}` : 'Reading the rows'
           }
           action={
-            <View className="w-64">
+            <Box className="w-64">
               <ProgressBar label={TASKS[task].title} done={done} total={total} />
-            </View>
+            </Box>
           }
         />
       </PageScroll>

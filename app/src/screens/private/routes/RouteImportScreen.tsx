@@ -1,7 +1,7 @@
 import { countOf, ROUTE_FILE_LIMITS } from '@porchlight/domain';
-import { View } from 'react-native';
 import {
   Banner,
+  Box,
   Button,
   EmptyState,
   Group,
@@ -75,21 +75,21 @@ export function RouteImportScreen({ onDone, ...detail }: RouteDetail & { onDone:
         />
       }
     >
-      <View className="w-full max-w-2xl flex-1 self-center">
+      <Box className="w-full max-w-2xl flex-1 self-center">
         <ImportPreviewList
           preview={preview}
           planned={planned}
           header={
-            <View className="flex-row items-center gap-2">
+            <Box className="flex-row items-center gap-2">
               <Icon name="document-text-outline" />
               <Text variant="label" numberOfLines={1} className="flex-1">
                 {fileName}
               </Text>
               <Button small look="link" label="Choose another" onPress={choose} />
-            </View>
+            </Box>
           }
         />
-      </View>
+      </Box>
     </DetailPage>
   );
 }

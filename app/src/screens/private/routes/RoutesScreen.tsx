@@ -1,7 +1,6 @@
 import type { Route } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { AddButton, Button, EmptyState, NotLoaded } from '../../../components/common';
+import { AddButton, Box, Button, EmptyState, NotLoaded } from '../../../components/common';
 import { PlanDaySheet } from '../../../components/routes/PlanDaySheet';
 import { NewRouteSheet } from '../../../components/routes/RouteFormSheet';
 import { RouteList } from '../../../components/routes/RouteList';
@@ -28,7 +27,7 @@ export function RoutesScreen({
     <TabPage lead="Plan your" title="Routes">
       {routes ? (
         <>
-          <View className="max-w-md flex-row flex-wrap gap-2 px-4 pb-3">
+          <Box className="max-w-md flex-row flex-wrap gap-2 px-4 pb-3">
             <Button
               small
               icon="sparkles"
@@ -44,7 +43,7 @@ export function RoutesScreen({
               className="grow"
               onPress={onOpenMileage}
             />
-          </View>
+          </Box>
           <RouteList
             routes={routes}
             onOpen={onOpen}

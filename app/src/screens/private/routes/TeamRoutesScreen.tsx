@@ -1,6 +1,6 @@
 import { ROUTE_STATE_LABELS, type Route, type RouteFilters, type User } from '@porchlight/domain';
-import { View } from 'react-native';
 import {
+  Box,
   Button,
   Chips,
   EmptyState,
@@ -52,8 +52,8 @@ export function TeamRoutesScreen({
     );
   return (
     <TabPage lead="Your team’s" title="Routes">
-      <View className="gap-3 px-4 pb-3">
-        <View className="max-w-lg flex-row items-end gap-2">
+      <Box className="gap-3 px-4 pb-3">
+        <Box className="max-w-lg flex-row items-end gap-2">
           <SelectField
             label="Advocate"
             placeholder="Everyone"
@@ -70,7 +70,7 @@ export function TeamRoutesScreen({
             className="pb-0.5"
             onPress={onOpenMileage}
           />
-        </View>
+        </Box>
         <Chips
           scroll
           label="State"
@@ -78,7 +78,7 @@ export function TeamRoutesScreen({
           value={filters.state}
           onChange={(state) => onFiltersChange({ ...filters, state })}
         />
-      </View>
+      </Box>
       {routes ? (
         <RouteList routes={routes} empty={empty} {...list} />
       ) : (

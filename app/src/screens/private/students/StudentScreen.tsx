@@ -1,6 +1,5 @@
 import type { AssignmentDetail, Student } from '@porchlight/domain';
-import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/common';
+import { Box, Button, IconButton } from '../../../components/common';
 import { DoorWarnings } from '../../../components/door/DoorWarnings';
 import { StudentRecordActions } from '../../../components/reports/StudentRecordActions';
 import { FamilyGroup } from '../../../components/students/FamilyGroup';
@@ -44,17 +43,17 @@ export function StudentScreen({
     >
       <PageScroll full>
         <StudentHeading student={student} lines={[studentSummary(student)]} />
-        <View className="flex-row flex-wrap gap-x-6 gap-y-5">
-          <View className="flex-1 basis-80 gap-4">
+        <Box className="flex-row flex-wrap gap-x-6 gap-y-5">
+          <Box className="flex-1 basis-80 gap-4">
             <DoorWarnings student={student} />
             <FamilyGroup student={student} />
             <HomeGroup student={student} />
-          </View>
-          <View className="flex-1 basis-80 gap-5">
+          </Box>
+          <Box className="flex-1 basis-80 gap-5">
             <WorkByYear work={work} onOpen={onOpenAssignment} />
             <StudentRecordActions student={student} onErased={onErased} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       </PageScroll>
     </DetailPage>
   );

@@ -1,7 +1,7 @@
 import type { Student } from '@porchlight/domain';
-import { View } from 'react-native';
 import {
   AddButton,
+  Box,
   Button,
   EmptyState,
   IconButton,
@@ -31,16 +31,16 @@ interface StudentsScreenProps {
 
 function Controls({ search, list, ticking }: StudentsScreenProps) {
   return (
-    <View className="flex-row flex-wrap items-center gap-2 pb-3 pt-1">
-      <View className="flex-1 basis-80 flex-row items-center gap-2">
-        <View className="flex-1">
+    <Box className="flex-row flex-wrap items-center gap-2 pb-3 pt-1">
+      <Box className="flex-1 basis-80 flex-row items-center gap-2">
+        <Box className="flex-1">
           <SearchField
             label="Search students"
             placeholder="Name or student number"
             value={search.text}
             onChange={search.setText}
           />
-        </View>
+        </Box>
         {!ticking.isActive && (
           <Button
             small
@@ -50,9 +50,9 @@ function Controls({ search, list, ticking }: StudentsScreenProps) {
             onPress={ticking.start}
           />
         )}
-      </View>
+      </Box>
       <StudentFilterBar {...search.chosen} change={search.change} />
-    </View>
+    </Box>
   );
 }
 
@@ -105,7 +105,7 @@ export function StudentsScreen(props: StudentsScreenProps) {
   return (
     <TabPage lead={useSession().district.name} title="Students" actions={<Actions {...props} />}>
       {/* The bar comes first, or Tab would reach it only after thousands of rows. */}
-      <View className="flex-1 flex-col-reverse">
+      <Box className="flex-1 flex-col-reverse">
         {ticking.isActive && <TickingBar ticking={ticking} onAssign={onAssign} />}
         <StudentRows
           list={list}
@@ -114,7 +114,7 @@ export function StudentsScreen(props: StudentsScreenProps) {
           empty={<NoStudents {...props} />}
           onPress={ticking.isActive ? toggle : onOpen}
         />
-      </View>
+      </Box>
       {!ticking.isActive && !isWide && (
         <AddButton label="New student" disabledBecause={offlineReason} onPress={onNew} />
       )}

@@ -1,8 +1,8 @@
 import { foldText, isLastCoordinator, searchWords, type TeamMember } from '@porchlight/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   AddButton,
+  Box,
   Button,
   EmptyState,
   List,
@@ -54,14 +54,14 @@ export function TeamScreen({
 
   return (
     <TabPage lead="Your" title="Team" actions={isWide && <Button small icon="add" {...invite} />}>
-      <View className="px-4 pb-3">
+      <Box className="px-4 pb-3">
         <SearchField
           label="Search the team"
           placeholder="Name or email"
           value={search}
           onChange={setSearch}
         />
-      </View>
+      </Box>
       {members ? (
         <List
           data={matching(members, search)}
