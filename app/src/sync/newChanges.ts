@@ -16,7 +16,7 @@ import type {
   WorkingSet,
 } from '@porchlight/domain';
 import type { Profile } from './cacheHead';
-import { applyLocally, copyOf } from './overlay';
+import { applyLocally, copyFor } from './overlay';
 
 export interface View extends WorkingSet {
   pending: PendingChange[];
@@ -88,7 +88,7 @@ function isForServerToRefuse({ entity }: Change, error: unknown): boolean {
 
 /** Throws a Refusal if the rules forbid any of them. */
 export function toPendingChanges(asked: NewChange[], saving: Saving): PendingChange[] {
-  const work = copyOf(saving.current);
+  const work = copyFor(asked, saving.current);
   const added: PendingChange[] = [];
   for (const one of asked) {
     const change = complete(validateChange({ ...one, id: saving.newId() }), work, added, saving);

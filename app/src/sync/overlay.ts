@@ -1,10 +1,11 @@
 // What a screen shows: the server's copy with the queue applied on top, by the server's own rules.
-import { applyChange, Refusal } from '@porchlight/domain';
-import type { ChangeContext, PendingChange, WorkingSet } from '@porchlight/domain';
+import { applyChange, editsAssignments, Refusal } from '@porchlight/domain';
+import type { ChangeContext, NewChange, PendingChange, WorkingSet } from '@porchlight/domain';
 import type { Profile } from './cacheHead';
 
-export const copyOf = ({ assignments, routes }: WorkingSet): WorkingSet => ({
-  assignments: new Map(assignments),
+/** A working set that these changes may be applied to. */
+export const copyFor = (changes: NewChange[], { assignments, routes }: WorkingSet): WorkingSet => ({
+  assignments: changes.some(editsAssignments) ? new Map(assignments) : assignments,
   routes: new Map(routes),
 });
 
@@ -29,7 +30,7 @@ export function applyLocally(
 }
 
 function keptIfSame<Item>(before: Map<string, Item>, after: Map<string, Item>) {
-  if (before.size !== after.size) return after;
+  if (before === after || before.size !== after.size) return after;
   for (const [id, item] of after) if (before.get(id) !== item) return after;
   return before;
 }
@@ -47,9 +48,10 @@ export function createOverlay() {
         ? last
         : { ids: [], view: base };
     let { view } = start;
-    if (pending.length > start.ids.length) {
-      const work = copyOf(view);
-      for (const change of pending.slice(start.ids.length)) {
+    const added = pending.slice(start.ids.length);
+    if (added.length > 0) {
+      const work = copyFor(added, view);
+      for (const change of added) {
         try {
           applyLocally(work, change, profile, { queued: true });
         } catch (error) {

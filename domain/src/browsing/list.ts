@@ -40,7 +40,9 @@ export function filterAssignments(
   today: PlainDate,
 ): Omit<AssignmentPage, 'nextCursor'> {
   const matches = assignmentMatcher(others, today);
-  const counted = assignments.filter((assignment) => matches(assignment, searchTextOf(assignment)));
+  const counted = assignments.filter((assignment) =>
+    matches(assignment, others.q ? searchTextOf(assignment) : ''),
+  );
   const counts = { ...NO_COUNTS };
   for (const assignment of counted) counts[assignment.status] += 1;
   return { counts, items: counted.filter((assignment) => !status || assignment.status === status) };

@@ -17,6 +17,8 @@ export function applyChange<Entity extends ChangeEntity>(
   handle(context, payload, id);
 }
 
+export const editsAssignments = ({ entity }: Pick<Change, 'entity'>) => entity in assignmentChanges;
+
 /** The records that a change reads or writes. */
 export function recordsNamedBy({ id, entity, payload }: Change) {
   const routeId = entity === 'route' ? (payload.id ?? id) : 'routeId' in payload && payload.routeId;

@@ -14,16 +14,17 @@ import {
 } from '../routes';
 import type { Basis } from './types';
 import { assertPlansRoutes, ownRoute, putRoute } from './workingSet';
-import type { ChangeContext, ChangeHandlers } from './workingSet';
+import type { ChangeHandlers, RouteChangeContext } from './workingSet';
 
-function unchangedRoute(context: ChangeContext, payload: Basis & { routeId: string }): Route {
+function unchangedRoute(context: RouteChangeContext, payload: Basis & { routeId: string }): Route {
   const route = ownRoute(context, payload.routeId);
   if (!context.isCurrent(payload, route)) throw refuse.staleVersion('route', route);
   return route;
 }
 
 export const routeChanges: ChangeHandlers<
-  'route' | 'routeDetails' | 'routeState' | 'routeDeletion' | 'stopList' | 'addedStops' | 'stop'
+  'route' | 'routeDetails' | 'routeState' | 'routeDeletion' | 'stopList' | 'addedStops' | 'stop',
+  RouteChangeContext
 > = {
   route(context, payload, changeId) {
     assertPlansRoutes(context);

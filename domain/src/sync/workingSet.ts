@@ -15,8 +15,13 @@ export interface ChangeContext extends WorkingSet, Recording, Omit<StopSources, 
   isCurrent: (basis: Basis, route: Route) => boolean;
 }
 
-export type ChangeHandlers<Entity extends ChangeEntity> = {
-  [E in Entity]: (context: ChangeContext, payload: ChangePayloads[E], changeId: string) => void;
+/** A change to a route only reads assignments. */
+export interface RouteChangeContext extends Omit<ChangeContext, 'assignments'> {
+  assignments: ReadonlyMap<string, AssignmentDetail>;
+}
+
+export type ChangeHandlers<Entity extends ChangeEntity, Context = ChangeContext> = {
+  [E in Entity]: (context: Context, payload: ChangePayloads[E], changeId: string) => void;
 };
 
 const DEPARTURE_MESSAGES = {
@@ -33,18 +38,18 @@ export function heldAssignment(context: ChangeContext, id: string): AssignmentDe
     : refuse.notFound('assignment');
 }
 
-export function assertPlansRoutes({ user }: ChangeContext): void {
+export function assertPlansRoutes({ user }: RouteChangeContext): void {
   if (user.role !== 'advocate') throw refuse.wrongRole('Only advocates can change routes.');
 }
 
-export function ownRoute(context: ChangeContext, id: string): Route {
+export function ownRoute(context: RouteChangeContext, id: string): Route {
   assertPlansRoutes(context);
   const route = context.routes.get(id);
   if (route?.advocateId !== context.user.id) throw refuse.notFound('route');
   return route;
 }
 
-export function putRoute({ routes }: WorkingSet, route: Route): void {
+export function putRoute({ routes }: Pick<WorkingSet, 'routes'>, route: Route): void {
   routes.set(route.id, route);
 }
 
