@@ -1,10 +1,4 @@
-import {
-  foldText,
-  NEVER_ATTEMPTED,
-  NO_COUNTS,
-  searchWords,
-  withoutUndefined,
-} from '@porchlight/domain';
+import { foldText, NEVER_ATTEMPTED, NO_COUNTS, withoutUndefined } from '@porchlight/domain';
 import type {
   AssignmentFilters,
   AssignmentOrder,
@@ -17,6 +11,7 @@ import type {
 import { sql, type RawBuilder } from 'kysely';
 import { scopedCondition, type Sql } from '../store/postgresTable';
 import type { Scope } from '../store/types';
+import { searchTests, talliesFor } from './tallies';
 
 export interface ListWindow extends AssignmentOrder {
   after?: ListPosition;
@@ -28,9 +23,6 @@ export interface BrowsingQueries {
   ids(filters: AssignmentFilters, today: PlainDate, window: ListWindow): Promise<string[]>;
   counts(filters: AssignmentFilters, today: PlainDate): Promise<StatusCounts>;
 }
-
-const searchTests = (table: 'assignments' | 'students', q?: string) =>
-  searchWords(q).map((word) => sql`${sql.id(table, 'searchText')} like ${`%${word}%`}`);
 
 /** The domain's `assignmentMatcher`, on the table `assignments`. */
 export function assignmentFilterCondition(
@@ -69,22 +61,18 @@ const SORT_KEYS: Record<AssignmentSort, RawBuilder<unknown>> = {
   status: sql`status`,
 };
 
-const FEW_STUDENTS = 2000;
+const FEW_STUDENTS = 1000;
 
 export function browsingQueries(db: Sql, scope: Scope): BrowsingQueries {
+  const tallies = talliesFor(db, scope);
+
   // Over all years there are several times more assignments than students, so a search that fits
   // few students is quicker by way of them.
   async function matching(filters: AssignmentFilters, today: PlainDate) {
     const condition = assignmentFilterCondition(scope, filters, today);
-    const tests = searchTests('students', filters.q);
-    if (filters.year || tests.length === 0) return condition;
-    const { rows } = await sql<{ id: string }>`
-      select id from students
-      where ${sql.join([scopedCondition('students', scope), ...tests], sql` and `)}
-      limit ${FEW_STUDENTS + 1}
-    `.execute(db);
-    if (rows.length > FEW_STUDENTS) return condition;
-    return sql`${condition} and "studentId" = any(${rows.map(({ id }) => id)})`;
+    if (!tallies || filters.year || !filters.q) return condition;
+    const ids = await tallies.studentIds(filters.q, FEW_STUDENTS + 1);
+    return ids.length > FEW_STUDENTS ? condition : sql`${condition} and "studentId" = any(${ids})`;
   }
 
   // Names are folded here, by the domain's function, so that Ángel sorts with the other A's.
@@ -115,6 +103,8 @@ export function browsingQueries(db: Sql, scope: Scope): BrowsingQueries {
     },
 
     async counts(filters, today) {
+      const tallied = await tallies?.counts(filters);
+      if (tallied) return tallied;
       const { rows } = await sql<{ status: AssignmentStatus; count: number }>`
         select status, count(*) from assignments
         where ${await matching(filters, today)}

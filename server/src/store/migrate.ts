@@ -7,10 +7,11 @@ import { geo } from './migrations/005-geo';
 import { roster } from './migrations/006-roster';
 import { review } from './migrations/007-review';
 import { reports } from './migrations/008-reports';
+import { tallies } from './migrations/009-tallies';
 import type { Sql } from './postgresTable';
 
 // In order. A released script is never edited: add another at the end.
-const SCRIPTS = { districts, accounts, casework, browsing, geo, roster, review, reports };
+const SCRIPTS = { districts, accounts, casework, browsing, geo, roster, review, reports, tallies };
 
 const migrations = Object.fromEntries(
   Object.entries(SCRIPTS).map(([name, script], index): [string, Migration] => [
