@@ -4,14 +4,21 @@ import { useSession } from './useClient';
 
 const MINUTE_MS = 60_000;
 
-function everyMinute(onTick: () => void) {
-  const timer = setInterval(onTick, MINUTE_MS);
-  return () => clearInterval(timer);
-}
-
+// Every row of a list asks, so they share one timer and one call to Intl, which is slow.
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval>;
 let last = { timeZone: '', minute: 0, date: '' };
 
-/** Every row of a list asks, several times over, and Intl is slow. */
+function everyMinute(onTick: () => void) {
+  if (listeners.size === 0)
+    timer = setInterval(() => listeners.forEach((tick) => tick()), MINUTE_MS);
+  listeners.add(onTick);
+  return () => {
+    listeners.delete(onTick);
+    if (listeners.size === 0) clearInterval(timer);
+  };
+}
+
 function todayIn(timeZone: string): PlainDate {
   const minute = Math.floor(Date.now() / MINUTE_MS);
   if (last.minute !== minute || last.timeZone !== timeZone) {

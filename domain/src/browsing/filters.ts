@@ -48,9 +48,14 @@ export function searchTextOf({ student }: { student: Student }): string {
 const allows = <Value>(wanted: Value | undefined, actual: Value) =>
   wanted === undefined || wanted === actual;
 
+export function textMatcher(q?: string) {
+  const words = searchWords(q);
+  return (searchText: string) => words.every((word) => searchText.includes(word));
+}
+
 /** A test for the filters. It takes the student's search text, which callers keep ready. */
 export function assignmentMatcher(filters: AssignmentFilters, today: PlainDate) {
-  const words = searchWords(filters.q);
+  const hasWords = textMatcher(filters.q);
   return (assignment: Assignment, searchText: string): boolean =>
     allows(filters.year, assignment.academicYear) &&
     allows(filters.type, assignment.type) &&
@@ -63,5 +68,5 @@ export function assignmentMatcher(filters: AssignmentFilters, today: PlainDate) 
     (!filters.dueTo || assignment.dueDate <= filters.dueTo) &&
     (!filters.overdue || isOverdue(assignment, today)) &&
     (!filters.followUpDue || isFollowUpDue(assignment, today)) &&
-    words.every((word) => searchText.includes(word));
+    hasWords(searchText);
 }

@@ -1,6 +1,6 @@
 import type { AssignmentDetail, AssignmentStatus } from '../assignments';
 import { pageFields, type Page, type PageRequest, type PlainDate } from '../common';
-import { assignmentFiltersSchema, assignmentMatcher, searchTextOf } from './filters';
+import { assignmentFiltersSchema, assignmentMatcher, searchTextOf, textMatcher } from './filters';
 import type { AssignmentFilters } from './filters';
 import { assignmentOrderFields, type AssignmentOrder } from './order';
 
@@ -33,19 +33,41 @@ export const assignmentQuerySchema = assignmentViewSchema.append<AssignmentQuery
   cursor: pageFields.cursor.max(8000),
 });
 
+/** Applies every filter but the two that change with each key or chip, and then answers for those. */
+export function searchAmong(
+  assignments: AssignmentDetail[],
+  filters: Omit<AssignmentFilters, 'q' | 'status'>,
+  today: PlainDate,
+) {
+  const matches = assignmentMatcher(filters, today);
+  const entries = assignments
+    .filter((assignment) => matches(assignment, ''))
+    .map((assignment) => ({
+      assignment,
+      status: assignment.status,
+      text: searchTextOf(assignment),
+    }));
+
+  return (q?: string, wanted?: AssignmentStatus): Omit<AssignmentPage, 'nextCursor'> => {
+    const hasWords = textMatcher(q);
+    const counts = { ...NO_COUNTS };
+    const items: AssignmentDetail[] = [];
+    for (const { assignment, status, text } of entries) {
+      if (!hasWords(text)) continue;
+      counts[status] += 1;
+      if (!wanted || status === wanted) items.push(assignment);
+    }
+    return { counts, items };
+  };
+}
+
 /** The assignments that pass the filters, in the order given, and their counts. */
 export function filterAssignments(
   assignments: AssignmentDetail[],
-  { status, ...others }: AssignmentFilters,
+  { q, status, ...others }: AssignmentFilters,
   today: PlainDate,
-): Omit<AssignmentPage, 'nextCursor'> {
-  const matches = assignmentMatcher(others, today);
-  const counted = assignments.filter((assignment) =>
-    matches(assignment, others.q ? searchTextOf(assignment) : ''),
-  );
-  const counts = { ...NO_COUNTS };
-  for (const assignment of counted) counts[assignment.status] += 1;
-  return { counts, items: counted.filter((assignment) => !status || assignment.status === status) };
+) {
+  return searchAmong(assignments, others, today)(q, status);
 }
 
 /** How many records a list holds in all, given its counts. */

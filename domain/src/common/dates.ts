@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { remembering } from './remembering';
 
 /** A calendar day, YYYY-MM-DD. It belongs to no time zone. */
 export type PlainDate = string;
@@ -30,6 +31,8 @@ export function academicYearRange(year: string): { from: PlainDate; to: PlainDat
   return { from: `${first}-07-01`, to: `${first + 1}-06-30` };
 }
 
+const formatted = remembering((date: PlainDate, pattern: string) => dayjs(date).format(pattern));
+
 export function formatDate(date: PlainDate, pattern = 'MMM D, YYYY'): string {
-  return dayjs(date).format(pattern);
+  return formatted(date, pattern);
 }

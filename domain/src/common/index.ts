@@ -4,6 +4,7 @@ export * from './fields';
 export * from './page';
 export * from './queryFields';
 export * from './refusal';
+export * from './remembering';
 export * from './text';
 export * from './timeZones';
 export * from './validate';

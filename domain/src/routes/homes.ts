@@ -1,6 +1,6 @@
 // Which addresses are one home. A roster gives the city, state and ZIP code where a coordinator
 // types only the street, so one address may run on past the other, though never into a unit.
-import { groupBy, householdKey } from '../common';
+import { householdKey, remembering } from '../common';
 
 const UNIT = String.raw`(?:#|\b(?:apartment|apt|unit|suite|space|spc|lot|building|bldg|floor|room|trailer)\b)`;
 const SIDE = String.raw`\b(?:[a-z]|[ns][ew]|north|south|(?:north|south)?(?:east|west)|front|rear|back|upper|lower|(?:up|down)(?:stairs)?|basement|bsmt|garage|ext)\b`;
@@ -20,12 +20,12 @@ const DOOR_PARTS = [
 
 const NO_ADDRESS = /^(?:unknown|homeless|none|n ?a|tbd|confidential|no address)\b/;
 
-function read(address: string) {
+const read = remembering((address: string) => {
   const ending = STATE_AND_ZIP.exec(address);
   const text = address.slice(0, ending?.index);
   const key = householdKey(text);
   return { text, key: NO_ADDRESS.test(key) ? '' : key, zip: ending?.[1] };
-}
+});
 
 type Reading = ReturnType<typeof read>;
 
@@ -40,23 +40,14 @@ const agree = (a: Reading, b: Reading) =>
 
 export const isSameHome = (a: string, b: string) => agree(read(a), read(b));
 
-/** The first word of the address's key, which seldom takes a reading to find. */
-const numberOf = (address: string) =>
-  /^\d+(?= )/.exec(address)?.[0] ?? read(address).key.split(' ', 1)[0];
-
 /** In order of first appearance. An address with no city never joins two cities' homes into one. */
 export function groupByHome<Item>(items: Iterable<Item>, addressOf: (item: Item) => string) {
-  const numbered = Array.from(items, (item) => ({ item, number: numberOf(addressOf(item)) }));
-  const itemsAt = groupBy(numbered, ({ number }) => number);
-  const homesAt = new Map<string, { readings: Reading[]; members: Item[] }[]>();
   const homes: [Item, ...Item[]][] = [];
-  for (const { item, number } of numbered) {
-    if (!number || itemsAt.get(number)?.length === 1) {
-      homes.push([item]);
-      continue;
-    }
+  const byNumber = new Map<string | undefined, { readings: Reading[]; members: Item[] }[]>();
+  for (const item of items) {
     const reading = read(addressOf(item));
-    const candidates = homesAt.get(number) ?? [];
+    const [number] = reading.key.split(' ', 1);
+    const candidates = byNumber.get(number) ?? [];
     const home = candidates.find(({ readings }) => readings.every((one) => agree(one, reading)));
     if (home) {
       home.readings.push(reading);
@@ -65,7 +56,7 @@ export function groupByHome<Item>(items: Iterable<Item>, addressOf: (item: Item)
     }
     const members: [Item] = [item];
     homes.push(members);
-    homesAt.set(number, [...candidates, { readings: [reading], members }]);
+    if (number) byNumber.set(number, [...candidates, { readings: [reading], members }]);
   }
   return homes;
 }

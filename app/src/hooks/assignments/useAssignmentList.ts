@@ -1,6 +1,6 @@
 // An advocate's list is worked out on the device. A coordinator's comes from the server, and
 // without signal from the assignments last listed.
-import { byId, filterAssignments, sortAssignments, summarizeWork } from '@porchlight/domain';
+import { byId, searchAmong, sortAssignments, summarizeWork } from '@porchlight/domain';
 import type {
   AssignmentDetail,
   AssignmentView,
@@ -11,6 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useClient, useOnline, useQueue, useSession, useWork } from '../useClient';
 import { usePagedQuery } from '../useServerData';
+import { useSteady } from '../useSteady';
 import { useToday } from '../useToday';
 
 export interface AssignmentList {
@@ -45,13 +46,15 @@ function useDeviceList(view: AssignmentView): AssignmentList {
   const held = useWork((work) => work.assignments);
   const failure = useQueue((queue) => (ready ? null : queue.failure));
   const years = useYearsLoaded(view);
-  const { sort, descending } = view;
+  const { sort, descending, q, status, ...others } = view;
   const sorted = useMemo(
     () => sortAssignments(held.values(), { sort, descending }),
     [held, sort, descending],
   );
   const summary = useMemo(() => summarizeWork(sorted, today), [sorted, today]);
-  const found = useMemo(() => filterAssignments(sorted, view, today), [sorted, view, today]);
+  const filters = useSteady(others);
+  const search = useMemo(() => searchAmong(sorted, filters, today), [sorted, filters, today]);
+  const found = useMemo(() => search(q, status), [search, q, status]);
   const error = failure ?? years.error;
   const isKnown = ready && (found.items.length > 0 || !(years.isLoading || error));
   return {
@@ -98,11 +101,14 @@ function useServerList(view: AssignmentView, enabled: boolean) {
   return { list, hasAnswer: items !== undefined && !isStale };
 }
 
+// Even a disabled query is set up anew whenever its key changes.
+const UNASKED: AssignmentView = { sort: 'status', descending: false };
+
 export function useAssignmentList(view: AssignmentView): AssignmentList {
   const { isCoordinator } = useSession();
   const online = useOnline();
   const device = useDeviceList(view);
-  const server = useServerList(view, isCoordinator && online);
+  const server = useServerList(isCoordinator ? view : UNASKED, isCoordinator && online);
   if (!isCoordinator) return device;
   if (online) return server.list;
   if (server.hasAnswer) return { ...server.list, error: null };

@@ -1,10 +1,16 @@
 // What the list is showing. All of it but the search text lives in the page's parameters, and so
 // in the URL on the web, where a student's name must not go.
-import { academicYearOf, assignmentViewSchema, check, validate } from '@porchlight/domain';
+import {
+  academicYearOf,
+  assignmentViewSchema,
+  check,
+  remembering,
+  validate,
+} from '@porchlight/domain';
 import type { AssignmentView } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { AssignmentsParams } from '../navigation';
+import { useSteady } from '../useSteady';
 import { useToday } from '../useToday';
 import { usePromptParams } from './usePromptParams';
 
@@ -24,7 +30,7 @@ export const NO_SHEET_FILTERS = {
 export type SheetFilter = keyof typeof NO_SHEET_FILTERS;
 
 /** A URL can be edited by hand, so a value that makes no sense is left out. */
-function viewOf(params: AssignmentsParams, currentYear: string): AssignmentView {
+function readView(params: AssignmentsParams, currentYear: string): AssignmentView {
   const { year = currentYear, type = 'home_visit', sort = 'status' } = params;
   const asked = { ...params, sort, year: year === ALL ? '' : year, type: type === ALL ? '' : type };
   const checked = check(assignmentViewSchema, asked);
@@ -33,11 +39,11 @@ function viewOf(params: AssignmentsParams, currentYear: string): AssignmentView 
   return validate(assignmentViewSchema, Object.fromEntries(sound));
 }
 
+const readJson = remembering((json: string, year: string) => readView(JSON.parse(json), year));
+const viewOf: typeof readView = (params, year) => readJson(JSON.stringify(params), year);
+
 const settingsIn = ({ q, status, ...settings }: AssignmentView) => settings;
 const keyOf = (view: AssignmentView) => JSON.stringify(view, Object.keys(settingsIn(view)).sort());
-
-/** The same object for as long as its fields are the same. */
-const useSteady = <Value>(value: Value) => useShallow((latest: Value) => latest)(value);
 
 export function useListView(
   pageParams: AssignmentsParams | undefined,
