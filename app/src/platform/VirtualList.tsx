@@ -5,7 +5,7 @@ import type { VirtualListProps } from './virtualList.types';
 // Otherwise the list holds on to a row, and hides what a new filter puts above it.
 const START_AT_TOP = { disabled: true };
 
-export function VirtualList<Item>({ topFor, ...props }: VirtualListProps<Item>) {
+export function VirtualList<Item>({ topFor, refills, ...props }: VirtualListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topFor]);
   return (

@@ -1,56 +1,60 @@
-// Not a FlashList. In a browser that reuses rows out of order, which Tab and screen readers then
-// follow, and it lays the page out several times for each row that scrolls in.
-import { measureElement, useVirtualizer } from '@tanstack/react-virtual';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+// Not a FlashList. In a browser that leaves its rows out of order, which Tab and screen readers
+// then follow, and it lays the page out several times for each row that scrolls in.
+import { memo, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { slotsFor, type Slot } from './rowSlots';
+import { useRowWindow } from './useRowWindow';
 import type { VirtualListProps } from './virtualList.types';
 
-const USUAL_ROW_HEIGHT = 100;
 const ROWS_BEFORE_END = 15;
 
-export function VirtualList<Item>({
-  data,
-  keyExtractor,
-  renderItem,
-  ListHeaderComponent: header,
-  ListFooterComponent: footer,
-  ListEmptyComponent: empty,
-  ItemSeparatorComponent: Separator,
-  contentContainerStyle,
-  drawDistance = 1000,
-  topFor,
-  tabIndex,
-  onEndReached,
-}: VirtualListProps<Item>) {
+interface RowProps<Item> extends Pick<VirtualListProps<Item>, 'renderItem'> {
+  item: Item;
+  index: number;
+  Separator: VirtualListProps<Item>['ItemSeparatorComponent'];
+  measure: (row: Element | null) => void;
+}
+
+function Row<Item>({ item, index, renderItem, Separator, measure }: RowProps<Item>) {
+  return (
+    <div
+      // A new function each time, so that a refilled element is measured again.
+      ref={(row) => measure(row)}
+      data-index={index}
+      className="plain-box contain-content"
+      style={{ order: index }}
+    >
+      {renderItem({ item, index })}
+      {Separator && <Separator />}
+    </div>
+  );
+}
+
+const SteadyRow = memo(Row) as typeof Row;
+
+export function VirtualList<Item>(props: VirtualListProps<Item>) {
+  const { data = [], keyExtractor, ListHeaderComponent: header, refills = false, topFor } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  // Each row whose height was guessed wrong costs a second render, so guess from the first row.
-  const rowHeight = useRef(USUAL_ROW_HEIGHT);
-  const count = data?.length ?? 0;
-  // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
-  const virtualizer = useVirtualizer({
-    count,
-    getScrollElement: () => scroller.current,
-    getItemKey: useCallback(
-      (index: number) => (data?.[index] ? keyExtractor(data[index], index) : index),
-      [data, keyExtractor],
-    ),
-    estimateSize: () => rowHeight.current,
-    measureElement(row, entry, list) {
-      const height = measureElement(row, entry, list);
-      if (height > 0 && list.indexFromElement(row) === 0) rowHeight.current = height;
-      return height;
-    },
-    overscan: Math.ceil(drawDistance / USUAL_ROW_HEIGHT),
-    scrollMargin: headerHeight,
-  });
-  const rows = virtualizer.getVirtualItems();
-  const lastDrawn = rows.at(-1)?.index;
+  const { virtualizer, first, last, spaceAbove } = useRowWindow(props, scroller, headerHeight);
+  const count = data.length;
 
-  const reachEnd = useEffectEvent(() => onEndReached?.());
+  // Refilling a row costs less than half as much as making one. They go back in order when the
+  // scrolling ends, and never leave it while the focus is among them.
+  const body = useRef<HTMLDivElement>(null);
+  const drawn = useRef<Slot[]>([]);
+  /* eslint-disable react-hooks/refs -- what may be reused depends on the document as it stands */
+  const hasFocus = body.current?.contains(document.activeElement);
+  const mayReuse = refills && virtualizer.isScrolling && !hasFocus;
+  const slots = slotsFor(drawn.current, { first, last, count, mayReuse });
+  /* eslint-enable react-hooks/refs */
+  useLayoutEffect(() => void (drawn.current = slots));
+
+  const reachEnd = useEffectEvent(() => props.onEndReached?.());
+  const rowsLeft = last < 0 ? ROWS_BEFORE_END : Math.min(count - 1 - last, ROWS_BEFORE_END);
   useEffect(() => {
-    if (lastDrawn !== undefined && lastDrawn >= count - ROWS_BEFORE_END) reachEnd();
-  }, [lastDrawn, count]);
+    if (rowsLeft < ROWS_BEFORE_END) reachEnd();
+  }, [rowsLeft, count]);
   useEffect(() => {
     // Even a scroll to where it is makes the browser lay the page out.
     if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
@@ -59,37 +63,41 @@ export function VirtualList<Item>({
   return (
     <div
       ref={scroller}
-      tabIndex={tabIndex}
-      className="relative min-h-0 flex-1 overflow-y-auto overflow-x-hidden will-change-scroll [overflow-anchor:none]"
+      tabIndex={props.tabIndex}
+      className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden will-change-scroll contain-strict [overflow-anchor:none]"
     >
-      <div className="plain-box" style={contentContainerStyle}>
+      <div className="plain-box" style={props.contentContainerStyle}>
         {header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
             {header}
           </View>
         )}
         <div
+          ref={body}
+          className="plain-box"
           style={{
             minHeight: virtualizer.getTotalSize(),
-            paddingTop: rows[0] ? rows[0].start - headerHeight : 0,
+            paddingTop: spaceAbove,
             // Or each row that passes under the mouse is drawn again as hovered.
             pointerEvents: virtualizer.isScrolling ? 'none' : undefined,
           }}
         >
-          {rows.map(({ key, index }) => (
-            <div
-              key={key}
-              ref={virtualizer.measureElement}
-              data-index={index}
-              className="plain-box contain-content"
-            >
-              {data?.[index] && renderItem({ item: data[index], index })}
-              {Separator && index < count - 1 && <Separator />}
-            </div>
-          ))}
+          {slots.map(
+            ({ key, index }) =>
+              data[index] && (
+                <SteadyRow
+                  key={refills ? key : keyExtractor(data[index], index)}
+                  item={data[index]}
+                  index={index}
+                  renderItem={props.renderItem}
+                  Separator={index < count - 1 ? props.ItemSeparatorComponent : null}
+                  measure={virtualizer.measureElement}
+                />
+              ),
+          )}
         </div>
-        {count === 0 && empty}
-        {footer}
+        {count === 0 && props.ListEmptyComponent}
+        {props.ListFooterComponent}
       </div>
     </div>
   );

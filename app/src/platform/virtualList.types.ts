@@ -14,6 +14,8 @@ export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, ForPh
   contentContainerStyle?: { paddingLeft: number; paddingRight: number; paddingBottom: number };
   /** How far beyond the screen rows are drawn. */
   drawDistance?: number;
+  /** New data and scrolling refill the rows on the screen. For rows with no state. */
+  refills?: boolean;
   /** The list goes back to its top whenever this changes. */
   topFor?: unknown;
   tabIndex?: 0;

@@ -9,7 +9,7 @@ import type { Selection } from '../../hooks/assignments/useSelection';
 import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
 import { Box, Icon, List, Text, Touchable } from '../common';
-import { cellStyle, columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
+import { columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
 
 interface AssignmentTableProps {
@@ -40,7 +40,7 @@ const SortHeader = memo(function SortHeader({
   const isSorted = chosen.sort === sort;
   const direction = chosen.descending ? 'descending' : 'ascending';
   return (
-    <Box role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={cellStyle(size)}>
+    <Box role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={size}>
       <Touchable
         aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
         onPress={() => change({ sort, descending: (isSorted && !chosen.descending) || undefined })}
@@ -94,7 +94,7 @@ export function AssignmentTable({
           <SortHeader
             key={column.sort}
             sort={column.sort}
-            size={column}
+            size={column.size}
             settings={listView.settings}
           />
         ))}
@@ -104,7 +104,7 @@ export function AssignmentTable({
         refills
         data={list.items}
         ListEmptyComponent={empty}
-        drawDistance={200}
+        drawDistance={100}
         topFor={listView.view}
         onRefresh={list.refresh}
         onEndReached={list.loadMore}

@@ -10,7 +10,7 @@ import { memo } from 'react';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
-import { cellStyle, STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
+import { STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
 
 interface TickCellProps {
   role: 'cell' | 'columnheader';
@@ -83,7 +83,7 @@ export const TableRow = memo(function TableRow({
       )}
       <Box
         role="cell"
-        style={cellStyle(STUDENT_COLUMN)}
+        style={STUDENT_COLUMN}
         className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2"
       >
         <Touchable
@@ -93,7 +93,12 @@ export const TableRow = memo(function TableRow({
           className="min-h-11 min-w-11 max-w-full justify-center"
         >
           <Text variant="label">{name}</Text>
-          <Text variant="caption" color="muted">
+          {/* On one line, so that rows keep their places when a detail narrows the table. */}
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={has('school') && !withType ? undefined : 1}
+          >
             {[withType && TYPE_LABELS[type], ...facts].filter(Boolean).join(' · ')}
           </Text>
         </Touchable>
@@ -101,9 +106,9 @@ export const TableRow = memo(function TableRow({
         {!has('dueDate') && <Pill label={`Due ${formatDate(dueDate, 'MMM D')}`} />}
         <AssignmentMarks assignment={assignment} today={today} />
       </Box>
-      {columns.map(({ sort, Cell, ...size }) => (
-        <Box key={sort} role="cell" style={cellStyle(size)} className="py-1 pr-2">
-          <Cell {...cell} />
+      {columns.map(({ sort, size, render }) => (
+        <Box key={sort} role="cell" style={size} className="py-1 pr-2">
+          {render(cell)}
         </Box>
       ))}
     </TapBox>

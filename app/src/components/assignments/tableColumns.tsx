@@ -1,7 +1,7 @@
-import { countOf, formatDate, formatInstant, gradeLabel, isOverdue } from '@porchlight/domain';
+import { countOf, dateIn, formatDate, gradeLabel, isOverdue } from '@porchlight/domain';
 import type { AssignmentDetail, AssignmentSort, PlainDate } from '@porchlight/domain';
-import type { ReactNode } from 'react';
-import { StatusPill, Text } from '../common';
+import { memo, type ReactNode } from 'react';
+import { StatusPill, Text, type TextColor } from '../common';
 
 export interface CellProps {
   assignment: AssignmentDetail;
@@ -9,22 +9,30 @@ export interface CellProps {
   timeZone: string;
 }
 
-export interface ColumnSize {
-  /** The least that it needs. */
-  width: number;
-  /** Its share of the spare room. */
-  grow: number;
-}
+/** From the least width that a column needs, and its share of the spare room. */
+const sized = (flexBasis: number, flexGrow: number) => ({ flexBasis, flexGrow, flexShrink: 1 });
 
-export interface Column extends ColumnSize {
+export type ColumnSize = ReturnType<typeof sized>;
+
+export interface Column {
   sort: AssignmentSort;
-  Cell: (props: CellProps) => ReactNode;
+  size: ColumnSize;
+  render: (cell: CellProps) => ReactNode;
 }
 
-function Lines({ text, detail, late }: { text: string; detail?: string; late?: boolean }) {
+interface LinesProps {
+  text: string;
+  color?: TextColor;
+  detail?: string;
+  late?: boolean;
+}
+
+const Lines = memo(function Lines({ text, color, detail, late }: LinesProps) {
   return (
     <>
-      <Text variant="secondary">{text}</Text>
+      <Text variant="secondary" color={color}>
+        {text}
+      </Text>
       {detail ? (
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
           {detail}
@@ -32,9 +40,9 @@ function Lines({ text, detail, late }: { text: string; detail?: string; late?: b
       ) : null}
     </>
   );
-}
+});
 
-function DueDate({ assignment, today }: CellProps) {
+function dueDate({ assignment, today }: CellProps) {
   const late = isOverdue(assignment, today);
   return (
     <Lines
@@ -45,50 +53,40 @@ function DueDate({ assignment, today }: CellProps) {
   );
 }
 
-function LastAttempt({ assignment: { lastAttemptAt, attemptCount }, timeZone }: CellProps) {
-  if (!lastAttemptAt) {
-    return (
-      <Text variant="secondary" color="muted">
-        None
-      </Text>
-    );
-  }
+function lastAttempt({ assignment: { lastAttemptAt, attemptCount }, timeZone }: CellProps) {
+  if (!lastAttemptAt) return <Lines text="None" color="muted" />;
   return (
     <Lines
-      text={formatInstant(timeZone, lastAttemptAt, 'MMM D, YYYY')}
+      text={formatDate(dateIn(timeZone, lastAttemptAt))}
       detail={countOf(attemptCount, 'attempt')}
     />
   );
 }
 
-export const STUDENT_COLUMN: ColumnSize = { width: 150, grow: 4 };
+export const STUDENT_COLUMN = sized(150, 4);
 
 const COLUMNS: Column[] = [
   {
     sort: 'grade',
-    width: 100,
-    grow: 0,
-    Cell: ({ assignment }) => <Lines text={gradeLabel(assignment.grade)} />,
+    size: sized(100, 0),
+    render: ({ assignment }) => <Lines text={gradeLabel(assignment.grade)} />,
   },
   {
     sort: 'school',
-    width: 150,
-    grow: 2,
-    Cell: ({ assignment }) => <Lines text={assignment.school} />,
+    size: sized(150, 2),
+    render: ({ assignment }) => <Lines text={assignment.school} />,
   },
   {
     sort: 'advocate',
-    width: 96,
-    grow: 3,
-    Cell: ({ assignment }) => <Lines text={assignment.advocateName} />,
+    size: sized(96, 3),
+    render: ({ assignment }) => <Lines text={assignment.advocateName} />,
   },
-  { sort: 'dueDate', width: 104, grow: 1, Cell: DueDate },
-  { sort: 'lastAttempt', width: 108, grow: 1, Cell: LastAttempt },
+  { sort: 'dueDate', size: sized(104, 1), render: dueDate },
+  { sort: 'lastAttempt', size: sized(108, 1), render: lastAttempt },
   {
     sort: 'status',
-    width: 104,
-    grow: 4,
-    Cell: ({ assignment }) => <StatusPill status={assignment.status} />,
+    size: sized(104, 4),
+    render: ({ assignment }) => <StatusPill status={assignment.status} />,
   },
 ];
 
@@ -109,14 +107,9 @@ export function columnsFor(room: number, withAdvocate: boolean): Column[] {
     const more = offered.filter(
       (column) => fitting.includes(column) || group.includes(column.sort),
     );
-    if (more.reduce((sum, { width }) => sum + width, STUDENT_COLUMN.width) > room) break;
+    if (more.reduce((sum, { size }) => sum + size.flexBasis, STUDENT_COLUMN.flexBasis) > room)
+      break;
     fitting = more;
   }
   return fitting;
 }
-
-export const cellStyle = ({ width, grow }: ColumnSize) => ({
-  flexBasis: width,
-  flexGrow: grow,
-  flexShrink: 1,
-});

@@ -19,11 +19,10 @@ interface CardProps {
   className?: string;
 }
 
-export function Card({ children, onPress, selected, checked, flush, className }: CardProps) {
+function CardFrame({ children, onPress, selected, checked, className }: Omit<CardProps, 'flush'>) {
   const classes = clsx(
     'rounded-2xl border bg-card',
     selected || checked ? 'border-accent' : 'border-line',
-    flush ? 'overflow-hidden' : 'gap-3 p-4',
     className,
   );
   return onPress ? (
@@ -36,6 +35,12 @@ export function Card({ children, onPress, selected, checked, flush, className }:
     </Touchable>
   ) : (
     <Box className={classes}>{children}</Box>
+  );
+}
+
+export function Card({ flush, className, ...props }: CardProps) {
+  return (
+    <CardFrame {...props} className={clsx(flush ? 'overflow-hidden' : 'gap-3 p-4', className)} />
   );
 }
 
@@ -53,7 +58,7 @@ interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selec
 
 export function DatedCard({ date, caption, late, children, ...card }: DatedCardProps) {
   return (
-    <Card {...card} flush className="flex-row items-center py-3">
+    <CardFrame {...card} className="flex-row items-center py-3 pr-3">
       <Box className="min-w-[76px] gap-1 pl-3.5 pr-1">
         <Text variant="label">{formatDate(date, 'MMM D')}</Text>
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
@@ -62,11 +67,7 @@ export function DatedCard({ date, caption, late, children, ...card }: DatedCardP
       </Box>
       <Box className="w-[3px] self-stretch rounded-full bg-accent" />
       <Box className="flex-1 gap-0.5 pl-3 pr-1">{children}</Box>
-      {card.onPress && (
-        <Box className="pr-3">
-          <CardMark checked={card.checked} />
-        </Box>
-      )}
-    </Card>
+      {card.onPress && <CardMark checked={card.checked} />}
+    </CardFrame>
   );
 }

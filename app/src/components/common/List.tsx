@@ -10,8 +10,6 @@ interface ListProps<Item> extends Omit<VirtualListProps<Item>, 'keyExtractor' | 
   onRefresh?: () => Promise<unknown>;
   /** Rows touch each other and the edges. */
   flush?: boolean;
-  /** New data refills the rows on the screen, which is far quicker. For rows with no state. */
-  refills?: boolean;
 }
 
 const SPACED = {
@@ -25,16 +23,11 @@ const SPACED = {
 const idOf = (item: { id: string }) => item.id;
 const placeOf = (_: unknown, index: number) => String(index);
 
-export function List<Item extends { id: string }>({
-  onRefresh,
-  flush,
-  refills,
-  ...props
-}: ListProps<Item>) {
+export function List<Item extends { id: string }>({ onRefresh, flush, ...props }: ListProps<Item>) {
   const refresh = useSingleFlight(() => onRefresh?.());
   return (
     <VirtualList<Item>
-      keyExtractor={refills ? placeOf : idOf}
+      keyExtractor={props.refills ? placeOf : idOf}
       {...(!flush && SPACED)}
       {...(onRefresh && {
         refreshing: refresh.busy,

@@ -1,0 +1,67 @@
+// Which rows of a long list a browser draws.
+import {
+  defaultRangeExtractor,
+  observeElementOffset,
+  useVirtualizer,
+} from '@tanstack/react-virtual';
+import type { Range } from '@tanstack/react-virtual';
+import { startTransition, useCallback, useEffect, useState, type RefObject } from 'react';
+import type { VirtualListProps } from './virtualList.types';
+
+const USUAL_ROW_HEIGHT = 100;
+/** Drawing two rows costs little more than drawing one. */
+const ROWS_AT_A_TIME = 2;
+/** For the frames that a fast scroll gains on the drawing. */
+const ROWS_IN_RESERVE = 4;
+
+function rowsAround(range: Range): number[] {
+  // At the top, where a keystroke redraws them all, the fewer the better.
+  if (range.startIndex === 0) return defaultRangeExtractor(range);
+  return defaultRangeExtractor({
+    ...range,
+    startIndex: range.startIndex - (range.startIndex % ROWS_AT_A_TIME),
+    overscan: range.overscan + ROWS_IN_RESERVE,
+  });
+}
+
+export function useRowWindow<Item>(
+  { data, keyExtractor, refills, drawDistance = 1000 }: VirtualListProps<Item>,
+  scroller: RefObject<HTMLElement | null>,
+  headerHeight: number,
+) {
+  const [rowHeight, setRowHeight] = useState(USUAL_ROW_HEIGHT);
+  // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
+  const virtualizer = useVirtualizer({
+    count: data?.length ?? 0,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback(
+      (index: number) => (!refills && data?.[index] ? keyExtractor(data[index], index) : index),
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- a new function makes it guess again
+      [data, keyExtractor, refills, rowHeight],
+    ),
+    estimateSize: () => rowHeight,
+    overscan: Math.ceil(drawDistance / USUAL_ROW_HEIGHT),
+    rangeExtractor: rowsAround,
+    scrollMargin: headerHeight,
+    // React then prepares new rows between two frames, and the frame only has to lay them out.
+    observeElementOffset: (list, onScroll) =>
+      observeElementOffset(list, (...scroll) => startTransition(() => onScroll(...scroll))),
+    useFlushSync: false,
+    useScrollendEvent: true,
+  });
+  const rows = virtualizer.getVirtualItems();
+
+  // Each row whose height was guessed wrong costs a second render, so guess from the first few.
+  const heights = rows[0]?.index === 0 ? rows.map(({ size }) => size).sort((a, b) => a - b) : [];
+  const middleHeight = heights[Math.floor(heights.length / 2)];
+  useEffect(() => {
+    if (middleHeight) startTransition(() => setRowHeight(middleHeight));
+  }, [middleHeight]);
+
+  return {
+    virtualizer,
+    first: rows[0]?.index ?? 0,
+    last: rows.at(-1)?.index ?? -1,
+    spaceAbove: rows[0] ? rows[0].start - headerHeight : 0,
+  };
+}
