@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Client, QueueState, WorkState } from '../client';
+import { useStoreSlice } from './useStoreSlice';
 
 export const ClientContext = createContext<Client | null>(null);
 
@@ -22,11 +23,11 @@ export function useSession() {
 }
 
 export function useWork<Slice>(select: (work: WorkState) => Slice): Slice {
-  return useStore(useClient().stores.work, select);
+  return useStoreSlice(useClient().stores.work, select);
 }
 
 export function useQueue<Slice>(select: (queue: QueueState) => Slice): Slice {
-  return useStore(useClient().stores.queue, select);
+  return useStoreSlice(useClient().stores.queue, select);
 }
 
 export const useOnline = () => useQueue((queue) => queue.online);

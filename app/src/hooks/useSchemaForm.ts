@@ -1,7 +1,7 @@
 import { check, Refusal, type FieldErrors } from '@porchlight/domain';
 import type Joi from 'joi';
 import { useForm, useWatch } from 'react-hook-form';
-import { useSingleFlight } from './useSingleFlight';
+import { NOTICEABLE_MS, useSingleFlight } from './useSingleFlight';
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -37,7 +37,7 @@ export function useSchemaForm<Values extends object, Valid>(
     }
   }
 
-  const { run: submit, busy } = useSingleFlight(async () => {
+  async function checkAndSave() {
     form.clearErrors();
     const checked = check(schema, form.getValues());
     // The wait lets the old errors clear, so that a repeated one is scrolled to and read out again.
@@ -47,7 +47,8 @@ export function useSchemaForm<Values extends object, Valid>(
     } catch (error) {
       showErrors((error instanceof Refusal && error.fields) || { root: messageOf(error) });
     }
-  });
+  }
+  const saving = useSingleFlight(checkAndSave, { busyAfterMs: NOTICEABLE_MS });
 
   /** Takes a path such as `contacts.0.phone` too. */
   const errorAt = (path: string) => form.getFieldState(path, form.formState).error?.message;
@@ -61,11 +62,12 @@ export function useSchemaForm<Values extends object, Valid>(
     values,
     failure: errors.root?.message,
     dirty: isDirty,
-    busy,
+    busy: saving.busy,
+    isSaving: saving.isUnderWay,
     set,
     field,
     errorAt,
-    submit,
+    submit: saving.run,
   };
 }
 

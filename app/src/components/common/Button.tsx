@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { ActivityIndicator } from 'react-native';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { NOTICEABLE_MS, useSingleFlight } from '../../hooks/useSingleFlight';
 import { Box } from '../../platform/plain';
 import { usePalette } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -44,7 +44,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
-  const press = useSingleFlight(onPress);
+  const press = useSingleFlight(onPress, { busyAfterMs: NOTICEABLE_MS });
   const palette = usePalette();
   const busy = Boolean(props.busy || press.busy);
   const disabled = Boolean(props.disabled || disabledBecause);

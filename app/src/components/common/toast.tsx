@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { useId, useLayoutEffect } from 'react';
+import { memo, useId, useLayoutEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
@@ -59,6 +59,7 @@ export const toast = {
   failure: (error: unknown) => show('error', messageOf(error)),
 };
 
+const SteadyToast = memo(Toast);
 const useHosts = create<string[]>(() => []);
 
 /** A sheet covers the app's host, so it has one too. A toast moves to whichever is on top. */
@@ -79,5 +80,7 @@ export function ToastHost() {
   }, [isOnTop, latest]);
 
   if (!isOnTop) return null;
-  return <Toast config={config} swipeable={false} topOffset={topOffset} animationConfig={motion} />;
+  return (
+    <SteadyToast config={config} swipeable={false} topOffset={topOffset} animationConfig={motion} />
+  );
 }

@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { DiscardDialog } from './Dialog';
 
 /** On a form's page: asks before Back throws typed text away. Saving leaves without a question. */
-export function LeaveGuard({ form }: { form: { dirty: boolean; busy: boolean } }) {
+export function LeaveGuard({ form }: { form: { dirty: boolean; isSaving?: () => boolean } }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(form.dirty && !form.busy, ({ data }) => setLeaving(data.action));
+  usePreventRemove(form.dirty, ({ data: { action } }) =>
+    form.isSaving?.() ? navigation.dispatch(action) : setLeaving(action),
+  );
   if (!leaving) return null;
   return (
     <DiscardDialog

@@ -10,6 +10,8 @@ import {
 import { useHousehold } from '../../hooks/door/useHousehold';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
+import { holdingRedraws } from '../../hooks/useStoreSlice';
+import { nextPaint } from '../../platform/nextPaint';
 import { Box, Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
@@ -41,10 +43,12 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
   const attempts = visits.flatMap((visit) => visit.attempts).filter(({ voided }) => !voided);
   const last = attempts.sort(compareAttempts).at(-1);
 
-  async function skip() {
-    await actions.mark(door, 'skipped');
-    toast.success(`Stop ${doorNumber(door)} skipped`, 'You can undo that in the list.');
-  }
+  const skip = () =>
+    holdingRedraws(async () => {
+      await actions.mark(door, 'skipped');
+      toast.success(`Stop ${doorNumber(door)} skipped`, 'You can undo that in the list.');
+      await nextPaint();
+    });
   return (
     <Box role="group" aria-label="Next stop">
       <Card selected>

@@ -78,7 +78,11 @@ export function StopList({ selected, actions, header, footer, ref, ...latest }: 
     (row: DoorRow, handle: ReactNode) => {
       const key = keyOfRow(row);
       return (
-        <View key={key} onLayout={(event) => heights.set(key, heightIn(event))}>
+        <View
+          key={key}
+          className="web:contain-content"
+          onLayout={(event) => heights.set(key, heightIn(event))}
+        >
           <DoorCard
             row={row}
             mode={mode}

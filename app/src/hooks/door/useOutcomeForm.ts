@@ -10,6 +10,7 @@ import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { useClient, useSession } from '../useClient';
 import { useSchemaForm } from '../useSchemaForm';
+import { holdingRedraws } from '../useStoreSlice';
 import { useDraftWriter } from './useDraftWriter';
 import type { OutcomeSubject } from './useOutcomeSubject';
 
@@ -36,10 +37,12 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => Promise<v
       routeId: refused?.payload.routeId ?? route?.id,
       doorId: refused?.payload.doorId,
     });
-    await writer.finish(async () => {
-      await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
-      await onSaved();
-    });
+    await writer.finish(() =>
+      holdingRedraws(async () => {
+        await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
+        await onSaved();
+      }),
+    );
   });
 
   const typed = dequal(form.values, blank) ? undefined : form.values;

@@ -6,8 +6,10 @@ import {
   type RouteFile,
 } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
+import { nextPaint } from '../../platform/nextPaint';
 import { pickFile } from '../../platform/pickFile';
 import { messageOf } from '../useSchemaForm';
+import { holdingRedraws } from '../useStoreSlice';
 import type { RouteDetail } from './useRouteDetail';
 import { useRouteEditor } from './useRouteEditor';
 
@@ -35,15 +37,13 @@ export function useRouteImport(detail: RouteDetail) {
     }
   }
 
-  async function confirm() {
-    const stops = preview?.matched.map(({ stop }) => stop) ?? [];
-    setConfirmed({ route, visits });
-    try {
+  const confirm = (announce: () => void) =>
+    holdingRedraws(async () => {
+      const stops = preview?.matched.map(({ stop }) => stop) ?? [];
       await edit((latest) => toAddStops(latest, stops, visits));
-    } catch (error) {
-      setConfirmed(undefined);
-      throw error;
-    }
-  }
+      announce();
+      await nextPaint();
+      setConfirmed({ route, visits });
+    });
   return { fileName: file?.name, preview, failure, choose, confirm };
 }

@@ -129,7 +129,7 @@ export function AssignmentFormScreen({ form, editing }: AssignmentFormScreenProp
           onClose={() => setDeleting(false)}
         />
       )}
-      <LeaveGuard form={{ dirty: form.dirty, busy: form.busy || isDeleting }} />
+      {!isDeleting && <LeaveGuard form={form} />}
     </DetailPage>
   );
 }

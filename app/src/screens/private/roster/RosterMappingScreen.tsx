@@ -45,7 +45,7 @@ export function RosterMappingScreen({
         )}
         <MappingFields file={file} onMap={chooser.mapColumn} />
       </PageScroll>
-      <LeaveGuard form={{ dirty: file !== opened, busy: false }} />
+      <LeaveGuard form={{ dirty: file !== opened }} />
     </DetailPage>
   );
 }

@@ -15,7 +15,6 @@ import { usePlannedVisits } from '../../../hooks/routes/useOwnRoutes';
 import type { RouteDetail } from '../../../hooks/routes/useRouteDetail';
 import { useRouteImport } from '../../../hooks/routes/useRouteImport';
 import { DetailPage, PageScroll } from '../../../layouts';
-import { nextPaint } from '../../../platform/nextPaint';
 
 const LIMITS = `${ROUTE_FILE_LIMITS.maxRows} rows and ${Math.round(ROUTE_FILE_LIMITS.maxBytes / 2 ** 20)} MB`;
 
@@ -59,9 +58,7 @@ export function RouteImportScreen({ onDone, ...detail }: RouteDetail & { onDone:
 
   const count = preview.matched.length;
   async function addMatched() {
-    await confirm();
-    toast.success(`${countOf(count, 'stop')} added`);
-    await nextPaint();
+    await confirm(() => toast.success(`${countOf(count, 'stop')} added`));
     onDone();
   }
   return (
