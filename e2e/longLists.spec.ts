@@ -1,0 +1,72 @@
+// Rows are refilled as they scroll, so these check that each still shows, and opens, its own child.
+import type { Page } from '@playwright/test';
+import { ok } from '@porchlight/dev/testing';
+import { seedCaseload } from '@porchlight/dev/testing/caseload';
+import { withContextFor } from '@porchlight/dev/testing/sideContext';
+import { studentName } from '@porchlight/domain';
+import { chip } from './assignmentList';
+import { expect, signIn, test } from './fixtures';
+import { PHONE, TABLET } from './viewports';
+
+const COUNT = 200;
+
+const rowsOf = (page: Page) => page.locator('[data-index]');
+
+const drawnRows = (page: Page) =>
+  rowsOf(page).evaluateAll((rows) =>
+    rows.map((row) => {
+      const { top, bottom } = row.getBoundingClientRect();
+      return { index: Number(row.dataset.index), text: row.textContent, top, bottom };
+    }),
+  );
+
+const downTheScreen = (rows) => rows.toSorted((a, b) => a.top - b.top);
+
+for (const [layout, viewport] of Object.entries({ cards: PHONE, table: TABLET })) {
+  test(`rows of the ${layout} keep their order while they scroll, and read in order after`, async ({
+    page,
+    production,
+    district,
+  }) => {
+    await withContextFor(production.env, (context) =>
+      seedCaseload(context, district, { count: COUNT }),
+    );
+    const { items } = await ok(district.advocate.get(`/assignments?sort=status&limit=${COUNT}`));
+    await page.setViewportSize(viewport);
+    await signIn(page, district.advocate);
+    await page.goto('/?type=all');
+    await chip(page, 'Assigned', COUNT).waitFor();
+
+    function expectInOrder(rows) {
+      const names = items
+        .slice(rows[0].index)
+        .slice(0, rows.length)
+        .map(({ student }) => studentName(student));
+      expect(rows.map(({ text }) => text)).toEqual(
+        names.map((name) => expect.stringContaining(name)),
+      );
+    }
+    const devtools = await page.context().newCDPSession(page);
+    const point = { x: viewport.width / 2, y: viewport.height - 200 };
+    const isAtPoint = ({ top, bottom }) => top <= point.y && point.y < bottom;
+
+    for (const yDistance of [-5000, 2000]) {
+      let isScrolling = true;
+      const gesture = { ...point, yDistance, speed: 2500, gestureSourceType: 'mouse' } as const;
+      const scrolled = devtools
+        .send('Input.synthesizeScrollGesture', gesture)
+        .finally(() => (isScrolling = false));
+      while (isScrolling) expectInOrder(downTheScreen(await drawnRows(page)));
+      await scrolled;
+      await expect(async () => {
+        const rows = await drawnRows(page);
+        expectInOrder(rows);
+        expect(rows.find(isAtPoint).index).toBeGreaterThan(20);
+      }).toPass({ timeout: 15_000 });
+    }
+
+    const { index } = (await drawnRows(page)).find(isAtPoint);
+    await page.locator(`[data-index="${index}"]`).getByRole('button').click();
+    await expect(page).toHaveURL(new RegExp(items[index].id));
+  });
+}
