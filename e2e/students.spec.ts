@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
 import {
@@ -141,4 +141,41 @@ test('a student’s page has every year, takes a pin, and keeps both of two edit
     guardianPhone: '202-555-0177',
     lat: 45.5,
   });
+});
+
+test('Back during a save that then fails keeps the form and its text', async ({
+  page,
+  district,
+}) => {
+  const { id } = await district.addStudent();
+  await signIn(page, district.coordinator);
+  await page.goto(`/students/${id}/edit`);
+  await input(page, 'Safety note').fill('Dog in the yard');
+  const held = new Promise<Route>((hold) =>
+    page.route(`**/api/students/${id}`, (route, request) =>
+      request.method() === 'GET' ? route.fallback() : hold(route),
+    ),
+  );
+  await button(page, /^Save/).click();
+  const save = await held;
+  await button(page, 'Back').click();
+  await save.fulfill({ status: 500, json: { error: { code: 'internal', message: 'Try again.' } } });
+  await expect(page.getByRole('alert')).toContainText('Try again.');
+  await expect(input(page, 'Safety note')).toHaveValue('Dog in the yard');
+});
+
+test('a key that is held down presses a control once', async ({ page, district }) => {
+  await signIn(page, district.coordinator);
+  await page.goto('/students/new');
+  await button(page, 'Add contact').click();
+  const toggle = page.getByRole('switch', { name: 'Do not contact' });
+  await toggle.focus();
+  for (const [key, checked] of [
+    ['Enter', true],
+    ['Space', false],
+  ] as const) {
+    for (let repeat = 0; repeat < 4; repeat++) await page.keyboard.down(key);
+    await page.keyboard.up(key);
+    await expect(toggle).toBeChecked({ checked });
+  }
 });

@@ -1,5 +1,6 @@
 import { check, Refusal, type FieldErrors } from '@porchlight/domain';
 import type Joi from 'joi';
+import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { NOTICEABLE_MS, useSingleFlight } from './useSingleFlight';
 
@@ -37,13 +38,18 @@ export function useSchemaForm<Values extends object, Valid>(
     }
   }
 
+  const afterSave = useRef<() => void>(undefined);
+  const leaveIfAsked = () => afterSave.current?.();
+
   async function checkAndSave() {
+    afterSave.current = undefined;
     form.clearErrors();
     const checked = check(schema, form.getValues());
     // The wait lets the old errors clear, so that a repeated one is scrolled to and read out again.
     if (checked.fields) return Promise.resolve(checked.fields).then(showErrors);
     try {
       await onValid(checked.value);
+      leaveIfAsked();
     } catch (error) {
       showErrors((error instanceof Refusal && error.fields) || { root: messageOf(error) });
     }
@@ -64,6 +70,8 @@ export function useSchemaForm<Values extends object, Valid>(
     dirty: isDirty,
     busy: saving.busy,
     isSaving: saving.isUnderWay,
+    /** Only if the save that is under way succeeds. The last call wins. */
+    leaveOnceSaved: (leave: () => void) => void (afterSave.current = leave),
     set,
     field,
     errorAt,

@@ -3,7 +3,7 @@
 // their defaults.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
-import type { CSSProperties, HTMLAttributes } from 'react';
+import type { CSSProperties, HTMLAttributes, KeyboardEvent } from 'react';
 import type { TextProps } from 'react-native';
 import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
@@ -22,12 +22,18 @@ export function TapBox({ className, onPress, ...props }: TapBoxProps) {
   );
 }
 
+/** Or a key held down on Skip would skip stop after stop. */
+function ignoreHeldEnter(event: KeyboardEvent) {
+  if (event.repeat && event.key === 'Enter') event.preventDefault();
+}
+
 export function PlainButton({ className, onPress, ...props }: PlainButtonProps) {
   return (
     <button
       type="button"
       // Without it Safari gives a clicked button no focus, and a sheet has nowhere to hand it back.
       tabIndex={0}
+      onKeyDownCapture={ignoreHeldEnter}
       onClick={(event) => {
         // As on a phone, only the innermost control is pressed.
         event.stopPropagation();

@@ -2,13 +2,23 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { DiscardDialog } from './Dialog';
 
-/** On a form's page: asks before Back throws typed text away. Saving leaves without a question. */
-export function LeaveGuard({ form }: { form: { dirty: boolean; isSaving?: () => boolean } }) {
+interface GuardedForm {
+  dirty: boolean;
+  isSaving?: () => boolean;
+  leaveOnceSaved?: (leave: () => void) => void;
+}
+
+/**
+ * On a form's page: asks before Back throws typed text away. During a save it waits instead, and
+ * stays if that fails.
+ */
+export function LeaveGuard({ form }: { form: GuardedForm }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(form.dirty, ({ data: { action } }) =>
-    form.isSaving?.() ? navigation.dispatch(action) : setLeaving(action),
-  );
+  usePreventRemove(form.dirty, ({ data: { action } }) => {
+    if (form.isSaving?.()) form.leaveOnceSaved?.(() => navigation.dispatch(action));
+    else setLeaving(action);
+  });
   if (!leaving) return null;
   return (
     <DiscardDialog
