@@ -16,7 +16,7 @@ import type { ReportQueries } from './store';
 const LINES_AT_ONCE = 128;
 const ID_LENGTH = 36;
 // The database reads the next pieces while this one is written.
-const READING_AHEAD = { concurrency: 3, highWaterMark: 6 };
+const READING_AHEAD = { concurrency: 2 };
 
 interface ExportKind<Line> {
   unit: 'assignment' | 'attempt';

@@ -34,15 +34,9 @@ const SHARED_ID: Partial<Record<RecordUnit, RawBuilder<unknown>>> = {
   door: sql`coalesce(attempts."doorId", attempts.id)`,
 };
 
-/** The column as the domain's `Instant`. */
-const instant = (...column: [table: string, name: string]) => sql`
-  to_char(${sql.id(...column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    as ${sql.id(column[1])}`;
-
 const CASE_COLUMNS = sql`
   assignments.id as "assignmentId", "studentId", "studentNumber", "firstName", "lastName", type,
-  "academicYear", status, assignments.grade, assignments.school,
-  ${instant('assignments', 'firstContactAt')}`;
+  "academicYear", status, assignments.grade, assignments.school, "firstContactAt"`;
 
 export function recordQueries(db: Sql, scope: Scope): RecordQueries {
   const joinStudents = sql`
@@ -58,14 +52,6 @@ export function recordQueries(db: Sql, scope: Scope): RecordQueries {
       ? sql`select ${sharedId}, max(${position}), array_agg(${id}) ${source} group by 1`
       : sql`select ${id}, ${position}, array[${id}] ${source}`;
     return sql`(${keys}) keys (id, position, "lineIds")`;
-  }
-
-  // An export waits on the driver, which reads one JSON value far faster than thousands of cells.
-  async function readLines<Line>(lines: RawBuilder<unknown>): Promise<Line[]> {
-    const query = sql<{
-      lines: Line[] | null;
-    }>`select json_agg(line) as lines from (${lines}) line`;
-    return (await query.execute(db)).rows[0]?.lines ?? [];
   }
 
   return {
@@ -91,23 +77,22 @@ export function recordQueries(db: Sql, scope: Scope): RecordQueries {
       return rows[0]?.ids ?? '';
     },
 
-    assignmentLines(ids) {
-      return readLines(sql`
-        select wanted.id, ${CASE_COLUMNS}, "dueDate", "referralReason", "closeNote",
-          "attemptCount", "followUpDate", users.name as "advocateName",
-          ${instant('assignments', 'createdAt')}, ${instant('assignments', 'lastAttemptAt')}
+    async assignmentLines(ids) {
+      const { rows } = await sql<AssignmentLine>`
+        select wanted.id, ${CASE_COLUMNS}, "dueDate", assignments."createdAt", "referralReason",
+          "closeNote", "attemptCount", "lastAttemptAt", "followUpDate", users.name as "advocateName"
         from unnest(${ids}::uuid[]) with ordinality wanted (id, place)
         join assignments on assignments.id = wanted.id and ${scopedCondition('assignments', scope)}
         join users on users.id = "advocateId" and ${scopedCondition('users', scope)}
         ${joinStudents}
         order by place
-      `);
+      `.execute(db);
+      return rows;
     },
 
-    attemptLines(ids) {
-      return readLines(sql`
-        select wanted.id, ${CASE_COLUMNS}, "clockSuspect", "createdByName",
-          ${instant('attempts', 'at')}, ${instant('attempts', 'receivedAt')},
+    async attemptLines(ids) {
+      const { rows } = await sql<AttemptLine>`
+        select wanted.id, ${CASE_COLUMNS}, at, "receivedAt", "clockSuspect", "createdByName",
           "byPhone", "doorId", "contactMade", "personContacted", "absenceReason", result, notes,
           "followUp", attempts."followUpDate", jsonb_array_length(revisions) as corrections
         from unnest(${ids}::uuid[]) with ordinality wanted (id, place)
@@ -116,7 +101,8 @@ export function recordQueries(db: Sql, scope: Scope): RecordQueries {
           on assignments.id = "assignmentId" and ${scopedCondition('assignments', scope)}
         ${joinStudents}
         order by place
-      `);
+      `.execute(db);
+      return rows;
     },
   };
 }
