@@ -9,17 +9,18 @@ import { startTransition, useCallback, useEffect, useState, type RefObject } fro
 import type { VirtualListProps } from './virtualList.types';
 
 const USUAL_ROW_HEIGHT = 100;
-/** Drawing two rows costs little more than drawing one. */
-const ROWS_AT_A_TIME = 2;
+/** A few short rows cost little more to draw than one, so this height of them goes together. */
+const BATCH_HEIGHT = 170;
 /** For the frames that a fast scroll gains on the drawing. */
 const ROWS_IN_RESERVE = 4;
 
-function rowsAround(range: Range): number[] {
+function rowsAround(range: Range, rowHeight: number): number[] {
   // At the top, where a keystroke redraws them all, the fewer the better.
   if (range.startIndex === 0) return defaultRangeExtractor(range);
+  const batch = Math.max(1, Math.floor(BATCH_HEIGHT / rowHeight));
   return defaultRangeExtractor({
     ...range,
-    startIndex: range.startIndex - (range.startIndex % ROWS_AT_A_TIME),
+    startIndex: range.startIndex - (range.startIndex % batch),
     overscan: range.overscan + ROWS_IN_RESERVE,
   });
 }
@@ -41,7 +42,7 @@ export function useRowWindow<Item>(
     ),
     estimateSize: () => rowHeight,
     overscan: Math.ceil(drawDistance / USUAL_ROW_HEIGHT),
-    rangeExtractor: rowsAround,
+    rangeExtractor: useCallback((range: Range) => rowsAround(range, rowHeight), [rowHeight]),
     scrollMargin: headerHeight,
     // React then prepares new rows between two frames, and the frame only has to lay them out.
     observeElementOffset: (list, onScroll) =>
