@@ -1,4 +1,5 @@
 import { button, expect, input, openTab, signIn, test } from './fixtures';
+import { editNewStudent } from './studentForm';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -45,9 +46,7 @@ test('each tap on Save scrolls to the error, even when it is the same one', asyn
   page,
   district,
 }) => {
-  const { id } = await district.addStudent();
-  await signIn(page, district.coordinator);
-  await page.goto(`/students/${id}/edit`);
+  await editNewStudent(page, district);
   const firstName = input(page, 'First name');
   await firstName.clear();
   for (let tap = 0; tap < 2; tap++) {

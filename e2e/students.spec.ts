@@ -12,6 +12,7 @@ import {
   signIn,
   test,
 } from './fixtures';
+import { editNewStudent } from './studentForm';
 
 const card = (page: Page, name: string) =>
   page.getByRole('button', { name: new RegExp(`^${name}`) });
@@ -147,9 +148,7 @@ test('Back during a save that then fails keeps the form and its text', async ({
   page,
   district,
 }) => {
-  const { id } = await district.addStudent();
-  await signIn(page, district.coordinator);
-  await page.goto(`/students/${id}/edit`);
+  const { id } = await editNewStudent(page, district);
   await input(page, 'Safety note').fill('Dog in the yard');
   const held = new Promise<Route>((hold) =>
     page.route(`**/api/students/${id}`, (route, request) =>

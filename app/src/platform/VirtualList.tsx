@@ -5,12 +5,20 @@ import type { VirtualListProps } from './virtualList.types';
 // Otherwise the list holds on to a row, and hides what a new filter puts above it.
 const START_AT_TOP = { disabled: true };
 
-export function VirtualList<Item>({ topFor, refills, ...props }: VirtualListProps<Item>) {
+const placeOf = (_: unknown, index: number) => String(index);
+
+export function VirtualList<Item>({
+  topFor,
+  refills,
+  keyExtractor,
+  ...props
+}: VirtualListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [topFor]);
   return (
     <FlashList
       ref={list}
+      keyExtractor={refills ? placeOf : keyExtractor}
       maintainVisibleContentPosition={START_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}

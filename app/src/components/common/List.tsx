@@ -21,13 +21,12 @@ const SPACED = {
 };
 
 const idOf = (item: { id: string }) => item.id;
-const placeOf = (_: unknown, index: number) => String(index);
 
 export function List<Item extends { id: string }>({ onRefresh, flush, ...props }: ListProps<Item>) {
   const refresh = useSingleFlight(() => onRefresh?.());
   return (
     <VirtualList<Item>
-      keyExtractor={props.refills ? placeOf : idOf}
+      keyExtractor={idOf}
       {...(!flush && SPACED)}
       {...(onRefresh && {
         refreshing: refresh.busy,
