@@ -10,11 +10,10 @@ import { PHONE, TABLET } from './viewports';
 
 const COUNT = 200;
 
-const rowsOf = (page: Page) => page.locator('[data-index]');
-
+// Not a locator, which finds rows and measures them in two steps. Rows come and go between those.
 const drawnRows = (page: Page) =>
-  rowsOf(page).evaluateAll((rows) =>
-    rows.map((row) => {
+  page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[data-index]')].map((row) => {
       const { top, bottom } = row.getBoundingClientRect();
       return { index: Number(row.dataset.index), text: row.textContent, top, bottom };
     }),
