@@ -15,6 +15,6 @@ export function browsingQueries(tables: Tables): BrowsingQueries {
         .slice(0, limit)
         .map(({ id }) => id);
     },
-    counts: async (filters, today) => (await matching(filters, today)).counts,
+    survey: matching,
   };
 }

@@ -44,19 +44,19 @@ export async function listAssignments(
   const today = dateIn(district.timeZone, context.now());
   const filters = withListedSchool(district, typed);
   const window = { sort, descending, after: CURSOR_READERS[sort](cursor), limit: limit + 1 };
+  const surveying = db.queries.browsing.survey(filters, today);
 
   async function readPage() {
-    const ids = await db.queries.browsing.ids(filters, today, window);
+    // Over all years, the quickest way to a page depends on the length of the list.
+    const survey = filters.year ? undefined : await surveying;
+    const ids = await db.queries.browsing.ids(filters, today, { ...window, survey });
     const found = byId(await findAssignments(db, { id: { in: ids } }));
     // One may have been deleted between the two reads, so it is the ids that say if more follow.
     const items = ids.flatMap((id) => found.get(id) ?? []).slice(0, limit);
     const last = ids.length > limit && items.at(-1);
     return { items, nextCursor: last ? encodeCursor(listPosition(last, sort)) : null };
   }
-  const [page, counts] = await Promise.all([
-    readPage(),
-    db.queries.browsing.counts({ ...filters, status: undefined }, today),
-  ]);
+  const [page, { counts }] = await Promise.all([readPage(), surveying]);
   return { ...page, counts };
 }
 

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   filterAssignments,
+  listPosition,
   newAssignment,
   SORT_LABELS,
   sortAssignments,
@@ -22,6 +23,7 @@ import { write } from '../writing/write';
 const NAMES = ['Ana', 'ana', 'Ángel', 'de la Cruz', 'O’Neil', 'Nguyễn', 'Zoë', '李', 'Smith-Ana'];
 // None is within a day of today, so midnight cannot pass between the two answers.
 const DATES = [-800, -400, -30, -3, 3, 30].map((days) => addDays(today(), days));
+const SORTS = Object.keys(SORT_LABELS).map((sort, seed) => ({ sort, seed }));
 
 const name = fc.constantFrom(...NAMES);
 const date = fc.constantFrom(...DATES);
@@ -101,29 +103,45 @@ onBothStores('the store’s lists', (server) => {
       .chain((chosen) => fc.record(Object.fromEntries(chosen)));
   }
 
-  test.each(Object.keys(SORT_LABELS).map((sort, seed) => ({ sort, seed })))(
-    'by $sort, page after page, equal the domain’s',
-    ({ sort, seed }) =>
-      fc.assert(
-        fc.asyncProperty(
-          someFilters(),
-          fc.boolean(),
-          fc.integer({ min: 15, max: 40 }),
-          async (filters, descending, limit) => {
-            const { items, counts } = filterAssignments(
-              sortAssignments(assignments, { sort, descending }),
-              filters,
-              today(),
-            );
-            expect(await readAll({ ...filters, sort, descending, limit })).toEqual({
-              ids: items.map(({ id }) => id),
-              counts,
-            });
-          },
-        ),
-        { seed, numRuns: 20 },
+  const listed = (filters, order) =>
+    filterAssignments(sortAssignments(assignments, order), filters, today());
+
+  test.each(SORTS)('by $sort, page after page, equal the domain’s', ({ sort, seed }) =>
+    fc.assert(
+      fc.asyncProperty(
+        someFilters(),
+        fc.boolean(),
+        fc.integer({ min: 15, max: 40 }),
+        async (filters, descending, limit) => {
+          const { items, counts } = listed(filters, { sort, descending });
+          expect(await readAll({ ...filters, sort, descending, limit })).toEqual({
+            ids: items.map(({ id }) => id),
+            counts,
+          });
+        },
       ),
+      { seed, numRuns: 20 },
+    ),
   );
+
+  test.each(SORTS)('by $sort, read as a long list is, equal the domain’s', ({ sort, seed }) => {
+    const { browsing } = server.context.store.scoped({ districtId: district.id }).queries;
+    const counts = Object.fromEntries(Object.keys(STATUS_LABELS).map((one) => [one, 1e6]));
+    const samePage = async (filters, descending, start, limit) => {
+      const { items } = listed(filters, { sort, descending });
+      const skipped = start % (items.length + 1);
+      const after = items[skipped - 1] && listPosition(items[skipped - 1], sort);
+      const window = { sort, descending, after, limit, survey: { counts } };
+      expect(await browsing.ids(filters, today(), window)).toEqual(
+        items.slice(skipped, skipped + limit).map(({ id }) => id),
+      );
+    };
+    const limit = fc.integer({ min: 1, max: 40 });
+    return fc.assert(fc.asyncProperty(someFilters(), fc.boolean(), fc.nat(), limit, samePage), {
+      seed,
+      numRuns: 60,
+    });
+  });
 
   test('the summary equals the domain’s', async () => {
     expect(await ok(district.coordinator.get('/assignments/summary'))).toEqual(

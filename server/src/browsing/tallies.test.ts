@@ -57,7 +57,8 @@ test('an upgrade counts the work that is already there', async () => {
   await runSql(
     server.databaseUrl,
     `drop table tallies; drop function tally, retally cascade;
-     delete from kysely_migration where name = '009-tallies'`,
+     drop index "assignments by school", "assignments by grade", "assignments by last attempt";
+     delete from kysely_migration where name >= '009'`,
   );
 
   await (await openPostgresStore(server.databaseUrl)).close();

@@ -1,35 +1,41 @@
 // Reads `tallies`, which a trigger on `assignments` keeps.
-import { NO_COUNTS, searchWords, TYPE_LABELS } from '@porchlight/domain';
+import { NO_COUNTS, TYPE_LABELS } from '@porchlight/domain';
 import type { AssignmentFilters, StatusCounts } from '@porchlight/domain';
 import { sql } from 'kysely';
 import type { Sql } from '../store/postgresTable';
-import { EVERY_DISTRICT, type Scope } from '../store/types';
+import { searchTests } from './conditions';
 
-export const searchTests = (table: 'assignments' | 'tallies', q?: string) =>
-  searchWords(q).map((word) => sql`${sql.id(table, 'searchText')} like ${`%${word}%`}`);
+/** What counting a list finds out about it. */
+export interface Survey {
+  /** Under every filter but `status`. */
+  counts: StatusCounts;
+  /** When a search fits few students, the list holds nobody else's work. */
+  studentIds?: string[] | null;
+}
 
-/** A tally covers every advocate's work, so it is only for those who see a whole district. */
-export function talliesFor(db: Sql, scope: Scope) {
-  if (scope === EVERY_DISTRICT || scope.advocateId) return undefined;
-  const inDistrict = sql`"districtId" = ${scope.districtId}`;
-  const matching = (q?: string) =>
-    sql`from tallies where ${sql.join([inDistrict, ...searchTests('tallies', q)], sql` and `)}`;
+const STATUSES = Object.keys(NO_COUNTS);
+const FEW_STUDENTS = 2000;
 
-  return {
-    async studentIds(q: string, limit: number): Promise<string[]> {
-      const query = sql<{ id: string }>`select "studentId" as id ${matching(q)} limit ${limit}`;
-      return (await query.execute(db)).rows.map(({ id }) => id);
-    },
-
-    /** Undefined when a filter asks for more than a tally knows. */
-    async counts({ q, type, ...others }: AssignmentFilters): Promise<StatusCounts | undefined> {
-      if (Object.values(others).some((value) => value !== undefined && value !== false)) return;
-      const types = type ? [type] : Object.keys(TYPE_LABELS);
-      const sums = Object.keys(NO_COUNTS).map((status) => {
-        const columns = types.map((one) => sql.id(`${one} ${status}`));
-        return sql`coalesce(sum(${sql.join(columns, sql` + `)}), 0) as ${sql.id(status)}`;
-      });
-      return (await sql<StatusCounts>`select ${sql.join(sums)} ${matching(q)}`.execute(db)).rows[0];
-    },
-  };
+/** Over all years and every advocate. */
+export async function surveyTallies(
+  db: Sql,
+  districtId: string,
+  { q, type, status }: Pick<AssignmentFilters, 'q' | 'type' | 'status'>,
+): Promise<Survey> {
+  const types = type ? [type] : Object.keys(TYPE_LABELS);
+  const total = (statuses: string[]) =>
+    sql.join(
+      types.flatMap((one) => statuses.map((other) => sql.id(`${one} ${other}`))),
+      sql` + `,
+    );
+  const listed = sql`filter (where ${total(status ? [status] : STATUSES)} > 0)`;
+  const fewIds = sql`case when count(*) ${listed} <= ${FEW_STUDENTS}
+    then coalesce(array_agg("studentId") ${listed}, '{}') end`;
+  const counts = STATUSES.map((one) => sql`${sql.lit(one)}, coalesce(sum(${total([one])}), 0)`);
+  const tests = [sql`"districtId" = ${districtId}`, ...searchTests('tallies', q)];
+  const { rows } = await sql<Survey>`
+    select json_build_object(${sql.join(counts)}) counts, ${q ? fewIds : sql`null`} "studentIds"
+    from tallies where ${sql.join(tests, sql` and `)}
+  `.execute(db);
+  return rows[0] as Survey;
 }

@@ -8,10 +8,22 @@ import { roster } from './migrations/006-roster';
 import { review } from './migrations/007-review';
 import { reports } from './migrations/008-reports';
 import { tallies } from './migrations/009-tallies';
+import { sorting } from './migrations/010-sorting';
 import type { Sql } from './postgresTable';
 
 // In order. A released script is never edited: add another at the end.
-const SCRIPTS = { districts, accounts, casework, browsing, geo, roster, review, reports, tallies };
+const SCRIPTS = {
+  districts,
+  accounts,
+  casework,
+  browsing,
+  geo,
+  roster,
+  review,
+  reports,
+  tallies,
+  sorting,
+};
 
 const migrations = Object.fromEntries(
   Object.entries(SCRIPTS).map(([name, script], index): [string, Migration] => [

@@ -1,7 +1,7 @@
 // Figures, the records behind them and exports all start from `selected`, so they cannot disagree.
 import { countsAttempts, withoutUndefined, type Span } from '@porchlight/domain';
 import { sql } from 'kysely';
-import { assignmentFilterCondition } from '../../browsing/store';
+import { assignmentFilterCondition } from '../../browsing/conditions';
 import { scopedCondition } from '../../store/postgresTable';
 import type { Scope } from '../../store/types';
 import type { Selection } from '../selection';
