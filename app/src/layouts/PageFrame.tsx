@@ -33,7 +33,7 @@ export function PageFrame({
   return (
     <Box
       role="main"
-      className="flex-1 bg-page"
+      className="layout-root flex-1 bg-page"
       style={{
         paddingTop: top,
         paddingRight: right,

@@ -61,43 +61,45 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   }, [topFor, virtualizer]);
 
   return (
-    <div
-      ref={scroller}
-      tabIndex={props.tabIndex}
-      className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden will-change-scroll contain-strict [overflow-anchor:none]"
-    >
-      <div className="plain-box" style={props.contentContainerStyle}>
-        {header && (
-          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-            {header}
-          </View>
-        )}
-        <div
-          ref={body}
-          className="plain-box"
-          style={{
-            minHeight: virtualizer.getTotalSize(),
-            paddingTop: spaceAbove,
-            // Or each row that passes under the mouse is drawn again as hovered.
-            pointerEvents: virtualizer.isScrolling ? 'none' : undefined,
-          }}
-        >
-          {slots.map(
-            ({ key, index }) =>
-              data[index] && (
-                <SteadyRow
-                  key={refills ? key : keyExtractor(data[index], index)}
-                  item={data[index]}
-                  index={index}
-                  renderItem={props.renderItem}
-                  Separator={index < count - 1 ? props.ItemSeparatorComponent : null}
-                  measure={virtualizer.measureElement}
-                />
-              ),
+    <div className="relative flex-1">
+      <div
+        ref={scroller}
+        tabIndex={props.tabIndex}
+        className="layout-root overflow-y-auto overflow-x-hidden will-change-scroll [overflow-anchor:none]"
+      >
+        <div style={props.contentContainerStyle}>
+          {header && (
+            <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+              {header}
+            </View>
           )}
+          <div
+            ref={body}
+            className="plain-box"
+            style={{
+              minHeight: virtualizer.getTotalSize(),
+              paddingTop: spaceAbove,
+              // Or each row that passes under the mouse is drawn again as hovered.
+              pointerEvents: virtualizer.isScrolling ? 'none' : undefined,
+            }}
+          >
+            {slots.map(
+              ({ key, index }) =>
+                data[index] && (
+                  <SteadyRow
+                    key={refills ? key : keyExtractor(data[index], index)}
+                    item={data[index]}
+                    index={index}
+                    renderItem={props.renderItem}
+                    Separator={index < count - 1 ? props.ItemSeparatorComponent : null}
+                    measure={virtualizer.measureElement}
+                  />
+                ),
+            )}
+          </div>
+          {count === 0 && props.ListEmptyComponent}
+          {props.ListFooterComponent}
         </div>
-        {count === 0 && props.ListEmptyComponent}
-        {props.ListFooterComponent}
       </div>
     </div>
   );

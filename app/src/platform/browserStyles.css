@@ -40,6 +40,13 @@ option {
   color: var(--muted);
 }
 
+/* Fills its parent. A change inside it is laid out from here, which a flex item would not allow. */
+.layout-root {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+
 /* React Native's defaults, for plain.web.tsx. `:where` lets any class override them. */
 :where(.plain-box) {
   display: flex;
@@ -61,6 +68,11 @@ option {
 
 :where(button.plain-box) {
   touch-action: manipulation;
+}
+
+/* A button has the focus once it is pressed. Its release then needs no layout or paint. */
+:where(button.plain-box:focus) {
+  will-change: opacity;
 }
 
 /* Or it would still dim when pressed. */

@@ -1,28 +1,18 @@
 // Which rows of a long list a browser draws.
-import {
-  defaultRangeExtractor,
-  observeElementOffset,
-  useVirtualizer,
-} from '@tanstack/react-virtual';
-import type { Range } from '@tanstack/react-virtual';
+import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
 import { startTransition, useCallback, useEffect, useState, type RefObject } from 'react';
+import { observeInBatches, rowsInBatch, scrollFromHere } from './scrollBatches';
 import type { VirtualListProps } from './virtualList.types';
 
 const USUAL_ROW_HEIGHT = 100;
-/** A few short rows cost little more to draw than one, so this height of them goes together. */
-const BATCH_HEIGHT = 170;
 /** For the frames that a fast scroll gains on the drawing. */
-const ROWS_IN_RESERVE = 4;
+const ROWS_IN_RESERVE = 3;
 
 function rowsAround(range: Range, rowHeight: number): number[] {
   // At the top, where a keystroke redraws them all, the fewer the better.
   if (range.startIndex === 0) return defaultRangeExtractor(range);
-  const batch = Math.max(1, Math.floor(BATCH_HEIGHT / rowHeight));
-  return defaultRangeExtractor({
-    ...range,
-    startIndex: range.startIndex - (range.startIndex % batch),
-    overscan: range.overscan + ROWS_IN_RESERVE,
-  });
+  const overscan = range.overscan + rowsInBatch(rowHeight) + ROWS_IN_RESERVE;
+  return defaultRangeExtractor({ ...range, overscan });
 }
 
 export function useRowWindow<Item>(
@@ -44,9 +34,8 @@ export function useRowWindow<Item>(
     overscan: Math.ceil(drawDistance / USUAL_ROW_HEIGHT),
     rangeExtractor: useCallback((range: Range) => rowsAround(range, rowHeight), [rowHeight]),
     scrollMargin: headerHeight,
-    // React then prepares new rows between two frames, and the frame only has to lay them out.
-    observeElementOffset: (list, onScroll) =>
-      observeElementOffset(list, (...scroll) => startTransition(() => onScroll(...scroll))),
+    observeElementOffset: observeInBatches,
+    scrollToFn: scrollFromHere,
     useFlushSync: false,
     useScrollendEvent: true,
   });

@@ -16,7 +16,7 @@ const END = 'end';
 const NO_LEG: Leg = { meters: 0, seconds: 0, approximate: false, polyline: null };
 
 const placeKey = ({ lat, lng }: Point) => `${lat},${lng}`;
-const hopKey = (fromKey: string, to: Point) => `${fromKey}>${placeKey(to)}`;
+const hopKey = (fromKey: string, toKey: string) => `${fromKey}>${toKey}`;
 
 /** The hop that leads to each waypoint, by the waypoint's id. */
 function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop> {
@@ -28,9 +28,10 @@ function hopsAlong(start: Point | null, waypoints: Waypoint[]): Map<string, Hop>
     if (waypoint.withdrawn) fromKey = waypoint.id;
     const to = pointOf(waypoint);
     if (!to) continue;
-    if (fromKey) hops.set(waypoint.id, { key: hopKey(fromKey, to), from: from ?? to, to });
+    const toKey = placeKey(to);
+    if (fromKey) hops.set(waypoint.id, { key: hopKey(fromKey, toKey), from: from ?? to, to });
     from = to;
-    fromKey = placeKey(to);
+    fromKey = toKey;
   }
   return hops;
 }
@@ -75,7 +76,7 @@ export function approximateHops(route: Route): Hop[] {
   const { legs, distances, hops } = storedLegs(route);
   const straight = hops.filter(
     ({ key, from, to }) =>
-      key === hopKey(placeKey(from), to) &&
+      key === hopKey(placeKey(from), placeKey(to)) &&
       (legs.get(key)?.approximate || distances.get(key)?.approximate),
   );
   return [...new Map(straight.map((hop) => [hop.key, hop])).values()];

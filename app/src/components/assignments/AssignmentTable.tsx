@@ -40,7 +40,11 @@ const SortHeader = memo(function SortHeader({
   const isSorted = chosen.sort === sort;
   const direction = chosen.descending ? 'descending' : 'ascending';
   return (
-    <Box role="columnheader" {...(isSorted && { 'aria-sort': direction })} style={size}>
+    <Box
+      role="columnheader"
+      {...(isSorted && { 'aria-sort': direction })}
+      className={size.className}
+    >
       <Touchable
         aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
         onPress={() => change({ sort, descending: (isSorted && !chosen.descending) || undefined })}
@@ -79,7 +83,10 @@ export function AssignmentTable({
     <Box {...(hasRows && { role: 'table', 'aria-label': 'Assignments' })} className="flex-1">
       <Box
         role="row"
-        className={clsx('flex-row items-center border-b border-line pl-3', !hasRows && 'hidden')}
+        className={clsx(
+          'flex-row items-center border-b border-line pl-3',
+          !hasRows && 'web:invisible native:hidden',
+        )}
       >
         {isCoordinator && (
           <TickCell

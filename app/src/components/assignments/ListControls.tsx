@@ -39,6 +39,8 @@ const FiltersButton = memo(function FiltersButton({ settings }: { settings: List
   );
 });
 
+const SteadySearchField = memo(SearchField);
+
 /** Type, year, search and Filters: two rows on a phone, one where there is room. */
 export function ListControls({ listView: { view, settings, search } }: { listView: ListView }) {
   return (
@@ -46,7 +48,7 @@ export function ListControls({ listView: { view, settings, search } }: { listVie
       <TypeAndYear settings={settings} />
       <Box className="shrink grow-[4] basis-64 flex-row items-center gap-2">
         <Box className="flex-1">
-          <SearchField
+          <SteadySearchField
             label="Search assignments"
             placeholder="Student name or ID"
             value={view.q}

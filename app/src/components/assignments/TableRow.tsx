@@ -10,7 +10,8 @@ import { memo } from 'react';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
-import { STUDENT_COLUMN, type CellProps, type Column } from './tableColumns';
+import { TableCell } from './TableCell';
+import { STUDENT_COLUMN, type Column, type RowFacts } from './tableColumns';
 
 interface TickCellProps {
   role: 'cell' | 'columnheader';
@@ -35,7 +36,7 @@ export function TickCell({ role, label, checked, onPress }: TickCellProps) {
   );
 }
 
-interface TableRowProps extends CellProps {
+interface TableRowProps extends RowFacts {
   columns: Column[];
   /** Its detail is open beside the table. */
   isOpen: boolean;
@@ -55,9 +56,9 @@ export const TableRow = memo(function TableRow({
   register,
   onOpen,
   onToggle,
-  ...cell
+  ...row
 }: TableRowProps) {
-  const { assignment, today } = cell;
+  const { assignment, today } = row;
   const { id, student, type, grade, school, status, dueDate } = assignment;
   const name = studentName(student);
   const has = (wanted: Column['sort']) => columns.some(({ sort }) => sort === wanted);
@@ -83,8 +84,10 @@ export const TableRow = memo(function TableRow({
       )}
       <Box
         role="cell"
-        style={STUDENT_COLUMN}
-        className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2"
+        className={clsx(
+          STUDENT_COLUMN.className,
+          'flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2',
+        )}
       >
         <Touchable
           {...register(id)}
@@ -106,10 +109,8 @@ export const TableRow = memo(function TableRow({
         {!has('dueDate') && <Pill label={`Due ${formatDate(dueDate, 'MMM D')}`} />}
         <AssignmentMarks assignment={assignment} today={today} />
       </Box>
-      {columns.map(({ sort, size, render }) => (
-        <Box key={sort} role="cell" style={size} className="py-1 pr-2">
-          {render(cell)}
-        </Box>
+      {columns.map(({ sort, size, contentFor }) => (
+        <TableCell key={sort} size={size} {...contentFor(row)} />
       ))}
     </TapBox>
   );

@@ -13,18 +13,20 @@ interface PillProps {
   icon?: IconName;
 }
 
+const CAPSULE = 'max-w-full shrink-0 self-start rounded-full px-3 py-1 native:overflow-hidden';
+
 export const Pill = memo(function Pill({ label, tone = 'muted', icon }: PillProps) {
+  const capsule = clsx(CAPSULE, TINT_CLASSES[tone]);
+  const words = (
+    <Text variant="badge" color={tone} className={icon ? 'shrink' : capsule}>
+      {label}
+    </Text>
+  );
+  if (!icon) return words;
   return (
-    <Box
-      className={clsx(
-        'max-w-full flex-row items-center gap-1 self-start rounded-full px-3 py-1',
-        TINT_CLASSES[tone],
-      )}
-    >
-      {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text variant="badge" color={tone} className="shrink">
-        {label}
-      </Text>
+    <Box className={clsx(capsule, 'flex-row items-center gap-1')}>
+      <Icon name={icon} size={13} color={tone} />
+      {words}
     </Box>
   );
 });

@@ -8,7 +8,7 @@ import {
   validate,
 } from '@porchlight/domain';
 import type { AssignmentView } from '@porchlight/domain';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { AssignmentsParams } from '../navigation';
 import { useSteady } from '../useSteady';
 import { useToday } from '../useToday';
@@ -85,7 +85,7 @@ export function useListView(
     view: useSteady({ ...linked, q }),
     /** All but the search and the status, so that a keystroke or a chip redraws little else. */
     settings,
-    search: (text: string) => setSearch({ text, under: keyOf(linked) }),
+    search: useCallback((text: string) => setSearch({ text, under: keyOf(chosen) }), [chosen]),
   };
 }
 
