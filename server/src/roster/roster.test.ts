@@ -185,6 +185,19 @@ onBothStores('roster import', (server) => {
     });
   });
 
+  test('a school in another letter case is no second school', async () => {
+    await send('import', [SAM]);
+    const spellings = ['LANTERN', 'Beacon Hill', 'beacon-hill', ''];
+    const entries = spellings.map((school, index) => ({
+      ...SAM,
+      studentNumber: `2${index}`,
+      school,
+    }));
+    await send('import', entries, { defaultSchool: 'lantern' });
+    const { schools } = (await ok(coordinator.get('/sync'))).district;
+    expect(schools).toEqual(['Beacon Hill', 'Lantern']);
+  });
+
   test('settings are remembered for their own district', async () => {
     const settings = {
       corrections: [{ guessed: { grade: 'Gr' }, corrected: { grade: 'Yr', city: '' } }],

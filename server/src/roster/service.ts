@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addressToLocate, changeStudent, newStudent, planRoster, unique } from '@porchlight/domain';
 import type {
+  District,
   Point,
   RosterChunk,
   RosterResult,
@@ -12,18 +13,20 @@ import type { Caller, Context } from '../context';
 import type { Db } from '../store/types';
 import { findStudentsByNumber } from '../students/load';
 import { saveStudents } from '../students/save';
-import { unlistUnusedSchools } from '../students/schools';
+import { schoolSpeller, unlistUnusedSchools } from '../students/schools';
 import { write, type Writing } from '../writing/write';
 
 const MANY_STUDENTS = 100;
 
-async function plan(db: Db, chunk: RosterChunk) {
+async function plan(db: Db, district: Pick<District, 'schools'>, chunk: RosterChunk) {
   const known = await findStudentsByNumber(
     db,
     chunk.students.map(({ studentNumber }) => studentNumber),
   );
   const replaced = await db.replacedDetails.find({ studentId: { in: known.map(({ id }) => id) } });
-  return planRoster(chunk, known, replaced);
+  const spell = schoolSpeller(district);
+  const students = chunk.students.map((entry) => ({ ...entry, school: spell(entry.school) }));
+  return planRoster({ students, defaultSchool: spell(chunk.defaultSchool) }, known, replaced);
 }
 
 function addressToLocateFor(step: RosterStep): string {
@@ -59,7 +62,9 @@ export async function previewRoster(
   caller: Caller,
   chunk: RosterChunk,
 ): Promise<RosterResult[]> {
-  return (await plan(context.store.scoped(caller.scope), chunk)).map(({ result }) => result);
+  return (await plan(context.store.scoped(caller.scope), caller.district, chunk)).map(
+    ({ result }) => result,
+  );
 }
 
 export async function importRoster(
@@ -68,13 +73,13 @@ export async function importRoster(
   chunk: RosterChunk,
 ): Promise<RosterResult[]> {
   // Planned twice: first to learn which addresses to look up before the district is held.
-  const expected = await plan(context.store.scoped(caller.scope), chunk);
+  const expected = await plan(context.store.scoped(caller.scope), caller.district, chunk);
   const addresses = unique(expected.map(addressToLocateFor)).filter(Boolean);
   const located = await context.geo.locate(caller.district.id, addresses);
   const pins = new Map(addresses.map((address, index) => [address, located[index]]));
 
   const { steps, routeIds } = await write(context, caller, async (writing) => {
-    const steps = await plan(writing.visible, chunk);
+    const steps = await plan(writing.visible, writing.district, chunk);
     const students = steps.flatMap((step) =>
       takeStep(writing, step, pins.get(addressToLocateFor(step)) ?? null),
     );

@@ -1,14 +1,22 @@
-import { foldText, unique, type District } from '@porchlight/domain';
+import { foldText, remembering, unique, type District } from '@porchlight/domain';
 import type { AnyWriting } from '../writing/write';
 
-/** Gives a school the district's spelling, so that "lantern elementary" is no second school. */
+/** Keeps to a school's first spelling, so that "lantern elementary" is no second school. */
+export function schoolSpeller({ schools }: Pick<District, 'schools'>) {
+  const known = [...schools];
+  return remembering((school: string) => {
+    if (!school || known.includes(school)) return school;
+    const first = known.find((one) => foldText(one) === foldText(school));
+    if (!first) known.push(school);
+    return first ?? school;
+  });
+}
+
 export function withListedSchool<Typed extends { school?: string }>(
-  { schools }: Pick<District, 'schools'>,
+  district: Pick<District, 'schools'>,
   typed: Typed,
 ): Typed {
-  const { school } = typed;
-  if (!school || schools.includes(school)) return typed;
-  return { ...typed, school: schools.find((one) => foldText(one) === foldText(school)) ?? school };
+  return typed.school ? { ...typed, school: schoolSpeller(district)(typed.school) } : typed;
 }
 
 /** Takes these schools off the district's pickers, unless a student or an assignment still has one. */
