@@ -107,10 +107,14 @@ test('stops are reordered by dragging, and without it', async ({ page, district 
   const topOf = async (name) => (await stopCard(page, name).boundingBox()).y;
   const handle = stopCard(page, 'Ana').getByTestId('drag-handle');
   const target = await stopCard(page, 'Cy').getByTestId('drag-handle').boundingBox();
-  await handle.hover();
-  await page.mouse.down();
-  // A row grows a little once it has been picked up.
-  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(target.width);
+  // A row grows a little once picked up. The grid ignores a press until it has measured its rows.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    const width = async () => (await handle.boundingBox()).width;
+    await expect.poll(width, { timeout: 3000 }).toBeGreaterThan(target.width);
+  }).toPass({ timeout: 15_000 });
   await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 12 });
   await expect.poll(() => topOf('Cy')).toBeLessThan(target.y - 50);
   await page.mouse.up();
