@@ -69,9 +69,11 @@ export function useSchemaForm<Values extends object, Valid>(
     failure: errors.root?.message,
     dirty: isDirty,
     busy: saving.busy,
-    isSaving: saving.isUnderWay,
-    /** Only if the save that is under way succeeds. The last call wins. */
-    leaveOnceSaved: (leave: () => void) => void (afterSave.current = leave),
+    /** False when no save is under way. Otherwise it leaves if that succeeds; the last call wins. */
+    leaveOnceSaved(leave: () => void) {
+      afterSave.current = leave;
+      return saving.isUnderWay();
+    },
     set,
     field,
     errorAt,

@@ -53,10 +53,9 @@ export function textMatcher(q?: string) {
   return (searchText: string) => words.every((word) => searchText.includes(word));
 }
 
-/** A test for the filters. It takes the student's search text, which callers keep ready. */
-export function assignmentMatcher(filters: AssignmentFilters, today: PlainDate) {
-  const hasWords = textMatcher(filters.q);
-  return (assignment: Assignment, searchText: string): boolean =>
+/** A test for every filter but the search, which is `textMatcher`'s. */
+export function assignmentMatcher(filters: Omit<AssignmentFilters, 'q'>, today: PlainDate) {
+  return (assignment: Assignment): boolean =>
     allows(filters.year, assignment.academicYear) &&
     allows(filters.type, assignment.type) &&
     allows(filters.status, assignment.status) &&
@@ -67,6 +66,5 @@ export function assignmentMatcher(filters: AssignmentFilters, today: PlainDate) 
     (!filters.dueFrom || assignment.dueDate >= filters.dueFrom) &&
     (!filters.dueTo || assignment.dueDate <= filters.dueTo) &&
     (!filters.overdue || isOverdue(assignment, today)) &&
-    (!filters.followUpDue || isFollowUpDue(assignment, today)) &&
-    hasWords(searchText);
+    (!filters.followUpDue || isFollowUpDue(assignment, today));
 }

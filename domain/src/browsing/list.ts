@@ -39,14 +39,11 @@ export function searchAmong(
   filters: Omit<AssignmentFilters, 'q' | 'status'>,
   today: PlainDate,
 ) {
-  const matches = assignmentMatcher(filters, today);
-  const entries = assignments
-    .filter((assignment) => matches(assignment, ''))
-    .map((assignment) => ({
-      assignment,
-      status: assignment.status,
-      text: searchTextOf(assignment),
-    }));
+  const entries = assignments.filter(assignmentMatcher(filters, today)).map((assignment) => ({
+    assignment,
+    status: assignment.status,
+    text: searchTextOf(assignment),
+  }));
 
   return (q?: string, wanted?: AssignmentStatus): Omit<AssignmentPage, 'nextCursor'> => {
     const hasWords = textMatcher(q);
@@ -59,15 +56,6 @@ export function searchAmong(
     }
     return { counts, items };
   };
-}
-
-/** The assignments that pass the filters, in the order given, and their counts. */
-export function filterAssignments(
-  assignments: AssignmentDetail[],
-  { q, status, ...others }: AssignmentFilters,
-  today: PlainDate,
-) {
-  return searchAmong(assignments, others, today)(q, status);
 }
 
 /** How many records a list holds in all, given its counts. */

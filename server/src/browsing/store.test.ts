@@ -2,9 +2,9 @@
 // records, the two must agree on every row and its place.
 import { randomUUID } from 'node:crypto';
 import {
-  filterAssignments,
   listPosition,
   newAssignment,
+  searchAmong,
   SORT_LABELS,
   sortAssignments,
   STATUS_LABELS,
@@ -103,8 +103,8 @@ onBothStores('the store’s lists', (server) => {
       .chain((chosen) => fc.record(Object.fromEntries(chosen)));
   }
 
-  const listed = (filters, order) =>
-    filterAssignments(sortAssignments(assignments, order), filters, today());
+  const listed = ({ q, status, ...others }, order) =>
+    searchAmong(sortAssignments(assignments, order), others, today())(q, status);
 
   test.each(SORTS)('by $sort, page after page, equal the domain’s', ({ sort, seed }) =>
     fc.assert(

@@ -4,8 +4,7 @@ import { DiscardDialog } from './Dialog';
 
 interface GuardedForm {
   dirty: boolean;
-  isSaving?: () => boolean;
-  leaveOnceSaved?: (leave: () => void) => void;
+  leaveOnceSaved?: (leave: () => void) => boolean;
 }
 
 /**
@@ -16,8 +15,8 @@ export function LeaveGuard({ form }: { form: GuardedForm }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(form.dirty, ({ data: { action } }) => {
-    if (form.isSaving?.()) form.leaveOnceSaved?.(() => navigation.dispatch(action));
-    else setLeaving(action);
+    const isSaving = form.leaveOnceSaved?.(() => navigation.dispatch(action));
+    if (!isSaving) setLeaving(action);
   });
   if (!leaving) return null;
   return (

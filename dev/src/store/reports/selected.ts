@@ -3,6 +3,7 @@ import {
   byId,
   happenedAt,
   methodOf,
+  textMatcher,
   withoutUndefined,
 } from '@porchlight/domain';
 import type { Attempt, Span } from '@porchlight/domain';
@@ -14,8 +15,9 @@ export const holds = (attempt: Attempt) => (span: Span) =>
 
 export async function selectedAssignments(tables: Tables, selection: Selection) {
   const matches = assignmentMatcher(selection, selection.today);
+  const hasWords = textMatcher(selection.q);
   return (await tables.assignments.find({})).filter(
-    (row) => matches(row, row.searchText) && (!selection.reached || row.firstContactAt),
+    (row) => matches(row) && hasWords(row.searchText) && (!selection.reached || row.firstContactAt),
   );
 }
 
