@@ -8,7 +8,7 @@ const family = (name) => [name, 'system-ui', 'sans-serif'];
 // With large text, gaps keep their size and a column's `basis` grows, so that rows wrap. A rem
 // follows the text size in a browser, but on a phone it is always 16.
 const steps = (unit) =>
-  mapEntries({ ...spacing, 18: '4.5rem' }, ([step, size]) => [
+  mapEntries({ ...spacing, 18: '4.5rem', 26: '6.5rem' }, ([step, size]) => [
     step,
     size.replace(/(.+)rem/, (_, rems) => unit(rems * 16)),
   ]);

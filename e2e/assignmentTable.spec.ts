@@ -1,7 +1,7 @@
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
 import { chip, searchBox, tableRows } from './assignmentList';
-import { button, expect, input, shown, signIn, test } from './fixtures';
+import { button, expect, input, openTab, shown, signIn, test } from './fixtures';
 import { TABLET } from './viewports';
 
 test.use({ viewport: TABLET });
@@ -72,6 +72,37 @@ test('the table sorts, selects, opens and closes by keyboard', async ({ page, di
   await press('Escape');
   await expect(detail).toBeHidden();
   await expect(button(page, /^Sam Ñandú/)).toBeFocused();
+});
+
+test('Back closes the open record in one step, and keeps the filters', async ({
+  page,
+  district,
+}) => {
+  await threeStudents(district);
+  await signIn(page, district.coordinator);
+  await page.goto('/team');
+  await openTab(page, 'Assignments');
+  const detail = page.getByRole('group', { name: 'Open assignment' });
+  for (const name of ['Sam Abbot', 'Sam Zeller']) {
+    await tableRows(page).filter({ hasText: name }).click();
+    await expect(detail).toContainText(name);
+  }
+  await chip(page, 'Assigned').click();
+  await expect(page).toHaveURL(/status=assigned/);
+  await openTab(page, 'Students');
+  await expect(page).toHaveURL('/students');
+  await page.goBack();
+  await expect(detail).toBeVisible();
+  await page.goBack();
+  await expect(detail).toBeHidden();
+  await expect(page).toHaveURL('/?status=assigned');
+
+  await tableRows(page).first().click();
+  await expect(page).toHaveURL(/selected/);
+  await detail.press('Escape');
+  await expect(page).toHaveURL('/?status=assigned');
+  await page.goBack();
+  await expect(page).toHaveURL('/team');
 });
 
 test('scrolling loads the next page, and opening a row there keeps its place', async ({

@@ -16,6 +16,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { BottomBar, SideBar } from '../layouts';
 import { useIsDark, usePalette } from '../theme';
 import { linkingFor } from './linking';
+import { paneInHistory } from './paneHistory';
 import { currentTab, destinationsFor, HOME, pagesFor } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -42,6 +43,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       backBehavior="history"
+      UNSTABLE_router={paneInHistory}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
       screenLayout={screenLayout}
       tabBar={({ state, navigation }) =>

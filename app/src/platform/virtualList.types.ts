@@ -19,5 +19,6 @@ export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, ForPh
   /** The list goes back to its top whenever this changes. */
   topFor?: unknown;
   tabIndex?: 0;
+  role?: 'rowgroup';
   onEndReached?: () => void;
 }

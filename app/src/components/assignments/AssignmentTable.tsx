@@ -1,13 +1,13 @@
 import { SORT_LABELS, type AssignmentDetail, type AssignmentSort } from '@porchlight/domain';
 import clsx from 'clsx';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { AssignmentList } from '../../hooks/assignments/useAssignmentList';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import type { Selection } from '../../hooks/assignments/useSelection';
 import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
+import { useTextScale } from '../../platform/useTextScale';
 import { Box, Icon, List, Text, Touchable } from '../common';
 import { columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
@@ -73,8 +73,7 @@ export function AssignmentTable({
 }: AssignmentTableProps) {
   const { district, isCoordinator } = useSession();
   const today = useToday();
-  const room =
-    (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useWindowDimensions().fontScale;
+  const room = (width - EDGES_WIDTH - (isCoordinator ? TICK_WIDTH : 0)) / useTextScale();
   const columns = useMemo(() => columnsFor(room, isCoordinator), [room, isCoordinator]);
 
   // It stays mounted while empty, so that the rows come back without being measured again.
@@ -109,6 +108,7 @@ export function AssignmentTable({
       <List
         flush
         refills
+        role={hasRows ? 'rowgroup' : undefined}
         data={list.items}
         ListEmptyComponent={empty}
         drawDistance={100}

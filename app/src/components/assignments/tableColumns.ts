@@ -22,7 +22,7 @@ export interface CellContent {
 }
 
 export interface ColumnSize {
-  /** The least that it needs. */
+  /** The least that it needs, at the usual text size. */
   width: number;
   /** That width, and its share of the spare room. */
   className: string;
@@ -50,37 +50,37 @@ function lastAttempt({
   };
 }
 
-export const STUDENT_COLUMN = { width: 150, className: 'shrink grow-[4] basis-[150px]' };
+export const STUDENT_COLUMN = { width: 144, className: 'shrink grow-[4] basis-36' };
 
 const COLUMNS: Column[] = [
   {
     sort: 'grade',
-    size: { width: 100, className: 'shrink basis-[100px]' },
+    size: { width: 104, className: 'shrink basis-26' },
     contentFor: ({ assignment }) => ({ text: gradeLabel(assignment.grade) }),
   },
   {
     sort: 'school',
-    size: { width: 150, className: 'shrink grow-[2] basis-[150px]' },
+    size: { width: 144, className: 'shrink grow-[2] basis-36' },
     contentFor: ({ assignment }) => ({ text: assignment.school }),
   },
   {
     sort: 'advocate',
-    size: { width: 96, className: 'shrink grow-[3] basis-[96px]' },
+    size: { width: 96, className: 'shrink grow-[3] basis-24' },
     contentFor: ({ assignment }) => ({ text: assignment.advocateName }),
   },
   {
     sort: 'dueDate',
-    size: { width: 104, className: 'shrink grow basis-[104px]' },
+    size: { width: 104, className: 'shrink grow basis-26' },
     contentFor: dueDate,
   },
   {
     sort: 'lastAttempt',
-    size: { width: 108, className: 'shrink grow basis-[108px]' },
+    size: { width: 112, className: 'shrink grow basis-28' },
     contentFor: lastAttempt,
   },
   {
     sort: 'status',
-    size: { width: 104, className: 'shrink grow-[4] basis-[104px]' },
+    size: { width: 104, className: 'shrink grow-[4] basis-26' },
     contentFor: ({ assignment }) => ({ status: assignment.status }),
   },
 ];
