@@ -10,6 +10,8 @@ import { PHONE, TABLET } from './viewports';
 
 const COUNT = 200;
 
+const rowAt = (page: Page, index: number) => page.locator(`[data-index="${index}"]`);
+
 // Not a locator, which finds rows and measures them in two steps. Rows come and go between those.
 const drawnRows = (page: Page) =>
   page.evaluate(() =>
@@ -21,20 +23,25 @@ const drawnRows = (page: Page) =>
 
 const downTheScreen = (rows) => rows.toSorted((a, b) => a.top - b.top);
 
+async function openLongList({ page, production, district }, viewport) {
+  await withContextFor(production.env, (context) =>
+    seedCaseload(context, district, { count: COUNT }),
+  );
+  const { items } = await ok(district.advocate.get(`/assignments?sort=status&limit=${COUNT}`));
+  await page.setViewportSize(viewport);
+  await signIn(page, district.advocate);
+  await page.goto('/?type=all');
+  await chip(page, 'Assigned', COUNT).waitFor();
+  return items;
+}
+
 for (const [layout, viewport] of Object.entries({ cards: PHONE, table: TABLET })) {
   test(`rows of the ${layout} keep their order while they scroll, and read in order after`, async ({
     page,
     production,
     district,
   }) => {
-    await withContextFor(production.env, (context) =>
-      seedCaseload(context, district, { count: COUNT }),
-    );
-    const { items } = await ok(district.advocate.get(`/assignments?sort=status&limit=${COUNT}`));
-    await page.setViewportSize(viewport);
-    await signIn(page, district.advocate);
-    await page.goto('/?type=all');
-    await chip(page, 'Assigned', COUNT).waitFor();
+    const items = await openLongList({ page, production, district }, viewport);
 
     function expectInOrder(rows) {
       const names = items
@@ -65,7 +72,37 @@ for (const [layout, viewport] of Object.entries({ cards: PHONE, table: TABLET })
     }
 
     const { index } = (await drawnRows(page)).find(isAtPoint);
-    await page.locator(`[data-index="${index}"]`).getByRole('button').click();
+    await rowAt(page, index).getByRole('button').click();
     await expect(page).toHaveURL(new RegExp(items[index].id));
   });
+
+  test(`keys go on scrolling the ${layout} once the focused row has left`, async ({
+    page,
+    production,
+    district,
+  }) => {
+    await openLongList({ page, production, district }, viewport);
+    await rowAt(page, 0).getByRole('button').press('End');
+    await expect(rowAt(page, 0)).toHaveCount(0);
+    await expect(async () => {
+      await page.keyboard.press('Home');
+      await expect(rowAt(page, 0)).toBeInViewport({ timeout: 2000 });
+    }).toPass({ timeout: 15_000 });
+  });
 }
+
+test('closing a record whose row has scrolled away leaves the focus on the screen', async ({
+  page,
+  production,
+  district,
+}) => {
+  await openLongList({ page, production, district }, TABLET);
+  await rowAt(page, 0).getByRole('button').click();
+  const detail = page.getByRole('group', { name: 'Open assignment' });
+  await expect(detail).toBeFocused();
+  await rowAt(page, 0).hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(rowAt(page, 0)).toHaveCount(0);
+  await detail.press('Escape');
+  await expect(page.locator('[data-index] :focus')).toBeInViewport();
+});

@@ -48,7 +48,11 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   const mayReuse = refills && virtualizer.isScrolling && !hasFocus;
   const slots = slotsFor(drawn.current, { first, last, count, mayReuse });
   /* eslint-enable react-hooks/refs */
-  useLayoutEffect(() => void (drawn.current = slots));
+  useLayoutEffect(() => {
+    drawn.current = slots;
+    // Its row has gone, and the keys must go on scrolling this list.
+    if (hasFocus && document.activeElement === document.body) scroller.current?.focus();
+  });
 
   const reachEnd = useEffectEvent(() => props.onEndReached?.());
   const rowsLeft = last < 0 ? ROWS_BEFORE_END : Math.min(count - 1 - last, ROWS_BEFORE_END);
@@ -64,7 +68,8 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
     <div className="relative flex-1">
       <div
         ref={scroller}
-        tabIndex={props.tabIndex}
+        role={props.role}
+        tabIndex={props.tabIndex ?? -1}
         className="layout-root overflow-y-auto overflow-x-hidden will-change-scroll [overflow-anchor:none]"
       >
         <div style={props.contentContainerStyle}>

@@ -23,7 +23,13 @@ export function useRowFocus(items: { id: string }[] = []) {
           focus(listed.current[listed.current.findIndex((item) => item.id === id) + step]?.id);
         },
       };
-    return { register, focus };
+
+    /** If its row has scrolled away, to one in the middle of the screen. */
+    function returnTo(id = '') {
+      const drawn = listed.current.filter((item) => buttons.has(item.id));
+      focus(buttons.has(id) ? id : drawn[Math.floor(drawn.length / 2)]?.id);
+    }
+    return { register, returnTo };
   }, []);
 }
 

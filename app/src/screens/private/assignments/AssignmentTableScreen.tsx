@@ -91,7 +91,7 @@ export function AssignmentTableScreen({
   const detailWidth = openId ? detailWidthIn(width) : 0;
 
   function closeDetail() {
-    rowFocus.focus(openId);
+    rowFocus.returnTo(openId);
     onCloseDetail();
   }
   const detail = openId && (
