@@ -5,14 +5,15 @@ import { List } from '../common';
 import { RouteCard } from './RouteCard';
 
 interface RouteListProps {
-  routes: Route[];
+  routes: Route[] | undefined;
+  header?: ReactElement;
   empty: ReactElement;
   onOpen: (route: Route) => void;
   onRefresh: () => Promise<unknown>;
   onEndReached?: () => void;
 }
 
-export function RouteList({ routes, empty, onOpen, ...list }: RouteListProps) {
+export function RouteList({ routes, header, empty, onOpen, ...list }: RouteListProps) {
   const today = useToday();
   return (
     <List
@@ -20,6 +21,7 @@ export function RouteList({ routes, empty, onOpen, ...list }: RouteListProps) {
       renderItem={({ item }) => (
         <RouteCard route={item} today={today} onPress={() => onOpen(item)} />
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
       {...list}
     />

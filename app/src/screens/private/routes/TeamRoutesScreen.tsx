@@ -50,40 +50,43 @@ export function TeamRoutesScreen({
         hint="Routes show here as your advocates plan them."
       />
     );
-  return (
-    <TabPage lead="Your team’s" title="Routes">
-      <Box className="gap-3 px-4 pb-3">
-        <Box className="max-w-lg flex-row items-end gap-2">
-          <SelectField
-            label="Advocate"
-            placeholder="Everyone"
-            className="flex-1"
-            options={advocates.map(({ id, name }) => ({ value: id, label: name }))}
-            value={filters.advocateId}
-            onChange={(id) => onFiltersChange({ ...filters, advocateId: id ?? undefined })}
-          />
-          <Button
-            small
-            look="tinted"
-            icon="car-outline"
-            label="Mileage"
-            className="pb-0.5"
-            onPress={onOpenMileage}
-          />
-        </Box>
-        <Chips
-          scroll
-          label="State"
-          options={STATES}
-          value={filters.state}
-          onChange={(state) => onFiltersChange({ ...filters, state })}
+  const header = (
+    <Box className="gap-3 pb-3">
+      <Box className="max-w-lg flex-row items-end gap-2">
+        <SelectField
+          label="Advocate"
+          placeholder="Everyone"
+          className="flex-1"
+          options={advocates.map(({ id, name }) => ({ value: id, label: name }))}
+          value={filters.advocateId}
+          onChange={(id) => onFiltersChange({ ...filters, advocateId: id ?? undefined })}
+        />
+        <Button
+          small
+          look="tinted"
+          icon="car-outline"
+          label="Mileage"
+          className="pb-0.5"
+          onPress={onOpenMileage}
         />
       </Box>
-      {routes ? (
-        <RouteList routes={routes} empty={empty} {...list} />
-      ) : (
-        <NotLoaded error={error} onRetry={list.onRefresh} />
-      )}
+      <Chips
+        scroll
+        label="State"
+        options={STATES}
+        value={filters.state}
+        onChange={(state) => onFiltersChange({ ...filters, state })}
+      />
+    </Box>
+  );
+  return (
+    <TabPage lead="Your team’s" title="Routes">
+      <RouteList
+        routes={routes}
+        header={header}
+        empty={routes ? empty : <NotLoaded error={error} onRetry={list.onRefresh} />}
+        {...list}
+      />
     </TabPage>
   );
 }
