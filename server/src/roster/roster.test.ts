@@ -198,6 +198,18 @@ onBothStores('roster import', (server) => {
     expect(schools).toEqual(['Beacon Hill', 'Lantern']);
   });
 
+  test('a spelling that was corrected on one student is then taken from a file', async () => {
+    const entries = ['21', '22'].map((studentNumber) => ({ ...SAM, studentNumber }));
+    await send(
+      'import',
+      entries.map((entry) => ({ ...entry, school: 'LANTERN' })),
+    );
+    const [{ id, version }] = await everyone();
+    await ok(coordinator.patch(`/students/${id}`, { version, school: 'Lantern' }));
+    await send('import', entries);
+    expect((await ok(coordinator.get('/sync'))).district.schools).toEqual(['Lantern']);
+  });
+
   test('settings are remembered for their own district', async () => {
     const settings = {
       corrections: [{ guessed: { grade: 'Gr' }, corrected: { grade: 'Yr', city: '' } }],
