@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { NAME_STARTS } from '@porchlight/dev/seed/words';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROLS =
@@ -34,8 +35,8 @@ export async function expectAccessible(page: Page) {
   expect(await smallTargets(page), `Targets under 44 points on ${page.url()}`).toEqual([]);
 }
 
-/** Runs in the page. An ellipsis is deliberate, and a long word such as an address may break. */
-export function wordsThatDoNotFit() {
+/** Runs in the page. An ellipsis is deliberate, and a surname or an email address may break. */
+export function wordsThatDoNotFit(nameStarts: string[] = []) {
   function isCutOff(word: DOMRect, element: Element, [overflow, start, end]: string[]) {
     const clipping = getComputedStyle(element)[overflow];
     if (/auto|scroll/.test(clipping) || !element.parentElement) return false;
@@ -62,8 +63,9 @@ export function wordsThatDoNotFit() {
         isCutOff(box, element, ['overflowX', 'left', 'right']) ||
         isCutOff(box, element, ['overflowY', 'top', 'bottom']);
       if (isCut) faults.add(`Cut off: ${text.textContent}`);
-      if (range.getClientRects().length > 1 && !/\S{11}/.test(element.textContent))
-        faults.add(`Broken: ${word}`);
+      const mayBreak =
+        /\S{16}/.test(element.textContent) || nameStarts.some((start) => word.startsWith(start));
+      if (range.getClientRects().length > 1 && !mayBreak) faults.add(`Broken: ${word}`);
     }
   }
   return [...faults];
@@ -82,10 +84,13 @@ export async function setTextSize(page: Page, percent: number) {
 }
 
 export async function expectLargeTextToFit(page: Page) {
-  await setTextSize(page, 200);
-  await expect
-    .configure({ soft: true })
-    .poll(() => page.evaluate(wordsThatDoNotFit), `200% on ${page.url()}`)
-    .toEqual([]);
+  // At 200% a tablet has the phone's layout, so its own is tried at 150%.
+  for (const percent of [150, 200]) {
+    await setTextSize(page, percent);
+    await expect
+      .configure({ soft: true })
+      .poll(() => page.evaluate(wordsThatDoNotFit, NAME_STARTS), `${percent}% on ${page.url()}`)
+      .toEqual([]);
+  }
   await setTextSize(page, 100);
 }

@@ -8,7 +8,7 @@ import {
   wordsThatDoNotFit,
 } from './accessibility';
 import { button, expect, openTab, shown, signIn, test } from './fixtures';
-import { PHONE, TABLET } from './viewports';
+import { SMALL_PHONE, TABLET } from './viewports';
 
 const FAILURE = { error: { code: 'internal', message: 'Something went wrong. Try again.' } };
 
@@ -25,7 +25,7 @@ async function tour(page: Page, serverUrl: string, role: string) {
   }));
 }
 
-for (const [device, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
+for (const [device, viewport] of Object.entries({ phone: SMALL_PHONE, tablet: TABLET })) {
   for (const role of Object.keys(PAGE_TOUR)) {
     test(`every ${role} page is accessible on a ${device}`, async ({ page, demo, baseURL }) => {
       await page.setViewportSize(viewport);

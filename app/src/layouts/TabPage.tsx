@@ -45,7 +45,7 @@ export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHe
           variant="page"
           heading={1}
           maxFontSizeMultiplier={1.2}
-          className="web:text-[min(1.875rem,36px)]/[1.2]"
+          className="web:text-[min(1.875rem,36px,9vw)]/[1.2]"
         >
           {title}
         </Text>

@@ -50,7 +50,7 @@ export function Button({
   const disabled = Boolean(props.disabled || disabledBecause);
   const { surface, color } = LOOKS[look];
   return (
-    <Box className={clsx('gap-1', className)}>
+    <Box className={clsx('max-w-full gap-1', className)}>
       <Touchable
         aria-label={spokenLabel ?? label}
         aria-busy={busy}

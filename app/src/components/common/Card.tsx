@@ -58,16 +58,19 @@ interface DatedCardProps extends Pick<CardProps, 'children' | 'onPress' | 'selec
 
 export function DatedCard({ date, caption, late, children, ...card }: DatedCardProps) {
   return (
-    <CardFrame {...card} className="flex-row items-center py-3 pr-3">
-      <Box className="min-w-[76px] gap-1 pl-3.5 pr-1">
+    <CardFrame {...card} className="flex-row flex-wrap items-center gap-y-2 py-3 pl-3.5 pr-3">
+      <Box className="min-w-[62px] gap-1 pr-1">
         <Text variant="label">{formatDate(date, 'MMM D')}</Text>
         <Text variant={late ? 'badge' : 'caption'} color={late ? 'danger' : 'muted'}>
           {caption ?? date.slice(0, 4)}
         </Text>
       </Box>
-      <Box className="w-[3px] self-stretch rounded-full bg-accent" />
-      <Box className="flex-1 gap-0.5 pl-3 pr-1">{children}</Box>
-      {card.onPress && <CardMark checked={card.checked} />}
+      {/* With large text this goes under the date. */}
+      <Box className="shrink grow basis-44 flex-row items-center">
+        <Box className="w-[3px] self-stretch rounded-full bg-accent" />
+        <Box className="flex-1 gap-0.5 pl-3 pr-1">{children}</Box>
+        {card.onPress && <CardMark checked={card.checked} />}
+      </Box>
     </CardFrame>
   );
 }

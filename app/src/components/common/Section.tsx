@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { Children, type ReactNode } from 'react';
 import { Box } from '../../platform/plain';
 import type { Tone } from '../../theme';
@@ -60,7 +61,10 @@ interface GroupRowProps {
 export function GroupRow({ icon, tone, onPress, trailing, ...text }: GroupRowProps) {
   const Row = onPress ? Touchable : Box;
   return (
-    <Row {...(onPress && { onPress })} className="flex-row items-center gap-3 py-3">
+    <Row
+      {...(onPress && { onPress })}
+      className={clsx('flex-row items-center justify-end gap-3 py-3', !onPress && 'flex-wrap')}
+    >
       <IconTile name={icon} tone={tone} />
       <RowText {...text} />
       {trailing}

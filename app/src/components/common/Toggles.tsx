@@ -14,7 +14,7 @@ interface ToggleProps {
 
 export function RowText({ label, detail }: Pick<ToggleProps, 'label' | 'detail'>) {
   return (
-    <Box className="flex-1">
+    <Box className="shrink grow basis-20">
       <Text>{label}</Text>
       {detail ? (
         <Text variant="secondary" color="muted">

@@ -9,7 +9,7 @@ import {
 } from '@porchlight/domain';
 import type { AnswerTime, AssignmentType } from '@porchlight/domain';
 import clsx from 'clsx';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSession } from '../../hooks/useClient';
 import { Box, InlineEmpty, optionsOf, Segments, Text, Touchable } from '../common';
 import { ColumnHeading } from './FigureCell';
@@ -59,6 +59,16 @@ function Cell({ time, bestRate, onPress }: CellProps) {
   );
 }
 
+/** With large text the day goes above its cells, which then have the whole width. */
+function DayRow({ day, children }: { day?: string; children: ReactNode }) {
+  return (
+    <Box className="flex-row flex-wrap items-center gap-x-1">
+      <Box className="basis-9">{day && <Text variant="label">{day}</Text>}</Box>
+      <Box className="shrink grow basis-52 flex-row gap-1">{children}</Box>
+    </Box>
+  );
+}
+
 export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
   const { isCoordinator } = useSession();
   const [method, setMethod] = useState<AssignmentType>('home_visit');
@@ -83,20 +93,17 @@ export function AnswerTimes({ overview, onOpen }: OverviewPartProps) {
         <InlineEmpty message="None were made in this period." />
       ) : (
         <Box className="gap-1">
-          <Box className="flex-row items-end gap-1 pl-10">
+          <DayRow>
             {DAY_PARTS.map(({ label }) => (
               <ColumnHeading key={label} label={label} />
             ))}
-          </Box>
+          </DayRow>
           {daysTried.map(([weekday, parts]) => (
-            <Box key={dayName(weekday)} className="flex-row items-center gap-1">
-              <Text variant="label" className="w-9" maxFontSizeMultiplier={1.1}>
-                {dayName(weekday).slice(0, 3)}
-              </Text>
+            <DayRow key={dayName(weekday)} day={dayName(weekday).slice(0, 3)}>
               {parts.map((time) => (
                 <Cell key={time.dayPart} time={time} bestRate={bestRate} onPress={opener(time)} />
               ))}
-            </Box>
+            </DayRow>
           ))}
         </Box>
       )}

@@ -25,7 +25,13 @@ export function FigureCell({ figure, meaning, className = 'flex-1', onPress }: F
 
 export function ColumnHeading({ label }: { label: string }) {
   return (
-    <Text variant="caption" color="muted" className="flex-1 text-center">
+    // Four must fit across the smallest phone.
+    <Text
+      variant="caption"
+      color="muted"
+      maxFontSizeMultiplier={1.5}
+      className="flex-1 text-center web:text-[min(0.75rem,5vw)]"
+    >
       {label}
     </Text>
   );

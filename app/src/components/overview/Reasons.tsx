@@ -36,10 +36,19 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
       ) : (
         <Box className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
           <DonutChart slices={slices}>
-            <Text variant="dialog" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="dialog"
+              maxFontSizeMultiplier={1.2}
+              className="web:text-[min(1.25rem,24px)]/[1.4]"
+            >
               {formatCount(contacts)}
             </Text>
-            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={1.2}
+              className="web:text-[min(0.75rem,14px)]/[1.3334]"
+            >
               {contacts === 1 ? 'contact' : 'contacts'}
             </Text>
           </DonutChart>
@@ -50,10 +59,10 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
                 onPress={() =>
                   onOpen({ unit: 'attempt', contactMade: true, absenceReason: reason })
                 }
-                className="min-h-11 flex-row items-center gap-3"
+                className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3"
               >
                 <Dot color={color} />
-                <Text variant="secondary" className="flex-1">
+                <Text variant="secondary" className="shrink grow basis-32">
                   {label}
                 </Text>
                 <Text variant="label" color="accent">

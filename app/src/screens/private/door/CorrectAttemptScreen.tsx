@@ -35,7 +35,13 @@ export function CorrectAttemptScreen({
       <Banner message={form.failure} />
       <Box className="flex-row gap-3">
         <Button look="danger" label="Void" onPress={() => setVoiding(true)} />
-        <Button label="Save correction" className="flex-1" busy={form.busy} onPress={form.submit} />
+        <Button
+          label="Save"
+          spokenLabel="Save correction"
+          className="flex-1"
+          busy={form.busy}
+          onPress={form.submit}
+        />
       </Box>
     </>
   );
