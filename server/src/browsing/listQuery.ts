@@ -49,8 +49,7 @@ export interface People {
   column: Fragment;
 }
 
-function clausesFor({ sort, descending, after, limit }: ListWindow, people?: People) {
-  const key = people ? sql`name` : SORT_KEYS[sort];
+function clausesFor(key: Fragment, { descending, after, limit }: ListWindow) {
   const position = [key, sql`"dueDate"`, sql`"searchText"`, sql`id`];
   const [direction, beyond] = descending ? [sql`desc`, sql`<`] : [sql`asc`, sql`>`];
   const order = position.map((part) => sql`${part} ${direction}`);
@@ -62,25 +61,26 @@ function clausesFor({ sort, descending, after, limit }: ListWindow, people?: Peo
   };
 }
 
-/** `offset 0` keeps PostgreSQL from planning this to suit the order around it. */
-const allThatMeet = (condition: Fragment) =>
-  sql`(select * from assignments where ${condition} offset 0) assignments`;
-
 export function sortingAll(condition: Fragment, window: ListWindow, people?: People): IdQuery {
-  const { isAfter, firstPage } = clausesFor(window, people);
-  const names = people && sql`join (${people.named}) people on "personId" = ${people.column}`;
-  return sql`select id from ${allThatMeet(condition)} ${names ?? sql``} where ${isAfter} ${firstPage}`;
+  // The greatest of one is itself, but no index is known to be in that order.
+  const { isAfter, firstPage } = clausesFor(sql`greatest(${SORT_KEYS[window.sort]})`, window);
+  return sql`
+    select id from assignments
+    ${people ? sql`join (${people.named}) people on "personId" = ${people.column}` : sql``}
+    where ${condition} and ${isAfter} ${firstPage}`;
 }
 
 export function readingInOrder(condition: Fragment, window: ListWindow, people?: People): IdQuery {
-  const { byKey, fromKey, isAfter, firstPage } = clausesFor(window, people);
-  if (!people)
-    return sql`select id from assignments where ${condition} and ${isAfter} ${firstPage}`;
+  const key = people ? sql`name` : SORT_KEYS[window.sort];
+  const { byKey, fromKey, isAfter, firstPage } = clausesFor(key, window);
+  const matching = sql`from assignments where ${condition}`;
+  if (!people) return sql`select id ${matching} and ${isAfter} ${firstPage}`;
+  // `offset 0` holds PostgreSQL to one person at a time.
   return sql`
     select id from (
       select name, "dueDate", "searchText", id
       from (select * from (${people.named}) named where ${fromKey} ${byKey}) people,
-        lateral ${allThatMeet(sql`${condition} and ${people.column} = "personId"`)}
+        lateral (select * ${matching} and ${people.column} = "personId" offset 0) theirs
       where ${isAfter} ${byKey} fetch first ${window.limit} rows with ties
-    ) theirs ${firstPage}`;
+    ) found ${firstPage}`;
 }
