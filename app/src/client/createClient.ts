@@ -139,7 +139,7 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
     signOut: () => end('signedOut'),
     async save(changes, options) {
       await signedIn().save(changes, options);
-      void runSync();
+      void device.nextPaint().then(runSync);
     },
     syncNow: () => runSync().then(() => ending),
     networkChanged(connected) {

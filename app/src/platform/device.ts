@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deviceCrypto } from './crypto';
 import type { Device } from './device.types';
 import { gzip } from './gzip';
+import { nextPaint } from './nextPaint';
 import { secrets } from './secrets';
 import { createTabs } from './tabs';
 
@@ -11,6 +12,7 @@ export const device: Device = {
   crypto: deviceCrypto,
   gzip,
   tabs: createTabs(),
+  nextPaint,
   clock: {
     now: () => Date.now(),
     after(milliseconds, callback) {

@@ -51,4 +51,5 @@ export interface Device {
   gzip: Gzip;
   clock: Clock;
   tabs: Tabs;
+  nextPaint(): Promise<unknown>;
 }

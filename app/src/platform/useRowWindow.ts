@@ -1,6 +1,13 @@
 // Which rows of a long list a browser draws.
 import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
-import { startTransition, useCallback, useEffect, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type RefObject,
+} from 'react';
 import { observeInBatches, rowsInBatch, scrollFromHere } from './scrollBatches';
 import type { VirtualListProps } from './virtualList.types';
 
@@ -20,10 +27,11 @@ export function useRowWindow<Item>(
   scroller: RefObject<HTMLElement | null>,
   headerHeight: number,
 ) {
+  const count = data?.length ?? 0;
   const [rowHeight, setRowHeight] = useState(USUAL_ROW_HEIGHT);
   // eslint-disable-next-line react-hooks/incompatible-library -- nothing that it returns is memoized
   const virtualizer = useVirtualizer({
-    count: data?.length ?? 0,
+    count,
     getScrollElement: () => scroller.current,
     getItemKey: useCallback(
       (index: number) => (!refills && data?.[index] ? keyExtractor(data[index], index) : index),
@@ -48,10 +56,13 @@ export function useRowWindow<Item>(
     if (middleHeight) startTransition(() => setRowHeight(middleHeight));
   }, [middleHeight]);
 
+  // When a list grows, its new rows below the screen wait until those on it have been drawn.
+  const lastReady = Math.max(virtualizer.range?.endIndex ?? -1, useDeferredValue(count, 0) - 1);
+
   return {
     virtualizer,
     first: rows[0]?.index ?? 0,
-    last: rows.at(-1)?.index ?? -1,
+    last: Math.min(rows.at(-1)?.index ?? -1, lastReady),
     spaceAbove: rows[0] ? rows[0].start - headerHeight : 0,
   };
 }

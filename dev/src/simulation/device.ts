@@ -74,6 +74,7 @@ export class Device {
       crypto: { ...testCrypto, newId: this.world.dice.id },
       gzip,
       clock: this.clock,
+      nextPaint: async () => {},
       tabs,
       adapter: this.adapter,
       onSessionEnded: () => this.openTab(launch, tab, tabs),

@@ -63,6 +63,7 @@ export class TestPhone {
       secrets: { get: keychain.getItem, set: keychain.setItem, remove: keychain.removeItem },
       crypto: testCrypto,
       gzip,
+      nextPaint: async () => {},
       adapter: async (config) => ({
         config,
         ...(await this.network(() => overHttp({ ...config, proxy: false }), config)),
