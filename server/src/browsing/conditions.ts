@@ -1,11 +1,9 @@
-import { searchWords, withoutUndefined } from '@porchlight/domain';
+import { withoutUndefined } from '@porchlight/domain';
 import type { AssignmentFilters, PlainDate } from '@porchlight/domain';
 import { sql, type RawBuilder } from 'kysely';
 import { scopedCondition } from '../store/postgresTable';
 import type { Scope } from '../store/types';
-
-export const searchTests = (table: 'assignments' | 'students' | 'tallies', q?: string) =>
-  searchWords(q).map((word) => sql`${sql.id(table, 'searchText')} like ${`%${word}%`}`);
+import { searchTests } from '../students/searchTests';
 
 export const studentSearchCondition = (scope: Scope, q?: string) =>
   sql.join([scopedCondition('students', scope), ...searchTests('students', q)], sql` and `);

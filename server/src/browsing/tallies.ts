@@ -3,7 +3,7 @@ import { NO_COUNTS, TYPE_LABELS } from '@porchlight/domain';
 import type { AssignmentFilters, StatusCounts } from '@porchlight/domain';
 import { sql } from 'kysely';
 import type { Sql } from '../store/postgresTable';
-import { searchTests } from './conditions';
+import { searchTests } from '../students/searchTests';
 
 /** What counting a list finds out about it. */
 export interface Survey {

@@ -1,8 +1,9 @@
-import { searchWords, unique, withoutUndefined, type StudentFilters } from '@porchlight/domain';
+import { unique, withoutUndefined, type StudentFilters } from '@porchlight/domain';
 import { sql } from 'kysely';
 import { scopedCondition, type Sql } from '../store/postgresTable';
 import type { Scope, Where } from '../store/types';
 import type { StudentRow } from './rows';
+import { searchTests } from './searchTests';
 
 export interface StudentQueries {
   /** In the order of `searchText`, then id. Every word of `q` must be somewhere in that text. */
@@ -27,8 +28,7 @@ export const studentQueries = (db: Sql, scope: Scope): StudentQueries => ({
       .selectFrom('students')
       .select('id')
       .where(scopedCondition('students', scope, exactFilters(filters)));
-    for (const word of searchWords(filters.q))
-      query = query.where('searchText', 'like', `%${word}%`);
+    for (const test of searchTests('students', filters.q)) query = query.where(test);
     if (after) query = query.where(sql<boolean>`("searchText", id) > (${sql.join(after)})`);
     const { rows } = await sql<StudentRow>`
       select * from students
