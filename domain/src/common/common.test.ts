@@ -45,6 +45,29 @@ test('a wall time comes back unchanged, through daylight-saving changes too', ()
   );
 });
 
+test('a wall time is the one that Intl gives, in any zone and on the days that clocks change', () => {
+  const zones = fc.oneof(
+    fc.constantFrom('America/Los_Angeles', 'America/St_Johns', 'Australia/Lord_Howe'),
+    fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
+  );
+  const days = fc.constantFrom(
+    '2025-03-08',
+    '2025-04-05',
+    '2025-07-01',
+    '2025-10-04',
+    '2025-11-01',
+  );
+  const later = fc.noBias(fc.nat(2 * 24 * 3_600_000));
+  fc.assert(
+    fc.property(zones, days, later, (timeZone, day, milliseconds) => {
+      const at = new Date(Date.parse(day) + milliseconds);
+      const shown = at.toLocaleString('sv-SE', { timeZone }).slice(0, 16).replace(' ', 'T');
+      expect(wallTimeIn(timeZone, at)).toBe(shown);
+    }),
+    { seed: 2, numRuns: 1000 },
+  );
+});
+
 test('search text loses case, accents and punctuation', () => {
   expect(foldText('  Đặng O’Neil-PEÑA, 100%_ ')).toBe('dang oneil pena 100');
 });

@@ -3,11 +3,15 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import type { Instant, PlainDate } from './dates';
+import { remembering } from './remembering';
 
 dayjs.extend(utc);
 
 /** What a clock on the wall shows, YYYY-MM-DDTHH:mm. */
 export type WallTime = string;
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
 
 // Building a formatter costs a hundred times more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
@@ -37,9 +41,25 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** How far the zone's clocks are ahead of UTC, in milliseconds. */
+function offsetAt(timeZone: string, time: number): number {
+  const [month, day, year, hour, minute] = formatterFor(timeZone).format(time).split(/\D+/);
+  return (
+    Date.parse(`${year}-${month}-${day}T${hour}:${minute}:00Z`) - Math.floor(time / MINUTE) * MINUTE
+  );
+}
+
+const offsetAsDayStarts = remembering((timeZone: string, day: number) =>
+  offsetAt(timeZone, day * DAY),
+);
+
 export function wallTimeIn(timeZone: string, at: Instant | Date | number): WallTime {
-  const [month, day, year, hour, minute] = formatterFor(timeZone).format(new Date(at)).split(/\D+/);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  const time = new Date(at).getTime();
+  const day = Math.floor(time / DAY);
+  // Intl is slow, so it is asked about the very moment only on a day when the clocks change.
+  const early = offsetAsDayStarts(timeZone, day);
+  const offset = early === offsetAsDayStarts(timeZone, day + 1) ? early : offsetAt(timeZone, time);
+  return new Date(time + offset).toISOString().slice(0, 16);
 }
 
 export function dateIn(timeZone: string, at: Instant | Date | number): PlainDate {
@@ -48,9 +68,8 @@ export function dateIn(timeZone: string, at: Instant | Date | number): PlainDate
 
 export function instantAt(timeZone: string, wallTime: WallTime): Instant {
   const asUtc = Date.parse(`${wallTime}:00Z`);
-  const offsetAt = (time: number) => Date.parse(`${wallTimeIn(timeZone, time)}:00Z`) - time;
   // The second look settles times close to a daylight-saving change.
-  return new Date(asUtc - offsetAt(asUtc - offsetAt(asUtc))).toISOString();
+  return new Date(asUtc - offsetAt(timeZone, asUtc - offsetAt(timeZone, asUtc))).toISOString();
 }
 
 export function formatInstant(

@@ -1,5 +1,6 @@
 import {
   ABSENCE_REASON_LABELS,
+  dateIn,
   happenedAt,
   methodOf,
   NO_CONTACT_RESULT_LABELS,
@@ -9,29 +10,12 @@ import {
 } from '@porchlight/domain';
 import type { AssignmentLine, AttemptLine, CaseLine, CsvCell, Instant } from '@porchlight/domain';
 
-/** Gives YYYY-MM-DD HH:mm in the district. */
-type Clock = (at: Instant) => string;
-
 /** Each heading, and how to fill its cell. */
-export type Columns<Line> = Record<string, (line: Line, clock: Clock) => CsvCell>;
-
-const QUARTER_HOUR = 15;
-
-/** Intl is slow, and zones move in quarter hours, so it is asked once for each of those. */
-export function wallClock(timeZone: string): Clock {
-  const quarters = new Map<number, string>();
-  return (at) => {
-    const minutes = Math.floor(Date.parse(at) / 60_000);
-    const past = minutes % QUARTER_HOUR;
-    const quarter = minutes - past;
-    const shown = quarters.get(quarter) ?? wallTimeIn(timeZone, quarter * 60_000).replace('T', ' ');
-    quarters.set(quarter, shown);
-    return shown.slice(0, -2) + String(Number(shown.slice(-2)) + past).padStart(2, '0');
-  };
-}
+export type Columns<Line> = Record<string, (line: Line, timeZone: string) => CsvCell>;
 
 const yesOrNo = (value: boolean) => (value ? 'Yes' : 'No');
-const dateOf = (at: Instant | null, clock: Clock) => at && clock(at).slice(0, 10);
+const dateOf = (at: Instant | null, timeZone: string) => at && dateIn(timeZone, at);
+const timeOf = (at: Instant, timeZone: string) => wallTimeIn(timeZone, at).replace('T', ' ');
 
 // There is no address: a route import would take it for a stop's own, and lose the student's pin.
 const CASE_COLUMNS: Columns<CaseLine> = {
@@ -43,16 +27,16 @@ const CASE_COLUMNS: Columns<CaseLine> = {
   academic_year: (line) => line.academicYear,
   type: (line) => TYPE_LABELS[line.type],
   status: (line) => STATUS_LABELS[line.status],
-  first_contact_date: (line, clock) => dateOf(line.firstContactAt, clock),
+  first_contact_date: (line, timeZone) => dateOf(line.firstContactAt, timeZone),
 };
 
 export const ASSIGNMENT_COLUMNS: Columns<AssignmentLine> = {
   ...CASE_COLUMNS,
   advocate: (line) => line.advocateName,
-  referral_date: (line, clock) => dateOf(line.createdAt, clock),
+  referral_date: (line, timeZone) => dateOf(line.createdAt, timeZone),
   due_date: (line) => line.dueDate,
   attempts: (line) => line.attemptCount,
-  last_attempt_date: (line, clock) => dateOf(line.lastAttemptAt, clock),
+  last_attempt_date: (line, timeZone) => dateOf(line.lastAttemptAt, timeZone),
   follow_up_date: (line) => line.followUpDate,
   referral_reason: (line) => line.referralReason,
   close_note: (line) => line.closeNote,
@@ -61,7 +45,7 @@ export const ASSIGNMENT_COLUMNS: Columns<AssignmentLine> = {
 
 export const ATTEMPT_COLUMNS: Columns<AttemptLine> = {
   ...CASE_COLUMNS,
-  date: (line, clock) => dateOf(happenedAt(line), clock),
+  date: (line, timeZone) => dateOf(happenedAt(line), timeZone),
   method: (line) => TYPE_LABELS[methodOf(line, line.type)],
   made_by: (line) => line.createdByName,
   contact_made: (line) => yesOrNo(line.contactMade),
@@ -71,8 +55,8 @@ export const ATTEMPT_COLUMNS: Columns<AttemptLine> = {
   notes: (line) => line.notes,
   follow_up: (line) => yesOrNo(line.followUp),
   follow_up_date: (line) => line.followUpDate,
-  reported_time: (line, clock) => clock(line.at),
-  received_time: (line, clock) => clock(line.receivedAt),
+  reported_time: (line, timeZone) => timeOf(line.at, timeZone),
+  received_time: (line, timeZone) => timeOf(line.receivedAt, timeZone),
   clock_suspect: (line) => yesOrNo(line.clockSuspect),
   corrections: (line) => line.corrections,
   visit_id: (line) => line.assignmentId,

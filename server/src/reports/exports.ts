@@ -7,7 +7,7 @@ import type { AttemptFilters, CaseLine, ReferralFilters } from '@porchlight/doma
 import type { Caller, Context } from '../context';
 import type { Db } from '../store/types';
 import { write } from '../writing/write';
-import { ASSIGNMENT_COLUMNS, ATTEMPT_COLUMNS, wallClock, type Columns } from './exportColumns';
+import { ASSIGNMENT_COLUMNS, ATTEMPT_COLUMNS, type Columns } from './exportColumns';
 import type { DisclosureRow } from './rows';
 import { select } from './selection';
 import type { ReportQueries } from './store';
@@ -59,7 +59,7 @@ function exporter<Line extends CaseLine>({ unit, columns, read }: ExportKind<Lin
   return async (context: Context, caller: Caller, filters: ReferralFilters | AttemptFilters) => {
     const db = context.store.scoped(caller.scope);
     const { reports } = db.queries;
-    const clock = wallClock(caller.district.timeZone);
+    const { timeZone } = caller.district;
     const packedIds = await reports.packedIds(select(context, caller, { ...filters, unit }));
     const exportId = randomUUID();
     await write(context, caller, async ({ audit }) =>
@@ -69,7 +69,7 @@ function exporter<Line extends CaseLine>({ unit, columns, read }: ExportKind<Lin
     async function pieceFor(ids: string[]): Promise<Piece> {
       // Left in the driver's array, used rows pile up until a full garbage collection.
       const lines = (await read(reports, ids)).splice(0);
-      const rows = lines.map((line) => cells.map((cell) => cell(line, clock)));
+      const rows = lines.map((line) => cells.map((cell) => cell(line, timeZone)));
       return {
         studentIds: unique(lines.map((line) => line.studentId)),
         bytes: Buffer.from(csvLines(rows)),
