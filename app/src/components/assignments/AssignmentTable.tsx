@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useClient';
 import { useToday } from '../../hooks/useToday';
 import { useTextScale } from '../../platform/useTextScale';
 import { Box, Icon, List, Text, Touchable } from '../common';
-import { columnsFor, STUDENT_COLUMN, type ColumnSize } from './tableColumns';
+import { columnsFor, STUDENT_COLUMN_SIZE } from './tableColumns';
 import { TableRow, TickCell } from './TableRow';
 
 interface AssignmentTableProps {
@@ -28,7 +28,7 @@ const EDGES_WIDTH = 14;
 
 interface SortHeaderProps {
   sort: AssignmentSort;
-  size: ColumnSize;
+  size: string;
   settings: ListSettings;
 }
 
@@ -40,11 +40,7 @@ const SortHeader = memo(function SortHeader({
   const isSorted = chosen.sort === sort;
   const direction = chosen.descending ? 'descending' : 'ascending';
   return (
-    <Box
-      role="columnheader"
-      {...(isSorted && { 'aria-sort': direction })}
-      className={size.className}
-    >
+    <Box role="columnheader" {...(isSorted && { 'aria-sort': direction })} className={size}>
       <Touchable
         aria-label={`Sort by ${SORT_LABELS[sort]}${isSorted ? `, now ${direction}` : ''}`}
         onPress={() => change({ sort, descending: (isSorted && !chosen.descending) || undefined })}
@@ -83,7 +79,7 @@ export function AssignmentTable({
       <Box
         role="row"
         className={clsx(
-          'flex-row items-center border-b border-line pl-3',
+          'flex-row items-center border-b border-line pl-3 web:isolate',
           !hasRows && 'web:invisible native:hidden',
         )}
       >
@@ -95,7 +91,7 @@ export function AssignmentTable({
             onPress={selection.toggleListed}
           />
         )}
-        <SortHeader sort="student" size={STUDENT_COLUMN} settings={listView.settings} />
+        <SortHeader sort="student" size={STUDENT_COLUMN_SIZE} settings={listView.settings} />
         {columns.map((column) => (
           <SortHeader
             key={column.sort}

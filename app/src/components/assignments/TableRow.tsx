@@ -6,12 +6,11 @@ import {
   type AssignmentDetail,
 } from '@porchlight/domain';
 import clsx from 'clsx';
-import { memo } from 'react';
+import { cloneElement, memo } from 'react';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
 import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
-import { TableCell } from './TableCell';
-import { STUDENT_COLUMN, type Column, type RowFacts } from './tableColumns';
+import { STUDENT_COLUMN_SIZE, type Column, type RowFacts } from './tableColumns';
 
 interface TickCellProps {
   role: 'cell' | 'columnheader';
@@ -85,7 +84,7 @@ export const TableRow = memo(function TableRow({
       <Box
         role="cell"
         className={clsx(
-          STUDENT_COLUMN.className,
+          STUDENT_COLUMN_SIZE,
           'flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5 py-1 pr-2',
         )}
       >
@@ -109,9 +108,7 @@ export const TableRow = memo(function TableRow({
         {!has('dueDate') && <Pill label={`Due ${formatDate(dueDate, 'MMM D')}`} />}
         <AssignmentMarks assignment={assignment} today={today} />
       </Box>
-      {columns.map(({ sort, size, contentFor }) => (
-        <TableCell key={sort} size={size} {...contentFor(row)} />
-      ))}
+      {columns.map(({ sort, size, cellFor }) => cloneElement(cellFor(size, row), { key: sort }))}
     </TapBox>
   );
 });
