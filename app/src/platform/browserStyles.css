@@ -71,7 +71,7 @@ option {
 }
 
 /* A button has the focus once it is pressed. Its release then needs no layout or paint. */
-:where(button.plain-box:focus) {
+:where(button.plain-box:focus:hover) {
   will-change: opacity;
 }
 

@@ -1,12 +1,14 @@
 import { Virtualizer } from '@tanstack/react-virtual';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { observeInBatches, scrollFromHere } from './scrollBatches';
+import { observeInBatches, rowsAround, scrollFromHere } from './scrollBatches';
 
 const ROW = 56;
 
 function scrolledList() {
+  const window = new EventTarget();
   const element = Object.assign(new EventTarget(), {
-    ownerDocument: { defaultView: globalThis },
+    ownerDocument: { defaultView: Object.assign(window, { setTimeout, clearTimeout }) },
     onscrollend: null,
     scrollTop: 0,
     scrollHeight: 100 * ROW,
@@ -19,13 +21,17 @@ function scrolledList() {
     getScrollElement: () => element,
     observeElementRect: (_, onSize) => onSize({ width: 500, height: 500 }),
     observeElementOffset: observeInBatches,
+    rangeExtractor: (range) => rowsAround(range, ROW),
+    overscan: 0,
     scrollToFn: scrollFromHere,
     useScrollendEvent: true,
   });
   list._willUpdate();
-  function heardAfter(top: number, event = 'scroll') {
+  function heardAfter(top: number, type = 'scroll') {
     element.scrollTop = top;
-    element.dispatchEvent(new Event(event));
+    const captured = Object.defineProperty(new Event(type), 'target', { value: element });
+    window.dispatchEvent(captured);
+    if (!captured.cancelBubble) element.dispatchEvent(new Event(type));
     return list.scrollOffset;
   }
   return { list, element, heardAfter };
@@ -45,4 +51,19 @@ test('a row that grows above the screen moves nothing on it, even within a batch
   heardAfter(400);
   list.resizeItem(1, ROW + 20);
   expect(element.scrollTop).toBe(420);
+});
+
+test('wherever a list is scrolled, heard or not, every row on the screen is drawn', () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: -150, max: 200 }), { minLength: 20 }), (steps) => {
+      const { list, element, heardAfter } = scrolledList();
+      for (const step of steps) {
+        heardAfter(Math.max(0, element.scrollTop + step));
+        const rows = list.getVirtualItems();
+        expect(rows[0].start).toBeLessThanOrEqual(element.scrollTop);
+        expect(rows.at(-1).end).toBeGreaterThanOrEqual(element.scrollTop + element.clientHeight);
+      }
+    }),
+    { seed: 5 },
+  );
 });

@@ -1,5 +1,5 @@
 // Which rows of a long list a browser draws.
-import { defaultRangeExtractor, useVirtualizer, type Range } from '@tanstack/react-virtual';
+import { useVirtualizer, type Range } from '@tanstack/react-virtual';
 import {
   startTransition,
   useCallback,
@@ -8,19 +8,10 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import { observeInBatches, rowsInBatch, scrollFromHere } from './scrollBatches';
+import { observeInBatches, rowsAround, scrollFromHere } from './scrollBatches';
 import type { VirtualListProps } from './virtualList.types';
 
 const USUAL_ROW_HEIGHT = 100;
-/** For the frames that a fast scroll gains on the drawing. */
-const ROWS_IN_RESERVE = 3;
-
-function rowsAround(range: Range, rowHeight: number): number[] {
-  // At the top, where a keystroke redraws them all, the fewer the better.
-  if (range.startIndex === 0) return defaultRangeExtractor(range);
-  const overscan = range.overscan + rowsInBatch(rowHeight) + ROWS_IN_RESERVE;
-  return defaultRangeExtractor({ ...range, overscan });
-}
 
 export function useRowWindow<Item>(
   { data, keyExtractor, refills, drawDistance = 1000 }: VirtualListProps<Item>,

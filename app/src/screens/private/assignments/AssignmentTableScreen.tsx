@@ -54,7 +54,8 @@ function Header({
     </>
   );
   return (
-    <>
+    // Isolated, so that a browser does not paint it again with each row that scrolls in.
+    <Box className="web:isolate">
       <TabHeader lead={greeting} title="Assignments" actions={actions} />
       <Box className="gap-2 px-4 pb-3">
         <ListControls listView={listView} />
@@ -74,7 +75,7 @@ function Header({
         <ActiveFilters settings={settings} />
         <ListNotices list={list} listView={listView} />
       </Box>
-    </>
+    </Box>
   );
 }
 
