@@ -11,6 +11,9 @@ export const SHORT_DIRECTIONS = {
   southwest: 'sw',
 };
 
+/** A pattern for the words that lead in a unit's name. "Sault Ste. Marie" holds none. */
+export const UNIT_WORDS = String.raw`apartment|apt|unit|suite|ste(?!\W*[a-z]{3})|space|spc?|lot|trailer|trlr|building|bldg|floor|flr|room|rm`;
+
 const SHORT_FORMS = new Map(
   Object.entries({
     street: 'st',

@@ -11,6 +11,8 @@ test.each([
   ['12 Elm St', '12 Elm St, North Highlands, CA'],
   ['12 Elm St', '12 Elm St, St. Louis, MO 63101'],
   ['12 Elm St', '12 Elm St, Omaha, NE'],
+  ['12 Elm St', '12 Elm St, Sault Ste. Marie, MI'],
+  ['12 Elm St', '12 Elm St, Miami, FL 33101'],
   ['12 Elm St #4B', '12 Elm Street, Apt. 4b, Springfield, CA 95814'],
   ['12 Elm St Rear', '12 Elm St, rear, Upper Darby, PA'],
   ['12 Elm St Apt 10204', '12 Elm St #10204, Springfield 95814'],
@@ -22,6 +24,9 @@ test.each([
 test.each([
   ['12 Elm St', '12 Elm St, Apt 4, Springfield'],
   ['12 Elm St', '12 Elm St, Unit AA'],
+  ['12 Elm St', '12 Elm St, Ste B'],
+  ['12 Elm St', '12 Elm St, Trlr B, Springfield'],
+  ['12 Elm St', '12 Elm St, Rm C'],
   ['12 Elm St', '12 Elm St B, Springfield'],
   ['12 Elm St', '12 Elm St, Rear, Springfield'],
   ['12 Elm St', '12 Elm St NE, Springfield'],

@@ -1,4 +1,5 @@
 // The parts of an address that can be told by their shape alone.
+import { UNIT_WORDS } from '@porchlight/domain';
 import { ORDINAL, wordsOf, type Word } from './words';
 
 const COUNTRY = /[,\s](u\.?s\.?a?\.?|united states( of america)?)[.,\s]*$/i;
@@ -8,7 +9,7 @@ const NUMBER_SIGN = /^(#|no\.?) ?(?=\d+ [a-z])/i;
 /** Of two words at most, or it might swallow the city. */
 const CARE_OF = /\bc\/o( [^\s,\d]+){1,2}(?=,|$)/i;
 
-const UNIT_MARK = String.raw`(?:#|\b(?:apt|apartment|unit|ste|suite|lot|spc?|space|trlr|trailer|bldg|building|fl|flr|floor|rm|room|(?:p\.? ?o\.? ?)?box|pmb)(?![a-z]))`;
+const UNIT_MARK = String.raw`(?:#|\b(?:${UNIT_WORDS}|fl|(?:p\.? ?o\.? ?)?box|pmb)(?![a-z]))`;
 const UNIT_NAME = String.raw`(?:no\b\.?\s*)?([a-z]{0,2}-?\d+(?:-?[a-z\d]+| [a-d]\b)?|[a-z])\b`;
 /** "Apt 3B", "Unit #A-1" or "2nd floor". "Box Canyon Road" and "Miami FL" hold none. */
 const UNIT = new RegExp(
