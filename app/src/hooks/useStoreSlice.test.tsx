@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
-import { holdingRedraws, useStoreSlice } from './useStoreSlice';
+import { confirmFirst, useStoreSlice } from './useStoreSlice';
 
 test.each(['succeeds', 'fails'])(
   'a change waits for a save, and shows when that %s',
@@ -8,7 +8,7 @@ test.each(['succeeds', 'fails'])(
     const store = createStore(() => ({ count: 0 }));
     const { result } = renderHook(() => useStoreSlice(store, ({ count }) => count));
     let save;
-    const saving = holdingRedraws(
+    const saving = confirmFirst(
       () => new Promise((succeeds, fails) => (save = { succeeds, fails })),
     );
 

@@ -1,11 +1,12 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import type { StoreApi } from 'zustand';
+import { nextPaint } from '../platform/nextPaint';
 
 const holds = new Set<Promise<unknown>>();
 
-/** Screens hear of the stores' changes only after this, so that a save is confirmed first. */
-export async function holdingRedraws(work: () => Promise<unknown>): Promise<void> {
-  const hold = work();
+/** Screens hear of the stores' changes only once the confirmation is painted and `moveOn` has run. */
+export async function confirmFirst(saveAndConfirm: () => Promise<unknown>, moveOn?: () => void) {
+  const hold = saveAndConfirm().then(nextPaint).then(moveOn);
   holds.add(hold);
   await hold.finally(() => holds.delete(hold));
 }

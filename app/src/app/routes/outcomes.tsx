@@ -10,7 +10,6 @@ import { useOutcomeForm } from '../../hooks/door/useOutcomeForm';
 import { useOutcomeSubject, type OutcomeSubject } from '../../hooks/door/useOutcomeSubject';
 import type { StackParams } from '../../hooks/navigation';
 import { useOnline, useSession, useWork } from '../../hooks/useClient';
-import { nextPaint } from '../../platform/nextPaint';
 import { AssignmentScreen } from '../../screens/private/door/AssignmentScreen';
 import { CorrectAttemptScreen } from '../../screens/private/door/CorrectAttemptScreen';
 import { OutcomeScreen } from '../../screens/private/door/OutcomeScreen';
@@ -50,11 +49,11 @@ const OutcomeEditor = memo(function OutcomeEditor(props: {
 }) {
   const { goBack, isFocused } = useNavigation();
   const online = useOnline();
-  const form = useOutcomeForm(props.subject, async () => {
-    toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.');
-    await nextPaint();
-    if (isFocused()) goBack();
-  });
+  const form = useOutcomeForm(
+    props.subject,
+    () => toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.'),
+    () => isFocused() && goBack(),
+  );
   return <OutcomeScreen {...props} form={form} />;
 });
 

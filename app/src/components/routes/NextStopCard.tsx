@@ -10,8 +10,7 @@ import {
 import { useHousehold } from '../../hooks/door/useHousehold';
 import type { DoorActions, DoorRow } from '../../hooks/routes/useDoors';
 import { useSession } from '../../hooks/useClient';
-import { holdingRedraws } from '../../hooks/useStoreSlice';
-import { nextPaint } from '../../platform/nextPaint';
+import { confirmFirst } from '../../hooks/useStoreSlice';
 import { Box, Button, Card, Icon, IconButton, Pill, Text, toast, type IconName } from '../common';
 import { CallButton } from '../door/CallButton';
 import { DoorWarnings } from '../door/DoorWarnings';
@@ -44,10 +43,9 @@ export function NextStopCard({ row, actions }: { row: DoorRow; actions: DoorActi
   const last = attempts.sort(compareAttempts).at(-1);
 
   const skip = () =>
-    holdingRedraws(async () => {
+    confirmFirst(async () => {
       await actions.mark(door, 'skipped');
       toast.success(`Stop ${doorNumber(door)} skipped`, 'You can undo that in the list.');
-      await nextPaint();
     });
   return (
     <Box role="group" aria-label="Next stop">

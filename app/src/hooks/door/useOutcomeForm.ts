@@ -10,7 +10,7 @@ import { dequal } from 'dequal';
 import { useEffect, useState } from 'react';
 import { useClient, useSession } from '../useClient';
 import { useSchemaForm } from '../useSchemaForm';
-import { holdingRedraws } from '../useStoreSlice';
+import { confirmFirst } from '../useStoreSlice';
 import { useDraftWriter } from './useDraftWriter';
 import type { OutcomeSubject } from './useOutcomeSubject';
 
@@ -22,7 +22,7 @@ function startingEntry(subject: OutcomeSubject, timeZone: string): Unfinished<Ou
   return { ...blank, ...outcomeOf(payload, timeZone), byPhone: payload.byPhone ?? false };
 }
 
-export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => Promise<void>) {
+export function useOutcomeForm(subject: OutcomeSubject, announce: () => void, leave: () => void) {
   const client = useClient();
   const { assignment, draft, attemptId, route, arrivedAt, refused } = subject;
   const blank = startingEntry(subject, useSession().district.timeZone);
@@ -38,10 +38,10 @@ export function useOutcomeForm(subject: OutcomeSubject, onSaved: () => Promise<v
       doorId: refused?.payload.doorId,
     });
     await writer.finish(() =>
-      holdingRedraws(async () => {
+      confirmFirst(async () => {
         await client.save(changes, { draftKey: draft.key, replaces: refused?.id });
-        await onSaved();
-      }),
+        announce();
+      }, leave),
     );
   });
 

@@ -6,10 +6,9 @@ import {
   type RouteFile,
 } from '@porchlight/domain';
 import { useMemo, useState } from 'react';
-import { nextPaint } from '../../platform/nextPaint';
 import { pickFile } from '../../platform/pickFile';
 import { messageOf } from '../useSchemaForm';
-import { holdingRedraws } from '../useStoreSlice';
+import { confirmFirst } from '../useStoreSlice';
 import type { RouteDetail } from './useRouteDetail';
 import { useRouteEditor } from './useRouteEditor';
 
@@ -38,12 +37,13 @@ export function useRouteImport(detail: RouteDetail) {
   }
 
   const confirm = (announce: () => void) =>
-    holdingRedraws(async () => {
-      const stops = preview?.matched.map(({ stop }) => stop) ?? [];
-      await edit((latest) => toAddStops(latest, stops, visits));
-      announce();
-      await nextPaint();
-      setConfirmed({ route, visits });
-    });
+    confirmFirst(
+      async () => {
+        const stops = preview?.matched.map(({ stop }) => stop) ?? [];
+        await edit((latest) => toAddStops(latest, stops, visits));
+        announce();
+      },
+      () => setConfirmed({ route, visits }),
+    );
   return { fileName: file?.name, preview, failure, choose, confirm };
 }
