@@ -1,4 +1,4 @@
-const { spacing } = require('tailwindcss/defaultTheme');
+const { fontSize, spacing } = require('tailwindcss/defaultTheme');
 const palette = require('./src/theme/palette.json');
 
 const mapEntries = (object, map) => Object.fromEntries(Object.entries(object).map(map));
@@ -15,6 +15,13 @@ const steps = (unit) =>
 const fixed = steps((points) => `${points}px`);
 const isPhone = ['ios', 'android'].includes(process.env.NATIVEWIND_OS);
 const growing = steps((points) => (isPhone ? `fontScale(${points})` : `${points / 16}rem`));
+
+// A browser's `maxFontSizeMultiplier`, which plain.web.tsx sets as `--most-scale`.
+const capped = (rems) => `min(${rems}, ${parseFloat(rems) * 16}px * var(--most-scale))`;
+const cappedText = mapEntries(fontSize, ([name, [size, { lineHeight }]]) => [
+  `.plain-capped.text-${name}`,
+  { fontSize: capped(size), lineHeight: lineHeight.replace(/.+rem/, capped) },
+]);
 
 module.exports = {
   content: [`${__dirname}/src/**/*.{ts,tsx}`],
@@ -41,6 +48,10 @@ module.exports = {
   },
   plugins: [
     ({ addBase }) =>
-      addBase({ ':root': variables(palette.light), '.dark:root': variables(palette.dark) }),
+      addBase({
+        ':root': variables(palette.light),
+        '.dark:root': variables(palette.dark),
+        ...(!isPhone && cappedText),
+      }),
   ],
 };

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box, Icon, Logo, Text, Touchable, type IconName } from '../components/common';
 
@@ -46,7 +46,8 @@ function Tab({
         variant={variants[current ? 0 : 1]}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        // Only a browser's sidebar widens with its text.
+        maxFontSizeMultiplier={Platform.select({ native: 1.2 })}
         style={marked ? { fontSize: 10 } : undefined}
       >
         {label}

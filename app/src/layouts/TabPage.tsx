@@ -32,21 +32,10 @@ export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHe
     <Box className="flex-row items-center gap-2 px-4 pb-3 pt-4">
       {/* These are large already, so they grow only a little with the text size. */}
       <Box className="flex-1">
-        <Text
-          variant="lead"
-          color="muted"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          className="web:text-[min(1.5rem,29px)]/[1.3334]"
-        >
+        <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {lead}
         </Text>
-        <Text
-          variant="page"
-          heading={1}
-          maxFontSizeMultiplier={1.2}
-          className="web:text-[min(1.875rem,36px,9vw)]/[1.2]"
-        >
+        <Text variant="page" heading={1} maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
       </Box>

@@ -50,14 +50,22 @@ export function PlainText({
   style,
   numberOfLines,
   selectable,
-  allowFontScaling,
   maxFontSizeMultiplier,
   ...props
 }: TextProps & HTMLAttributes<HTMLElement> & { style?: CSSProperties }) {
+  const limits = (numberOfLines || maxFontSizeMultiplier) && {
+    WebkitLineClamp: numberOfLines,
+    '--most-scale': maxFontSizeMultiplier,
+  };
   return (
     <div
-      className={clsx('plain-text', numberOfLines && 'line-clamp-1 max-w-full', className)}
-      style={numberOfLines ? { ...style, WebkitLineClamp: numberOfLines } : style}
+      className={clsx(
+        'plain-text',
+        numberOfLines && 'line-clamp-1 max-w-full',
+        maxFontSizeMultiplier && 'plain-capped',
+        className,
+      )}
+      style={limits ? { ...style, ...limits } : style}
       {...props}
     />
   );

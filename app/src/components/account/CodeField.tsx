@@ -34,11 +34,7 @@ export function CodeField({ value, onChange, error }: FieldBinding<string>) {
                   : ['border', error ? 'border-danger' : 'border-outline'],
               )}
             >
-              <Text
-                variant="name"
-                maxFontSizeMultiplier={1.5}
-                className="web:text-[min(1.5rem,36px)]/[1.3334]"
-              >
+              <Text variant="name" maxFontSizeMultiplier={1.5}>
                 {value[place]}
               </Text>
             </Box>

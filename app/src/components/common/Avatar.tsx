@@ -19,12 +19,7 @@ export function Avatar({ name, large }: { name: string; large?: boolean }) {
         large ? 'h-[128px] w-[128px]' : 'h-[48px] w-[48px]',
       )}
     >
-      <Text
-        variant={large ? 'hero' : 'title'}
-        color="accent"
-        allowFontScaling={false}
-        className={large ? 'web:text-[36px]' : 'web:text-[16px]'}
-      >
+      <Text variant={large ? 'hero' : 'title'} color="accent" maxFontSizeMultiplier={1}>
         {initialsOf(name)}
       </Text>
     </Box>

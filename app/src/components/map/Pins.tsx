@@ -41,7 +41,7 @@ export const StopPin = memo(function StopPin({ text, state, selected }: StopPinP
         <Text
           variant="badge"
           color={color}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize: text.length > 3 ? 11 : 13 }}
         >
           {text}

@@ -30,7 +30,7 @@ export function ColumnHeading({ label }: { label: string }) {
       variant="caption"
       color="muted"
       maxFontSizeMultiplier={1.5}
-      className="flex-1 text-center web:text-[min(0.75rem,5vw)]"
+      className="flex-1 text-center"
     >
       {label}
     </Text>

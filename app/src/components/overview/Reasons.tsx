@@ -36,19 +36,10 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
       ) : (
         <Box className="grow flex-row flex-wrap content-center items-center justify-center gap-x-6 gap-y-3">
           <DonutChart slices={slices}>
-            <Text
-              variant="dialog"
-              maxFontSizeMultiplier={1.2}
-              className="web:text-[min(1.25rem,24px)]/[1.4]"
-            >
+            <Text variant="dialog" maxFontSizeMultiplier={1.2}>
               {formatCount(contacts)}
             </Text>
-            <Text
-              variant="caption"
-              color="muted"
-              maxFontSizeMultiplier={1.2}
-              className="web:text-[min(0.75rem,14px)]/[1.3334]"
-            >
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
               {contacts === 1 ? 'contact' : 'contacts'}
             </Text>
           </DonutChart>
