@@ -49,21 +49,31 @@ function offsetAt(timeZone: string, time: number): number {
   );
 }
 
-const offsetAsDayStarts = remembering((timeZone: string, day: number) =>
-  offsetAt(timeZone, day * DAY),
-);
+// Intl and toISOString are slow, so each is asked once about a day.
+const offsetAllDay = remembering((timeZone: string, day: number) => {
+  const offset = offsetAt(timeZone, day * DAY);
+  return offset === offsetAt(timeZone, (day + 1) * DAY) ? offset : null;
+});
+const dateOf = remembering((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
+
+const twoDigits = (count: number) => String(count).padStart(2, '0');
+
+/** The moment at which a clock in UTC shows what the zone's clocks show at this one. */
+function shifted(timeZone: string, at: Instant | Date | number): Date {
+  const time = new Date(at).getTime();
+  return new Date(
+    time + (offsetAllDay(timeZone, Math.floor(time / DAY)) ?? offsetAt(timeZone, time)),
+  );
+}
 
 export function wallTimeIn(timeZone: string, at: Instant | Date | number): WallTime {
-  const time = new Date(at).getTime();
-  const day = Math.floor(time / DAY);
-  // Intl is slow, so it is asked about the very moment only on a day when the clocks change.
-  const early = offsetAsDayStarts(timeZone, day);
-  const offset = early === offsetAsDayStarts(timeZone, day + 1) ? early : offsetAt(timeZone, time);
-  return new Date(time + offset).toISOString().slice(0, 16);
+  const clock = shifted(timeZone, at);
+  const date = dateOf(Math.floor(clock.getTime() / DAY));
+  return `${date}T${twoDigits(clock.getUTCHours())}:${twoDigits(clock.getUTCMinutes())}`;
 }
 
 export function dateIn(timeZone: string, at: Instant | Date | number): PlainDate {
-  return wallTimeIn(timeZone, at).slice(0, 10);
+  return dateOf(Math.floor(shifted(timeZone, at).getTime() / DAY));
 }
 
 export function instantAt(timeZone: string, wallTime: WallTime): Instant {
