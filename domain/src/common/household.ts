@@ -37,15 +37,20 @@ const SHORT_FORMS = new Map(
     unit: '',
     suite: '',
     ste: '',
-    space: '',
-    spc: '',
-    lot: '',
+    building: 'bldg',
+    floor: 'fl',
+    flr: 'fl',
+    room: 'rm',
   }),
 );
+
+// Streets bear these names too, so they go only before a unit's number or letter.
+const LOT_WORD = /\b(?:trailer|trlr|space|spc?|lot) (?=\w*\d|\w\w?\b)/g;
 
 /** Equal for two spellings of one home, unit included. Empty when there is no address. */
 export function householdKey(address: string): string {
   return foldText(address.replaceAll('.', ''))
+    .replace(LOT_WORD, '')
     .split(' ')
     .map((word) => SHORT_FORMS.get(word) ?? word)
     .filter(Boolean)

@@ -25,6 +25,9 @@ test.each([
   ['12 Elm St', '12 Elm St, Apt 4, Springfield'],
   ['12 Elm St', '12 Elm St, Unit AA'],
   ['12 Elm St', '12 Elm St, Ste B'],
+  ['12 Park Rd', '12 Trailer Park Rd'],
+  ['12 Center Blvd', '12 Space Center Blvd'],
+  ['12 Elm St Bldg 4', '12 Elm St Apt 4'],
   ['12 Elm St', '12 Elm St, Trlr B, Springfield'],
   ['12 Elm St', '12 Elm St, Rm C'],
   ['12 Elm St', '12 Elm St B, Springfield'],
@@ -41,6 +44,17 @@ test.each([
   ['Homeless, Springfield, CA 95814', 'Homeless, Springfield, CA 95814'],
 ])('%j is not %j', (a, b) => {
   expect([isSameHome(a, b), isSameHome(b, a)]).toEqual([false, false]);
+});
+
+test.each([
+  '# Apartment Apt. Unit Suite Ste Space Spc Sp Lot Trailer Trlr',
+  'Building Bldg',
+  'Floor Flr Fl',
+  'Room Rm',
+])('these lead in the same unit: %s', (words) => {
+  for (const unit of ['4', 'B', 'B12']) {
+    expect(groupByHome(words.split(' '), (word) => `14 Elm St ${word} ${unit}`)).toHaveLength(1);
+  }
 });
 
 test('an address with no city joins only one city’s home', () => {
