@@ -2,6 +2,7 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { CSSProperties, ReactNode } from 'react';
 import type { ViewProps, ViewStyle } from 'react-native';
 import type { ColorName } from '../theme';
+import type { Press } from './doubleTap';
 
 type AriaProp = Extract<keyof ViewProps, 'role' | `aria-${string}`>;
 
@@ -16,7 +17,8 @@ export interface TapBoxProps extends Omit<BoxProps, 'accessible' | 'collapsable'
   onPress: () => void;
 }
 
-export interface PlainButtonProps extends TapBoxProps {
+export interface PlainButtonProps extends Omit<TapBoxProps, 'onPress'> {
+  onPress: (press: Press) => void;
   disabled?: boolean;
 }
 

@@ -37,7 +37,7 @@ export function PlainButton({ className, onPress, ...props }: PlainButtonProps) 
       onClick={(event) => {
         // As on a phone, only the innermost control is pressed.
         event.stopPropagation();
-        onPress();
+        onPress(event);
       }}
       className={clsx('plain-box', className)}
       {...props}

@@ -6,6 +6,8 @@ import { useSelection } from '../../hooks/assignments/useSelection';
 import { useTodaysRoute } from '../../hooks/assignments/useTodaysRoute';
 import { useOfflineReason, useSession } from '../../hooks/useClient';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useSteadyUnderSheets } from '../../hooks/useSteadyUnderSheets';
+import { PageFrame } from '../../layouts';
 import { AssignmentCardsScreen } from '../../screens/private/assignments/AssignmentCardsScreen';
 import { AssignmentTableScreen } from '../../screens/private/assignments/AssignmentTableScreen';
 import type { PageProps, Pages } from '../pages';
@@ -14,7 +16,7 @@ import { AssignmentPane } from './outcomes';
 
 function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>) {
   const { user, isCoordinator } = useSession();
-  const isWide = useIsWide();
+  const isWide = useSteadyUnderSheets(useIsWide());
   const listView = useListView(params, navigation.setParams);
   const list = useAssignmentList(listView.view);
   const selection = useSelection(listView.view, list.items);
@@ -42,14 +44,24 @@ function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>
     ...{ list, listView, selection, onOpen },
     ...(isCoordinator ? { assigning } : { routeLink }),
   };
-  if (!isWide) return <AssignmentCardsScreen {...screen} />;
+  const openId = params?.selected?.match(UUID_PATTERN)?.[0];
+  const closeDetail = () => navigation.setParams({ selected: undefined });
+  if (isWide) {
+    return (
+      <AssignmentTableScreen
+        {...screen}
+        openId={openId}
+        Detail={AssignmentPane}
+        onCloseDetail={closeDetail}
+      />
+    );
+  }
+  if (!openId) return <AssignmentCardsScreen {...screen} />;
+  // It was opened beside the table, before the screen was turned or narrowed.
   return (
-    <AssignmentTableScreen
-      {...screen}
-      openId={params?.selected?.match(UUID_PATTERN)?.[0]}
-      Detail={AssignmentPane}
-      onCloseDetail={() => navigation.setParams({ selected: undefined })}
-    />
+    <PageFrame aboveTabBar>
+      <AssignmentPane id={openId} onClose={closeDetail} />
+    </PageFrame>
   );
 }
 

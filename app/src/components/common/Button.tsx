@@ -55,6 +55,7 @@ export function Button({
         aria-label={spokenLabel ?? label}
         aria-busy={busy}
         disabled={disabled}
+        repeats={false}
         onPress={() => press.run().catch(toast.failure)}
         className={clsx(
           'min-w-11 flex-row items-center justify-center gap-2 rounded-xl py-2',

@@ -4,7 +4,7 @@ import { Platform, ScrollView, TextInput } from 'react-native';
 import { DateField, FormScroll, SelectField } from '.';
 
 const isIos = Platform.OS === 'ios';
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} });
 
 afterEach(() => jest.useRealTimers());
 

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useCountAsOpenSheet } from '../../hooks/useSteadyUnderSheets';
+import { isStrayTap } from '../../platform/doubleTap';
 import { GestureRoot } from '../../platform/GestureRoot';
 import { ModalLayer } from '../../platform/ModalLayer';
 import { ToastHost } from '../common';
@@ -26,6 +28,7 @@ export function Overlay({
   className,
   children,
 }: OverlayProps & { className: string }) {
+  useCountAsOpenSheet();
   const paddingTop = Math.max(24, useSafeAreaInsets().top);
   return (
     <ModalLayer
@@ -46,7 +49,7 @@ export function Overlay({
           >
             <Pressable
               {...NEVER_FOCUSED}
-              onPress={onClose}
+              onPress={(press) => isStrayTap(press) || onClose()}
               className="absolute inset-0 web:cursor-default web:outline-none"
             />
             {children}

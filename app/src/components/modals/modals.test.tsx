@@ -8,7 +8,8 @@ jest.useFakeTimers();
 const isIos = Platform.OS === 'ios';
 const modals = () => screen.UNSAFE_queryAllByType(Modal);
 const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} }));
 
 beforeEach(() => wait(1000));
 

@@ -12,6 +12,7 @@ import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
 import { Box, Button } from '../../../components/common';
 import { useRowFocus } from '../../../hooks/assignments/useRowFocus';
+import { useSteadyUnderSheets } from '../../../hooks/useSteadyUnderSheets';
 import { PageFrame, TabHeader } from '../../../layouts';
 import type { ListScreenProps } from './listScreenProps';
 
@@ -87,22 +88,18 @@ export function AssignmentTableScreen({
 }: AssignmentTableScreenProps) {
   const { list, listView, selection, assigning, onOpen } = props;
   const [width, setWidth] = useState(WIDTH_FOR_TALL_DETAIL);
-  const rowFocus = useRowFocus(list.items);
-  const isTall = width >= WIDTH_FOR_TALL_DETAIL;
+  const rowFocus = useRowFocus(list.items, openId);
+  const isTall = useSteadyUnderSheets(width >= WIDTH_FOR_TALL_DETAIL);
   const detailWidth = openId ? detailWidthIn(width) : 0;
 
-  function closeDetail() {
-    rowFocus.returnTo(openId);
-    onCloseDetail();
-  }
   const detail = openId && (
     <SidePane
       key={openId}
       width={detailWidth}
-      onClose={closeDetail}
+      onClose={onCloseDetail}
       className={isTall ? 'border-l' : 'rounded-tl-2xl border-l border-t'}
     >
-      <Detail id={openId} onClose={closeDetail} />
+      <Detail id={openId} onClose={onCloseDetail} />
     </SidePane>
   );
   return (

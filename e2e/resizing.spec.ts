@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './accessibility';
+import { searchBox } from './assignmentList';
+import { button, expect, input, shown, signIn, test } from './fixtures';
+import { PHONE, TABLET } from './viewports';
+
+const ABOVE_KEYBOARD = { ...TABLET, height: 370 };
+const UPRIGHT = { width: TABLET.height, height: TABLET.width };
+
+async function resize(page: Page, size) {
+  await page.setViewportSize(size);
+  // One frame each to hear of the size, to measure and to draw.
+  for (let frame = 0; frame < 3; frame++)
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+test.use({ viewport: TABLET });
+
+test('the table stays while a keyboard shortens the page, but not in a short window', async ({
+  page,
+  district,
+}) => {
+  await district.assign();
+  await signIn(page, district.coordinator);
+  await searchBox(page).click();
+  await resize(page, ABOVE_KEYBOARD);
+  await expect(page.getByRole('table')).toBeVisible();
+  await expect(searchBox(page)).toBeFocused();
+
+  await resize(page, TABLET);
+  await searchBox(page).blur();
+  await resize(page, ABOVE_KEYBOARD);
+  await expect(page.getByRole('table')).toBeHidden();
+});
+
+test('a note and its record outlast the keyboard, a turn and a narrow window', async ({
+  page,
+  district,
+}) => {
+  const { student } = await district.assign();
+  await signIn(page, district.coordinator);
+  await button(page, new RegExp(student.lastName)).click();
+  await button(page, 'Close').click();
+  await input(page, 'Note').fill('Moved elsewhere');
+  for (const size of [ABOVE_KEYBOARD, UPRIGHT, PHONE]) {
+    await resize(page, size);
+    await expect(input(page, 'Note')).toHaveValue('Moved elsewhere');
+  }
+  await button(page, 'Close assignment').click();
+  await expect(page.getByRole('table')).toBeHidden();
+  await expect(shown(page, 'Moved elsewhere')).toBeVisible();
+  await expectAccessible(page);
+  await page.goBack();
+  await expect(searchBox(page)).toBeVisible();
+});
