@@ -76,6 +76,24 @@ for (const [layout, viewport] of Object.entries({ cards: PHONE, table: TABLET })
     await expect(page).toHaveURL(new RegExp(items[index].id));
   });
 
+  test(`Back from a record returns the focus to its place in the ${layout}`, async ({
+    page,
+    production,
+    district,
+  }) => {
+    await openLongList({ page, production, district }, viewport);
+    await rowAt(page, 0).getByRole('button').focus();
+    for (let index = 1; index <= 20; index++) {
+      await rowAt(page, index).waitFor();
+      await page.keyboard.press('Tab');
+    }
+    await page.keyboard.press('Enter');
+    const title = page.getByRole('heading', { name: 'Home visit' });
+    await expect(title.or(page.getByRole('group', { name: 'Open assignment' }))).toBeFocused();
+    await page.goBack();
+    await expect(rowAt(page, 20).locator(':focus')).toBeInViewport();
+  });
+
   test(`keys go on scrolling the ${layout} once the focused row has left`, async ({
     page,
     production,

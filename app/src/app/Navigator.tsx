@@ -1,14 +1,8 @@
 import type { Role } from '@porchlight/domain';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  useIsFocused,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { Freeze } from 'react-freeze';
+import { useMemo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Box } from '../components/common';
 import { useSession } from '../hooks/useClient';
@@ -18,19 +12,10 @@ import { useIsDark, usePalette } from '../theme';
 import { linkingFor } from './linking';
 import { paneInHistory } from './paneHistory';
 import { currentTab, destinationsFor, HOME, pagesFor } from './tabs';
+import { WhileOnTop } from './WhileOnTop';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-
-// A covered page does no work. In a browser it also has no size, and a list that measured its
-// rows then would draw every one of them.
-function WhileOnTop({ children }: { children: ReactNode }) {
-  const isFocused = useIsFocused();
-  const [wasFocused, setWasFocused] = useState(isFocused);
-  // eslint-disable-next-line react-hooks/set-state-in-effect -- one last render lets its sheets close
-  useLayoutEffect(() => setWasFocused(isFocused), [isFocused]);
-  return <Freeze freeze={!isFocused && !wasFocused}>{children}</Freeze>;
-}
 
 // A phone keeps the page in view while the next slides over it, and `freezeOnBlur` waits for that.
 const screenLayout = Platform.select({

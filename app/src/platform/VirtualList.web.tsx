@@ -43,15 +43,17 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   // scrolling ends, and never leave it while the focus is among them.
   const body = useRef<HTMLDivElement>(null);
   const drawn = useRef<Slot[]>([]);
+  const { activeElement } = document;
   /* eslint-disable react-hooks/refs -- what may be reused depends on the document as it stands */
-  const hasFocus = body.current?.contains(document.activeElement);
+  const hasFocus = body.current?.contains(activeElement);
   const mayReuse = refills && virtualizer.isScrolling && !hasFocus;
   const slots = slotsFor(drawn.current, { first, last, count, mayReuse });
   /* eslint-enable react-hooks/refs */
   useLayoutEffect(() => {
     drawn.current = slots;
     // Its row has gone, and the keys must go on scrolling this list.
-    if (hasFocus && document.activeElement === document.body) scroller.current?.focus();
+    const isDropped = !activeElement?.isConnected && document.activeElement === document.body;
+    if (hasFocus && isDropped) scroller.current?.focus();
   });
 
   const reachEnd = useEffectEvent(() => props.onEndReached?.());

@@ -30,6 +30,10 @@ option {
   outline-offset: -1px;
 }
 
+[role='heading']:focus-visible {
+  outline: none;
+}
+
 /* A field's ring goes round its box, icons included. */
 :is(input, textarea, select):focus-visible:not([tabindex='-1']) {
   outline: none;

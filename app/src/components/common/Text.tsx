@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { TextProps as NativeTextProps } from 'react-native';
+import { Platform, type TextProps as NativeTextProps } from 'react-native';
 import { PlainText } from '../../platform/plain';
 
 const VARIANTS = {
@@ -28,6 +28,9 @@ const COLORS = {
   'on-solid': 'text-on-solid',
 };
 
+/** A browser's focus moves to the title of each page that opens. */
+const TAKES_FOCUS = Platform.select({ web: { tabIndex: -1 } });
+
 export type TextColor = keyof typeof COLORS;
 
 export interface TextProps extends NativeTextProps {
@@ -42,6 +45,7 @@ export function Text({ variant = 'body', color = 'ink', heading, className, ...p
     <PlainText
       className={clsx(VARIANTS[variant], COLORS[color], className)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(heading === 1 && TAKES_FOCUS)}
       {...props}
     />
   );
