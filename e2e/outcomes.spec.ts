@@ -241,3 +241,17 @@ test('an attempt is corrected and then voided, and its earlier words stay', asyn
       ],
     });
 });
+
+test('an afternoon time can be typed on the day that the clocks go forward', async ({
+  page,
+  district,
+}) => {
+  await openAssignment(page, district.advocate, await district.assign());
+  await button(page, 'Complete').click();
+  await input(page, 'Attempt date and time: date').fill('2026-03-08');
+  const time = input(page, 'Attempt date and time: time');
+  await time.fill('09:00');
+  await time.blur();
+  await time.pressSequentially('0230P');
+  await expect(time).toHaveValue('14:30');
+});

@@ -44,13 +44,19 @@ export function DateField({
 /** Shows the district's time, as every other screen does. */
 export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Instant>) {
   const { timeZone } = useSession().district;
-  // Half-typed, the two parts make no instant, so they are kept here until they do.
-  const [partial, setPartial] = useState('T');
-  const [date = '', time = ''] = (value ? wallTimeIn(timeZone, value) : partial).split('T');
+  function instantFor(wallTime: string) {
+    const [date = '', time] = wallTime.split('T');
+    return isPlainDate(date) && time ? instantAt(timeZone, wallTime) : '';
+  }
+  // Half-typed, the parts make no instant, or an hour that the clocks skip. They stay as typed.
+  const [typed, setTyped] = useState('T');
+  const shown = value && value !== instantFor(typed) ? wallTimeIn(timeZone, value) : typed;
+  const [date = '', time = ''] = shown.split('T');
 
   function change(newDate: string, newTime: string) {
-    setPartial(`${newDate}T${newTime}`);
-    onChange(isPlainDate(newDate) && newTime ? instantAt(timeZone, `${newDate}T${newTime}`) : '');
+    const wallTime = `${newDate}T${newTime}`;
+    setTyped(wallTime);
+    onChange(instantFor(wallTime));
   }
   return (
     <Field {...field}>
