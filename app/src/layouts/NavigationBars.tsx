@@ -17,6 +17,12 @@ interface BarProps {
 // Below this a tablet needs the width for its table, so the labels go under the icons.
 const DESKTOP_WIDTH = 1400;
 
+// Five must fit across the smallest phone.
+const SMALL_LABEL = Platform.select({
+  web: { className: 'web:text-[clamp(10px,3vw,0.625rem)]' },
+  default: { style: { fontSize: 10 } } as object,
+});
+
 function Tab({
   label,
   icon,
@@ -46,9 +52,9 @@ function Tab({
         variant={variants[current ? 0 : 1]}
         color={color}
         numberOfLines={1}
-        // Only a browser's sidebar widens with its text.
+        // On a phone the bars keep their size.
         maxFontSizeMultiplier={Platform.select({ native: 1.2 })}
-        style={marked ? { fontSize: 10 } : undefined}
+        {...(marked && SMALL_LABEL)}
       >
         {label}
       </Text>

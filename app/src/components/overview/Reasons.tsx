@@ -56,12 +56,14 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
                 <Text variant="secondary" className="shrink grow basis-32">
                   {label}
                 </Text>
-                <Text variant="label" color="accent">
-                  {formatCount(value)}
-                </Text>
-                <Text variant="secondary" color="muted" className="min-w-11 text-right">
-                  {formatShare(value, contacts)}
-                </Text>
+                <Box className="flex-row items-center gap-3">
+                  <Text variant="label" color="accent">
+                    {formatCount(value)}
+                  </Text>
+                  <Text variant="secondary" color="muted" className="min-w-11 text-right">
+                    {formatShare(value, contacts)}
+                  </Text>
+                </Box>
               </Touchable>
             ))}
           </Box>
