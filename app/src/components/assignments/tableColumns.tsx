@@ -9,17 +9,19 @@ export interface RowFacts {
   timeZone: string;
 }
 
+/** Classes for its share of the spare room, and for the least width that it needs. */
+type ColumnSize = `${string} basis-${number}`;
+
 export interface Column {
   sort: AssignmentSort;
-  /** Classes for the least width that it needs, and its share of the spare room. */
-  size: string;
+  size: ColumnSize;
   cellFor: (size: string, row: RowFacts) => ReactElement;
 }
 
 const POINTS_IN_STEP = 4;
 
 /** At the usual text size. */
-const leastWidthOf = (size: string) => POINTS_IN_STEP * Number(size.match(/basis-(\d+)/)?.[1]);
+const leastWidthOf = (size: ColumnSize) => POINTS_IN_STEP * Number(size.match(/basis-(\d+)/)?.[1]);
 
 function dueDateCell(size: string, { assignment, today }: RowFacts) {
   const note = isOverdue(assignment, today) ? 'Overdue' : undefined;
