@@ -45,14 +45,15 @@ const SHORT_FORMS = new Map(
 );
 
 // Streets bear these names too, so they go only before a unit's number or letter.
-const LOT_WORD = /\b(?:trailer|trlr|space|spc?|lot) (?=\w*\d|\w\w?\b)/g;
+const LOT_WORD =
+  /\b(?:trailer|trlr|space|spc?|lot) (?!(?:st|rd|dr|ln|ct|pl|sq)\b)(?=\w*\d|\w\w?\b)/g;
 
 /** Equal for two spellings of one home, unit included. Empty when there is no address. */
 export function householdKey(address: string): string {
   return foldText(address.replaceAll('.', ''))
-    .replace(LOT_WORD, '')
     .split(' ')
     .map((word) => SHORT_FORMS.get(word) ?? word)
     .filter(Boolean)
-    .join(' ');
+    .join(' ')
+    .replace(LOT_WORD, '');
 }
