@@ -1,7 +1,7 @@
 import { contact, ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
 import { button, expect, input, shown, test } from './fixtures';
-import { openAssignment } from './outcomeForm';
+import { assignmentOnServer, openAssignment } from './outcomeForm';
 
 test('acceptance 11: closed with a note, it is Pending & Closed and read-only for the advocate', async ({
   page,
@@ -60,4 +60,25 @@ test('closing warns of an outstanding follow-up, and can make it a new assignmen
     { status: 'completed_closed', followUpDate: null },
     { status: 'assigned', dueDate: '2041-03-05', advocateId: advocate.id },
   ]);
+});
+
+test('a contact that arrives while the note is typed is shown before the close is final', async ({
+  page,
+  district,
+}) => {
+  const visit = await district.assign();
+  await openAssignment(page, district.coordinator, visit);
+  await button(page, 'Close').click();
+  await input(page, 'Note').fill('Never reached after five tries');
+  await page.context().setOffline(true);
+  await ok(district.advocate.post(`/assignments/${visit.id}/attempts`, contact()));
+  await expect(button(page, 'Close assignment')).toBeDisabled();
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Close as Completed & Closed')).toBeVisible();
+
+  await button(page, 'Close assignment').click();
+  await expect(shown(page, /Status: Completed/)).toBeVisible();
+  expect((await assignmentOnServer(district, visit)).status).toBe('completed');
+  await button(page, 'Close assignment').click();
+  await expect(shown(page, 'Completed & Closed')).toBeVisible();
 });

@@ -3,31 +3,40 @@ import {
   formatDate,
   isOpen,
   MIN_CLOSE_NOTE_LENGTH,
+  Refusal,
   STATUS_LABELS,
 } from '@porchlight/domain';
-import type { Assignment, PlainDate } from '@porchlight/domain';
+import type { AssignmentDetail, PlainDate } from '@porchlight/domain';
 import { useState } from 'react';
 import { useStatusMove } from '../../hooks/door/useStatusMove';
 import { useOfflineReason } from '../../hooks/useClient';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { ConflictBanner } from '../assignments/ConflictBanner';
 import { Banner, CheckRow, Text, TextField, toast } from '../common';
 import { FormSheet } from '../modals';
 
 interface CloseSheetProps {
-  assignment: Assignment;
+  assignment: AssignmentDetail;
   onAssignFollowUp: (dueDate: PlainDate) => void;
   onClose: () => void;
 }
 
 export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheetProps) {
   const { followUpDate, version } = assignment;
-  const move = useStatusMove(assignment);
+  // A contact that arrives while the note is typed makes the close final, so it must be seen first.
+  const [before] = useState(assignment);
+  const [latest, setLatest] = useState<AssignmentDetail>();
+  const move = useStatusMove(latest ?? before);
   const [carryOn, setCarryOn] = useState(false);
   const isUnreached = isOpen(assignment);
   const status = isUnreached ? 'pending_closed' : 'completed_closed';
 
   const form = useSchemaForm(assignmentEditSchema, { version, closeNote: '' }, async (edit) => {
-    await move(status, edit.closeNote);
+    await move(status, edit.closeNote).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'version_conflict')
+        setLatest(error.current as AssignmentDetail);
+      throw error;
+    });
     toast.success('Assignment closed');
     onClose();
     if (carryOn && followUpDate) onAssignFollowUp(followUpDate);
@@ -40,6 +49,7 @@ export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheet
       disabledBecause={useOfflineReason()}
       onClose={onClose}
     >
+      {latest && <ConflictBanner before={before} latest={latest} />}
       <Text color="muted">
         {isUnreached
           ? 'The family has not been reached. You can reopen it later.'

@@ -1,4 +1,4 @@
-import { isClosed, type Assignment, type PlainDate } from '@porchlight/domain';
+import { isClosed, type AssignmentDetail, type PlainDate } from '@porchlight/domain';
 import { useState } from 'react';
 import { useStatusMove } from '../../hooks/door/useStatusMove';
 import { useOfflineReason } from '../../hooks/useClient';
@@ -6,7 +6,7 @@ import { Box, Button, toast } from '../common';
 import { CloseSheet } from './CloseSheet';
 
 interface CoordinatorButtonsProps {
-  assignment: Assignment;
+  assignment: AssignmentDetail;
   onEdit: () => void;
   onAssignFollowUp: (dueDate: PlainDate) => void;
 }
