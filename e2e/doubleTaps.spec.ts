@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
-import { button, choose, expect, test } from './fixtures';
+import { button, choose, expect, signIn, test } from './fixtures';
 import { chooseCsv, nextStop, openRoute, routeOnServer, visitsAt } from './routePage';
+import { TABLET } from './viewports';
 
 test.use({ hasTouch: true });
 
@@ -77,3 +78,11 @@ for (const pointer of ['finger', 'mouse']) {
     await expect(button(page, 'Complete route')).toBeEnabled();
   });
 }
+
+test('a double tap that closes a sheet opens no row beneath it', async ({ page, demo }) => {
+  await page.setViewportSize(TABLET);
+  await signIn(page, demo.coordinator);
+  await button(page, 'Filters').click();
+  await pressTwice('finger', button(page, 'Apply filters'), page.getByRole('rowgroup'));
+  await expect(page.getByRole('group', { name: 'Open assignment' })).toHaveCount(0);
+});

@@ -14,11 +14,10 @@ export interface BoxProps extends Pick<ViewProps, AriaProp | 'accessible' | 'col
 }
 
 export interface TapBoxProps extends Omit<BoxProps, 'accessible' | 'collapsable'> {
-  onPress: () => void;
+  onPress: (press: Press) => void;
 }
 
-export interface PlainButtonProps extends Omit<TapBoxProps, 'onPress'> {
-  onPress: (press: Press) => void;
+export interface PlainButtonProps extends TapBoxProps {
   disabled?: boolean;
 }
 

@@ -8,6 +8,7 @@ import {
 import clsx from 'clsx';
 import { cloneElement, memo } from 'react';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
+import { isStrayTap } from '../../platform/doubleTap';
 import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
 import { STUDENT_COLUMN_SIZE, type Column, type RowFacts } from './tableColumns';
@@ -66,7 +67,7 @@ export const TableRow = memo(function TableRow({
   return (
     <TapBox
       role="row"
-      onPress={open}
+      onPress={(press) => isStrayTap(press) || open()}
       className={clsx(
         'min-h-14 flex-row items-center border-b border-line pl-3',
         isOpen ? 'relative bg-fill' : 'hover:bg-fill active:bg-fill',
