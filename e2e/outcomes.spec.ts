@@ -255,3 +255,10 @@ test('an afternoon time can be typed on the day that the clocks go forward', asy
   await time.pressSequentially('0230P');
   await expect(time).toHaveValue('14:30');
 });
+
+test('the form takes the focus, though it loads its draft first', async ({ page, district }) => {
+  await openAssignment(page, district.advocate, await district.assign());
+  await button(page, 'Complete').press('Enter');
+  await expect(button(page, 'Save')).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1 })).toBeFocused();
+});

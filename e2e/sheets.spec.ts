@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { button, expect, input, openTab, signIn, test } from './fixtures';
 import { editNewStudent } from './studentForm';
 
@@ -56,4 +57,52 @@ test('each tap on Save scrolls to the error, even when it is the same one', asyn
     await button(page, /^Save/).click();
     await expect(firstName).toBeInViewport();
   }
+});
+
+/** Playwright's own goBack would wait for a navigation that the page holds back. */
+async function pressBack(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+  await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+}
+
+async function openInvitation(page: Page, { coordinator }) {
+  await signIn(page, coordinator);
+  await openTab(page, 'Team');
+  await button(page, 'Invite someone').click();
+  await expect(input(page, 'Name')).toBeVisible();
+}
+
+test('Back closes a sheet, and asks before typed text is lost, as a reload does', async ({
+  page,
+  district,
+}) => {
+  await openInvitation(page, district);
+  await pressBack(page);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await button(page, 'Invite someone').click();
+  await input(page, 'Name').fill('Dana Sample');
+  await pressBack(page);
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(/team/);
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
+  await expect(input(page, 'Name')).toHaveValue('Dana Sample');
+});
+
+test('where Back cannot be held, a sheet leaves with its page and returns with it', async ({
+  page,
+  district,
+}) => {
+  await page.addInitScript(() => Object.assign(globalThis, { navigation: undefined }));
+  await openInvitation(page, district);
+  await input(page, 'Name').fill('Dana Sample');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await openTab(page, 'Team');
+  await expect(input(page, 'Name')).toHaveValue('Dana Sample');
 });

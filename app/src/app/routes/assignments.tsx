@@ -1,5 +1,6 @@
 import { UUID_PATTERN } from '@porchlight/domain';
 import { useCallback, useMemo } from 'react';
+import { SidePane } from '../../components/assignments/SidePane';
 import { useAssignmentList } from '../../hooks/assignments/useAssignmentList';
 import { useListView } from '../../hooks/assignments/useListView';
 import { useSelection } from '../../hooks/assignments/useSelection';
@@ -60,7 +61,9 @@ function Assignments({ navigation, route: { params } }: PageProps<'Assignments'>
   // It was opened beside the table, before the screen was turned or narrowed.
   return (
     <PageFrame aboveTabBar>
-      <AssignmentPane id={openId} onClose={closeDetail} />
+      <SidePane className="flex-1" onClose={closeDetail}>
+        <AssignmentPane id={openId} onClose={closeDetail} />
+      </SidePane>
     </PageFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 interface SidePaneProps {
-  width: number;
+  width?: number;
   className: string;
   onClose: () => void;
   children: ReactNode;

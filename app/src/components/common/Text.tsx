@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import { Platform, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { PAGE_TITLE } from '../../platform/pageFocus';
 import { PlainText } from '../../platform/plain';
 
 const VARIANTS = {
@@ -28,9 +29,6 @@ const COLORS = {
   'on-solid': 'text-on-solid',
 };
 
-/** A browser's focus moves to the title of each page that opens. */
-const TAKES_FOCUS = Platform.select({ web: { tabIndex: -1 } });
-
 export type TextColor = keyof typeof COLORS;
 
 export interface TextProps extends NativeTextProps {
@@ -45,7 +43,7 @@ export function Text({ variant = 'body', color = 'ink', heading, className, ...p
     <PlainText
       className={clsx(VARIANTS[variant], COLORS[color], className)}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      {...(heading === 1 && TAKES_FOCUS)}
+      {...(heading === 1 && PAGE_TITLE)}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useAskBeforeUnload } from '../../platform/leaving';
 import { Banner, Button } from '../common';
 import { DiscardDialog } from './Dialog';
 import type { OverlayProps } from './Overlay';
@@ -23,6 +24,7 @@ export function FormSheet({
   children,
 }: FormSheetProps) {
   const [asking, setAsking] = useState(false);
+  useAskBeforeUnload(form.dirty);
   return (
     <Sheet
       title={title}

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAskBeforeUnload } from '../../platform/leaving';
 import { DiscardDialog } from './Dialog';
 
 interface GuardedForm {
@@ -14,6 +15,7 @@ interface GuardedForm {
 export function LeaveGuard({ form }: { form: GuardedForm }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useAskBeforeUnload(form.dirty);
   usePreventRemove(form.dirty, ({ data: { action } }) => {
     const isSaving = form.leaveOnceSaved?.(() => navigation.dispatch(action));
     if (!isSaving) setLeaving(action);

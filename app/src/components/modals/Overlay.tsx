@@ -1,11 +1,12 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useCountAsOpenSheet } from '../../hooks/useSteadyUnderSheets';
 import { isStrayTap } from '../../platform/doubleTap';
 import { GestureRoot } from '../../platform/GestureRoot';
+import { useBackInstead } from '../../platform/leaving';
 import { ModalLayer } from '../../platform/ModalLayer';
 import { ToastHost } from '../common';
 
@@ -21,14 +22,11 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** What sheets and dialogs share. The Modal traps focus, and closes on Escape and Android's Back. */
-export function Overlay({
-  title,
-  onClose,
-  className,
-  children,
-}: OverlayProps & { className: string }) {
+type LayerProps = OverlayProps & { className: string };
+
+function Layer({ title, onClose, className, children }: LayerProps) {
   useCountAsOpenSheet();
+  useBackInstead(onClose);
   const paddingTop = Math.max(24, useSafeAreaInsets().top);
   return (
     <ModalLayer
@@ -59,4 +57,12 @@ export function Overlay({
       </GestureRoot>
     </ModalLayer>
   );
+}
+
+export const IsPageOnTop = createContext(true);
+
+/** What sheets and dialogs share. It traps focus, and closes on Escape and Back. */
+export function Overlay(props: LayerProps) {
+  // A covered page is frozen, so its sheet would stay over the next page and never close.
+  return use(IsPageOnTop) && <Layer {...props} />;
 }

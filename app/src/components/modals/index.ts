@@ -3,4 +3,5 @@ export * from './Dialog';
 export * from './FormSheet';
 export * from './LeaveGuard';
 export * from './OptionSheet';
+export { IsPageOnTop } from './Overlay';
 export * from './Sheet';
