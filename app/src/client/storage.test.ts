@@ -119,3 +119,13 @@ test('new work is marked until it is opened, across restarts', async () => {
   await phone.launch();
   expect([...phone.work.unopenedIds]).toEqual([unopened.id]);
 });
+
+test('a note in any script comes back from storage as it was typed', async () => {
+  const { phone, assignments, notesOn } = await withCaseload({ count: 1 });
+  const notes = 'Peña, Đặng, 李 and 🏠: “\\é” is not \\u00e9';
+  phone.network = noSignal;
+  await phone.record(assignments[0], noAnswer({ notes }));
+  await phone.launch();
+  await phone.sync(goodSignal);
+  expect(await notesOn(assignments[0])).toEqual([notes]);
+});

@@ -17,6 +17,13 @@ export function wipeCaches({ storage, tabs }: Device, namespace: string): Promis
   });
 }
 
+/** One accent would put a whole shelf on the slow paths for decoding and parsing. */
+const asciiJson = (value: unknown) =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 export class Vault {
   private readonly remembered = new Map<string, { text: string | null; value: unknown }>();
 
@@ -52,7 +59,7 @@ export class Vault {
   }
 
   async write(name: string, value: unknown): Promise<void> {
-    const packed = await this.device.gzip.pack(JSON.stringify(value));
+    const packed = await this.device.gzip.pack(asciiJson(value));
     const text = fromByteArray(await this.cipher.seal(packed));
     await this.device.storage.setItem(this.keyOf(name), text);
     if (this.remembered.has(name)) this.remembered.set(name, { text, value });
