@@ -44,19 +44,16 @@ export function DateField({
 /** Shows the district's time, as every other screen does. */
 export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Instant>) {
   const { timeZone } = useSession().district;
-  function instantFor(wallTime: string) {
-    const [date = '', time] = wallTime.split('T');
-    return isPlainDate(date) && time ? instantAt(timeZone, wallTime) : '';
-  }
   // Half-typed, the parts make no instant, or an hour that the clocks skip. They stay as typed.
-  const [typed, setTyped] = useState('T');
-  const shown = value && value !== instantFor(typed) ? wallTimeIn(timeZone, value) : typed;
+  const [typed, setTyped] = useState({ wallTime: 'T', instant: '' });
+  const shown = value && value !== typed.instant ? wallTimeIn(timeZone, value) : typed.wallTime;
   const [date = '', time = ''] = shown.split('T');
 
   function change(newDate: string, newTime: string) {
     const wallTime = `${newDate}T${newTime}`;
-    setTyped(wallTime);
-    onChange(instantFor(wallTime));
+    const instant = isPlainDate(newDate) && newTime ? instantAt(timeZone, wallTime) : '';
+    setTyped({ wallTime, instant });
+    onChange(instant);
   }
   return (
     <Field {...field}>
