@@ -49,3 +49,8 @@ export const refuse = {
   tooOften: (message = 'Too many requests. Wait a minute and try again.') =>
     new Refusal(429, { code: 'too_often', message }),
 };
+
+/** The record that came with a refusal, if the error is one with this code. */
+export function currentIn<Current>(error: unknown, code: string): Current | undefined {
+  if (error instanceof Refusal && error.code === code) return error.current as Current;
+}

@@ -1,9 +1,9 @@
 import {
   assignmentEditSchema,
+  currentIn,
   formatDate,
   isOpen,
   MIN_CLOSE_NOTE_LENGTH,
-  Refusal,
   STATUS_LABELS,
 } from '@porchlight/domain';
 import type { AssignmentDetail, PlainDate } from '@porchlight/domain';
@@ -33,8 +33,7 @@ export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheet
 
   const form = useSchemaForm(assignmentEditSchema, { version, closeNote: '' }, async (edit) => {
     await move(status, edit.closeNote).catch((error: unknown) => {
-      if (error instanceof Refusal && error.code === 'version_conflict')
-        setLatest(error.current as AssignmentDetail);
+      setLatest(currentIn<AssignmentDetail>(error, 'version_conflict') ?? latest);
       throw error;
     });
     toast.success('Assignment closed');

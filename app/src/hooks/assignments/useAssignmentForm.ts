@@ -1,4 +1,4 @@
-import { assignmentSchema, differences, Refusal, suggestedDueDate } from '@porchlight/domain';
+import { assignmentSchema, currentIn, differences, suggestedDueDate } from '@porchlight/domain';
 import type { AssignmentDetail, AssignmentInput, PlainDate, Student } from '@porchlight/domain';
 import { useState } from 'react';
 import { useClient, useServices } from '../useClient';
@@ -88,8 +88,9 @@ export function useEditAssignmentForm(opened: AssignmentDetail, onSaved: () => v
       await assignments.update(base.id, { ...typed, version: base.version });
       onSaved();
     } catch (error) {
-      if (!(error instanceof Refusal && error.code === 'version_conflict')) throw error;
-      carryOnFrom(error.current as AssignmentDetail, typed);
+      const latest = currentIn<AssignmentDetail>(error, 'version_conflict');
+      if (!latest) throw error;
+      carryOnFrom(latest, typed);
     }
     refresh();
   }

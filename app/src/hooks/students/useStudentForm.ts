@@ -1,4 +1,4 @@
-import { differences, Refusal, refuse, studentSchema } from '@porchlight/domain';
+import { currentIn, differences, refuse, studentSchema } from '@porchlight/domain';
 import type { Student, StudentInput } from '@porchlight/domain';
 import { useState } from 'react';
 import { useClient } from '../useClient';
@@ -19,10 +19,6 @@ const valuesOf = (student: Partial<StudentInput>) => ({
   safetyNote: student.safetyNote ?? null,
 });
 
-function currentIn(error: unknown, code: string): Student | undefined {
-  if (error instanceof Refusal && error.code === code) return error.current as Student;
-}
-
 function useStudentForm(
   initial: Partial<StudentInput>,
   save: (student: StudentInput) => Promise<Student>,
@@ -36,7 +32,7 @@ function useStudentForm(
       showSaved(student);
       onSaved(student);
     } catch (error) {
-      const holder = currentIn(error, 'duplicate_student');
+      const holder = currentIn<Student>(error, 'duplicate_student');
       if (!holder) throw error;
       setTaken({ number: valid.studentNumber, holder });
       throw refuse.invalid({ studentNumber: 'This number is taken.' });
@@ -79,7 +75,7 @@ export function useEditStudentForm(student: Student, onSaved: () => void): Stude
     try {
       return await students.update(base.id, { ...mine, version: base.version });
     } catch (error) {
-      const latest = currentIn(error, 'version_conflict');
+      const latest = currentIn<Student>(error, 'version_conflict');
       if (!latest) throw error;
       setBase(latest);
       form.set(valuesOf({ ...latest, ...mine }));
