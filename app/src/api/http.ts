@@ -13,7 +13,8 @@ interface HttpParts {
   adapter?: AxiosAdapter;
   /** Once it fires, no request leaves and no reply is heard. */
   closed: AbortSignal;
-  onReach: (reached: boolean) => void;
+  /** Called as a request leaves. What it returns is told whether the server answered. */
+  onSend: () => (reached: boolean) => void;
 }
 
 export const unreachable = () =>
@@ -38,7 +39,7 @@ function refusalIn(response: AxiosResponse): Refusal | undefined {
   return body?.error?.code ? new Refusal(response.status, body.error, body.current) : undefined;
 }
 
-export function createHttp({ apiUrl, adapter, closed, onReach }: HttpParts): Http {
+export function createHttp({ apiUrl, adapter, closed, onSend }: HttpParts): Http {
   const instance = axios.create({
     baseURL: apiUrl,
     adapter,
@@ -50,6 +51,7 @@ export function createHttp({ apiUrl, adapter, closed, onReach }: HttpParts): Htt
 
   return async (request, accessToken) => {
     const headers = { ...request.headers, Authorization: accessToken && `Bearer ${accessToken}` };
+    const onReach = onSend();
     const response = await instance.request({ ...request, headers }).catch(() => undefined);
     if (closed.aborted) throw unreachable();
     // A Wi-Fi sign-in page answers 200 to anything, and the API never sends a page.

@@ -33,12 +33,13 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
   const life = new AbortController();
   const closed = life.signal;
   const stores = createStores();
-  const http = createHttp({ apiUrl, adapter, closed, onReach });
+  const http = createHttp({ apiUrl, adapter, closed, onSend });
   const session = new Session(device, http, namespace);
   const services = createServices(createApi(http, session, (reason) => void end(reason)));
   const runSync = createSyncLoop({ clock, closed, sync, onState: stores.queue.setState });
   let workspace: Workspace | undefined;
   let ending: Promise<void> | undefined;
+  let networksLost = 0;
 
   const isLocked = ({ reachedAt }: CacheHead) =>
     clock.now() - Date.parse(reachedAt) > LOCK_AFTER_MS;
@@ -54,6 +55,12 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
     stores.queue.setState({ online });
     // Either the queue can go now, or the loop should start looking for the server.
     if (!queue.syncing) void runSync();
+  }
+
+  function onSend() {
+    const lostBefore = networksLost;
+    // A reply that was on its way when the network went is no sign that it is back.
+    return (reached: boolean) => lostBefore === networksLost && onReach(reached);
   }
 
   async function sync() {
@@ -146,6 +153,7 @@ export function createClient({ baseUrl, onSessionEnded, adapter, ...device }: Cl
       // Once signed in, only a reply from the server counts as being back.
       if (!connected || !workspace) stores.queue.setState({ online: connected });
       if (connected) void runSync();
+      else networksLost++;
     },
     discardRefused: async (changeId) => signedIn().discardRefused(changeId),
     discardUnreadable: async () => signedIn().outbox.discardUnreadable(),

@@ -89,6 +89,20 @@ test('an outcome saved during another’s upload stays pending, and is never tur
   expect([...statuses]).toEqual(['completed']);
 });
 
+test('a reply that lands just after the network went leaves the device offline', async () => {
+  const { phone } = await withVisits(1);
+  const held = heldReply();
+  const syncing = phone.sync(held.network);
+  await held.arrived;
+  phone.client.networkChanged(false);
+  held.release();
+  await syncing;
+  expect(phone.queue.online).toBe(false);
+
+  await phone.sync();
+  expect(phone.queue.online).toBe(true);
+});
+
 test.each([
   ['a cache upgrade', /cache\/head/, (head) => ({ ...head, format: 0 })],
   ['a damaged cache', /cache\/assignments/, () => undefined],
