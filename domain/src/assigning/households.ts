@@ -1,7 +1,6 @@
 import type { AssignmentType } from '../assignments';
-import { byId, compareText, groupBy, householdKey } from '../common';
+import { byId, compareText, groupBy, groupByHome, householdKey } from '../common';
 import { pointOf, type Point } from '../geo';
-import { groupByHome } from '../routes';
 import type { Student } from '../students';
 
 type Resident = Pick<Student, 'id' | 'address'>;

@@ -1,6 +1,6 @@
 import { isClosed, isOpen, type AssignmentWithStudent } from '../assignments';
-import { compareText } from '../common';
-import { groupByHome, stopFor, type Route } from '../routes';
+import { compareText, groupByHome } from '../common';
+import { stopFor, type Route } from '../routes';
 
 /** Where the advocate knocks: the stop's own address if it has one, or else the student's. */
 export function doorAddress({ id, student }: AssignmentWithStudent, route?: Route): string {

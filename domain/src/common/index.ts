@@ -1,6 +1,8 @@
 export * from './collections';
 export * from './dates';
 export * from './fields';
+export * from './homes';
+export * from './household';
 export * from './page';
 export * from './queryFields';
 export * from './refusal';
@@ -8,4 +10,3 @@ export * from './remembering';
 export * from './text';
 export * from './timeZones';
 export * from './validate';
-export * from './household';

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { isOpenVisit, isOverdue, type AssignmentWithStudent } from '../assignments';
-import { addDays, compareText, type PlainDate } from '../common';
+import { addDays, compareText, groupByHome, type PlainDate } from '../common';
 import { haversineMeters } from '../geo';
-import { groupByHome, sharedPoint, type Route } from '../routes';
+import { sharedPoint, type Route } from '../routes';
 import { plannedVisits } from './doors';
 
 const WEEKEND = [0, 6];

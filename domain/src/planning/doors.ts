@@ -1,15 +1,8 @@
 // A stop is one child's visit; a door is where the advocate parks. Siblings share a door.
 import type { AssignmentWithStudent } from '../assignments';
 import { barredContacts } from '../attempts';
-import { groupBy, unique } from '../common';
-import {
-  groupByHome,
-  isUnfinished,
-  pendingStops,
-  placedStops,
-  sharedPoint,
-  stopAddress,
-} from '../routes';
+import { groupBy, groupByHome, unique } from '../common';
+import { isUnfinished, pendingStops, placedStops, sharedPoint, stopAddress } from '../routes';
 import type { Route, RouteStop } from '../routes';
 import type { Contact, Student } from '../students';
 

@@ -1,9 +1,9 @@
 // Which visit each row of a route file means. It runs on the advocate's own assignments, so
 // another advocate's student reads as unknown.
 import { isOpenVisit, STATUS_LABELS, type AssignmentWithStudent } from '../assignments';
-import { groupBy } from '../common';
+import { groupBy, isSameHome } from '../common';
 import type { readRouteFile } from '../files';
-import { isSameHome, MAX_STOPS, stopFor, type Route, type StopInput } from '../routes';
+import { MAX_STOPS, stopFor, type Route, type StopInput } from '../routes';
 import { studentName, studentNumberMatcher } from '../students';
 import { openVisitsByDueDate } from './dayPlan';
 

@@ -1,8 +1,7 @@
 // What a change to an assignment means for the routes that it is on.
 import type { AssignmentWithStudent } from '../assignments';
-import { changedFields } from '../common';
+import { changedFields, isSameHome } from '../common';
 import { pointOf } from '../geo';
-import { isSameHome } from './homes';
 import { isOnTheWay, wasVisited } from './legs';
 import { isUnfinished, stopFor, updateStop } from './progress';
 import { homeOfStudent, skipReasonFor } from './stopList';

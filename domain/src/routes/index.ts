@@ -1,6 +1,5 @@
 export * from './arriving';
 export * from './following';
-export * from './homes';
 export * from './legs';
 export * from './places';
 export * from './progress';

@@ -1,7 +1,6 @@
 // Where a route's stops are. Siblings' records can disagree about their pin, and one serves them all.
-import { compareText, groupBy } from '../common';
+import { compareText, groupBy, groupByHome } from '../common';
 import { pointOf, type MaybePoint, type Point } from '../geo';
-import { groupByHome } from './homes';
 import type { Arrival, RouteStop } from './types';
 
 /** A stop at its home's pin. */

@@ -1,4 +1,4 @@
-import { householdKey, withoutUndefined } from '../common';
+import { householdKey, isSameHome, withoutUndefined } from '../common';
 import type { MaybePoint, Point } from '../geo';
 import type { Student, StudentChanges, StudentInput } from './types';
 
@@ -19,8 +19,10 @@ function settledPin(student: Student, changes: StudentChanges): Pin | undefined 
   const { lat, lng, pinPlaced } = student;
   const { address = student.address } = changes;
   const [home, newHome] = [householdKey(student.address), householdKey(address)];
-  // Adding the city or ZIP code is no reason to throw a placed pin away.
-  const moved = newHome !== home && !(pinPlaced && newHome.startsWith(`${home} `));
+  // A placed pin outlasts a city or ZIP code that comes or goes, and a unit that is added.
+  const keepsPin =
+    pinPlaced && (isSameHome(student.address, address) || newHome.startsWith(`${home} `));
+  const moved = newHome !== home && !keepsPin;
   // A whole record sent back with a new address still carries the old home's pin.
   const carriedOver = moved && changes.lat === lat && changes.lng === lng;
   if (changes.lat !== undefined && !carriedOver) return placedPin(changes);

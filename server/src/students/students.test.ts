@@ -96,6 +96,8 @@ onBothStores('students', (server) => {
     for (const [changes, pin] of [
       [placed, { ...placed, pinPlaced: true }],
       [{ address: '9 oak avenue, Salem' }, { ...placed, pinPlaced: true }],
+      [{ address: '9 Oak Ave' }, { ...placed, pinPlaced: true }],
+      [{ address: '9 Oak Ave, Apt 2' }, { ...placed, pinPlaced: true }],
       [
         { ...placed, address: '4 Elm Rd' },
         { ...PINS['4 Elm Rd'], pinPlaced: false },

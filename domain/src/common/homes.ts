@@ -1,6 +1,7 @@
 // Which addresses are one home. A roster gives the city, state and ZIP code where a coordinator
 // types only the street, so one address may run on past the other, though never into a unit.
-import { householdKey, remembering, UNIT_WORDS } from '../common';
+import { householdKey, UNIT_WORDS } from './household';
+import { remembering } from './remembering';
 
 const UNIT = String.raw`(?:#|\b(?:${UNIT_WORDS})\b)`;
 const SIDE = String.raw`\b(?:[a-z]|[ns][ew]|north|south|(?:north|south)?(?:east|west)|front|rear|back|upper|lower|(?:up|down)(?:stairs)?|basement|bsmt|garage|ext)\b`;
