@@ -43,6 +43,8 @@ export async function createServer({ webRoot, logTo, ...parts }: ServerParts) {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
     threshold: COMPRESS_FROM_BYTES,
+    // After each chunk zlib waits for this thread, which an export keeps busy.
+    zlibOptions: { chunkSize: 64 * 1024 },
   });
   await server.register((api) => serveApi(api, context), { prefix: '/api' });
   if (webRoot) await serveWebApp(server, webRoot);

@@ -4,9 +4,9 @@ const MOST_REMEMBERED = 2000;
 export function remembering<Values extends (string | number)[], Result>(
   work: (...values: Values) => Result,
 ) {
-  const results = new Map<string, Result>();
+  const results = new Map<unknown, Result>();
   return (...values: Values): Result => {
-    const key = values.join('\0');
+    const key = values.length === 1 ? values[0] : values.join('\0');
     const known = results.get(key);
     if (known !== undefined) return known;
     if (results.size === MOST_REMEMBERED) results.clear();

@@ -14,11 +14,8 @@ const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
 // Building a formatter costs a hundred times more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
-
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
+const formatterFor = remembering(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hourCycle: 'h23',
@@ -27,10 +24,8 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-    });
-  formatters.set(timeZone, formatter);
-  return formatter;
-}
+    }),
+);
 
 export function isTimeZone(name: string): boolean {
   try {
@@ -50,30 +45,30 @@ function offsetAt(timeZone: string, time: number): number {
 }
 
 // Intl and toISOString are slow, so each is asked once about a day.
-const offsetAllDay = remembering((timeZone: string, day: number) => {
-  const offset = offsetAt(timeZone, day * DAY);
-  return offset === offsetAt(timeZone, (day + 1) * DAY) ? offset : null;
-});
+const offsetAllDayIn = remembering((timeZone: string) =>
+  remembering((day: number) => {
+    const offset = offsetAt(timeZone, day * DAY);
+    return offset === offsetAt(timeZone, (day + 1) * DAY) ? offset : null;
+  }),
+);
 const dateOf = remembering((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
 
 const twoDigits = (count: number) => String(count).padStart(2, '0');
 
 /** The moment at which a clock in UTC shows what the zone's clocks show at this one. */
-function shifted(timeZone: string, at: Instant | Date | number): Date {
+function shifted(timeZone: string, at: Instant | Date | number): number {
   const time = new Date(at).getTime();
-  return new Date(
-    time + (offsetAllDay(timeZone, Math.floor(time / DAY)) ?? offsetAt(timeZone, time)),
-  );
+  return time + (offsetAllDayIn(timeZone)(Math.floor(time / DAY)) ?? offsetAt(timeZone, time));
 }
 
 export function wallTimeIn(timeZone: string, at: Instant | Date | number): WallTime {
-  const clock = shifted(timeZone, at);
+  const clock = new Date(shifted(timeZone, at));
   const date = dateOf(Math.floor(clock.getTime() / DAY));
   return `${date}T${twoDigits(clock.getUTCHours())}:${twoDigits(clock.getUTCMinutes())}`;
 }
 
 export function dateIn(timeZone: string, at: Instant | Date | number): PlainDate {
-  return dateOf(Math.floor(shifted(timeZone, at).getTime() / DAY));
+  return dateOf(Math.floor(shifted(timeZone, at) / DAY));
 }
 
 export function instantAt(timeZone: string, wallTime: WallTime): Instant {

@@ -14,6 +14,12 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1', ' =1', '\n=1', '\tx', '\rx'
   (text) => expect(cellsOf(csvLines([[text]]))).toEqual([`'${text}`]),
 );
 
+test('only what needs quotes gets them', () => {
+  expect(csvLines([['2026-27', 'K', 'A & B', 0, '', 'end ', 'a, b', 'say "no"', 'a\n']])).toBe(
+    '2026-27,K,A & B,0,,"end ","a, b","say ""no""","a\n"\r\n',
+  );
+});
+
 test('a negative number stays a number', () => {
   expect(csvLines([[-1.5]])).toBe('-1.5\r\n');
 });

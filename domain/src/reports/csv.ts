@@ -14,9 +14,17 @@ const WRITING: Papa.UnparseConfig = {
   quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
 };
 
+// Most cells are codes, dates and labels, which Papa would search many times over.
+const PLAIN_TEXT = /^\w([\w :.&-]*\w)?$/;
+
+function written(cell: CsvCell): CsvCell {
+  const isPlain = !cell || typeof cell === 'number' || PLAIN_TEXT.test(cell);
+  return isPlain ? cell : Papa.unparse([[cell]], WRITING);
+}
+
 /** Rows, each with its line ending. Text that a spreadsheet would run gets a leading apostrophe. */
 export function csvLines(rows: CsvCell[][]): string {
-  return rows.length > 0 ? `${Papa.unparse(rows, WRITING)}\r\n` : '';
+  return rows.map((row) => `${row.map(written).join(',')}\r\n`).join('');
 }
 
 export const csvFile = (rows: CsvCell[][]) => BYTE_ORDER_MARK + csvLines(rows);

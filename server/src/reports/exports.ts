@@ -12,11 +12,11 @@ import type { DisclosureRow } from './rows';
 import { select } from './selection';
 import type { ReportQueries } from './store';
 
-// More would be little faster, and would outlive the young heap.
-const LINES_AT_ONCE = 128;
+// More would be no faster.
+const LINES_AT_ONCE = 500;
 const ID_LENGTH = 36;
-// The database reads the next pieces while this one is written.
-const READING_AHEAD = { concurrency: 2 };
+// So that reading, writing and compressing do not wait for each other.
+const READING_AHEAD = { concurrency: 2, highWaterMark: 4 };
 
 interface ExportKind<Line> {
   unit: 'assignment' | 'attempt';
