@@ -82,13 +82,8 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
           )}
           <div
             ref={body}
-            className="plain-box"
-            style={{
-              minHeight: virtualizer.getTotalSize(),
-              paddingTop: spaceAbove,
-              // Or each row that passes under the mouse is drawn again as hovered.
-              pointerEvents: virtualizer.isScrolling ? 'none' : undefined,
-            }}
+            className="plain-box relative"
+            style={{ minHeight: virtualizer.getTotalSize(), paddingTop: spaceAbove }}
           >
             {slots.map(
               ({ key, index }) =>
@@ -103,6 +98,8 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
                   />
                 ),
             )}
+            {/* Or each row that passes under the mouse is drawn again as hovered. */}
+            {virtualizer.isScrolling && <div className="absolute inset-0 z-10" />}
           </div>
           {count === 0 && props.ListEmptyComponent}
           {props.ListFooterComponent}

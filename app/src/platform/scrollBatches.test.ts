@@ -34,7 +34,7 @@ function scrolledList() {
     if (!captured.cancelBubble) element.dispatchEvent(new Event(type));
     return list.scrollOffset;
   }
-  return { list, element, heardAfter };
+  return { list, element, window, heardAfter };
 }
 
 test('a list hears of each step at its top, then of each batch, and of where it comes to rest', () => {
@@ -43,6 +43,19 @@ test('a list hears of each step at its top, then of each batch, and of where it 
     20, 60, 60, 170, 170, 340, 340,
   ]);
   expect(heardAfter(400, 'scrollend')).toBe(400);
+});
+
+test('while a list scrolls, ten turns of the wheel a second get through, and at rest all do', () => {
+  const { window, heardAfter } = scrolledList();
+  function getsThrough(time) {
+    const turn = Object.defineProperty(new Event('wheel'), 'timeStamp', { value: time });
+    window.dispatchEvent(turn);
+    return !turn.cancelBubble;
+  }
+  heardAfter(340);
+  expect([0, 50, 110, 160, 220].filter(getsThrough)).toEqual([0, 110, 220]);
+  heardAfter(340, 'scrollend');
+  expect([230, 240].filter(getsThrough)).toEqual([230, 240]);
 });
 
 test('a row that grows above the screen moves nothing on it, even within a batch', () => {

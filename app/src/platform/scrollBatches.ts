@@ -11,6 +11,8 @@ import { startTransition } from 'react';
 const BATCH_HEIGHT = 170;
 /** For the frames that a fast scroll gains on the drawing. */
 const ROWS_IN_RESERVE = 3;
+/** In Safari the list takes 150 ms without one for a wheel at rest. */
+const WHEEL_HEARD_EVERY_MS = 100;
 
 const rowsInBatch = (rowHeight: number) => Math.max(1, Math.floor(BATCH_HEIGHT / rowHeight));
 
@@ -29,9 +31,9 @@ export function rowsAround(range: Range, rowHeight: number): number[] {
   });
 }
 
+/** Stops events at the window, or React and react-native-web would walk the page for each frame. */
 export const observeInBatches: typeof observeElementOffset = (list, onScroll) => {
   const scroller = list.scrollElement;
-  // Stopped at the window, or React and react-native-web would each walk the page for every frame.
   function stopWithinBatch(event: Event) {
     // At the top there are no rows in reserve yet.
     const isUnderWay = list.isScrolling && list.range?.startIndex;
@@ -40,11 +42,16 @@ export const observeInBatches: typeof observeElementOffset = (list, onScroll) =>
     const batchAt = (y: number) => Math.floor(y / (rowsInBatch(rowHeight) * rowHeight));
     if (batchAt(scroller.scrollTop) === batchAt(list.scrollOffset ?? 0)) event.stopPropagation();
   }
+  let wheelHeardAt = -Infinity;
+  function thinOutWheel(event: Event) {
+    const isNews = !list.isScrolling || event.timeStamp - wheelHeardAt > WHEEL_HEARD_EVERY_MS;
+    if (isNews) wheelHeardAt = event.timeStamp;
+    else event.stopPropagation();
+  }
   const listening = new AbortController();
-  list.targetWindow?.addEventListener('scroll', stopWithinBatch, {
-    capture: true,
-    signal: listening.signal,
-  });
+  const first = { capture: true, passive: true, signal: listening.signal };
+  list.targetWindow?.addEventListener('scroll', stopWithinBatch, first);
+  list.targetWindow?.addEventListener('wheel', thinOutWheel, first);
   const stopObserving = observeElementOffset(list, (offset, isScrolling) =>
     // React then prepares new rows between two frames, and the frame only has to lay them out.
     startTransition(() => onScroll(offset, isScrolling)),
