@@ -144,6 +144,31 @@ test('a student’s page has every year, takes a pin, and keeps both of two edit
   });
 });
 
+test('a pin chosen for an address that has since changed is not saved unseen', async ({
+  page,
+  context,
+  district,
+}) => {
+  const { id, version } = await district.addStudent({ address: '9 Oak Ave' });
+  const path = `/students/${id}`;
+  await signIn(page, district.coordinator);
+  await page.goto(path);
+  await button(page, 'Place pin').click();
+  await input(page, 'Address or coordinates').fill('45.5, -122.5');
+  await button(page, 'Find').click();
+
+  await context.setOffline(true);
+  await ok(district.coordinator.patch(path, { version, address: '4 Elm Rd' }));
+  await context.setOffline(false);
+  await expect(shown(page, '4 Elm Rd').first()).toBeVisible();
+  await button(page, 'Save pin').click();
+  await expect(page.getByRole('dialog', { name: '4 Elm Rd' })).toContainText('Someone else');
+  expect(await ok(district.coordinator.get(path))).toMatchObject({ lat: null });
+
+  await button(page, 'Save pin').click();
+  await expect(shown(page, 'Placed by hand.')).toBeVisible();
+});
+
 test('Back during a save that then fails keeps the form and its text', async ({
   page,
   district,

@@ -1,4 +1,4 @@
-import type { MaybePoint, Student } from '@porchlight/domain';
+import { currentIn, pointOf, type MaybePoint, type Student } from '@porchlight/domain';
 import { useState } from 'react';
 import { useShowSavedStudent } from '../../hooks/students/useStudent';
 import { useOfflineReason, useServices } from '../../hooks/useClient';
@@ -12,17 +12,26 @@ function pinWording({ lat, pinPlaced }: Student) {
 }
 
 export function HomeGroup({ student }: { student: Student }) {
-  const { id, version, address, lat, lng, pinPlaced } = student;
+  const { address, pinPlaced } = student;
   const { students } = useServices();
   const showSaved = useShowSavedStudent();
   const offlineReason = useOfflineReason();
-  const [placing, setPlacing] = useState(false);
-  const pin = lat === null || lng === null ? null : { lat, lng };
+  // The student as the sheet shows them: a pin for one address must not be saved for the next.
+  const [placing, setPlacing] = useState<Student>();
+  const pin = pointOf(student);
   const { label, detail } = pinWording(student);
 
-  async function savePin(point: MaybePoint) {
-    showSaved(await students.update(id, { version, ...point }));
-    setPlacing(false);
+  async function savePin({ id, version }: Student, point: MaybePoint) {
+    try {
+      showSaved(await students.update(id, { version, ...point }));
+    } catch (error) {
+      const latest = currentIn<Student>(error, 'version_conflict');
+      if (!latest) throw error;
+      showSaved(latest);
+      setPlacing((open) => open && latest);
+      throw new Error('Someone else just changed this student. Check the address and try again.');
+    }
+    setPlacing(undefined);
     toast.success(point.lat === null ? 'Placed pin removed' : 'Pin saved');
   }
   const link = { small: true, look: 'link', disabled: Boolean(offlineReason) } as const;
@@ -39,7 +48,7 @@ export function HomeGroup({ student }: { student: Student }) {
             <Button
               {...link}
               label={pin ? 'Move pin' : 'Place pin'}
-              onPress={() => setPlacing(true)}
+              onPress={() => setPlacing(student)}
             />
           }
         />
@@ -47,16 +56,16 @@ export function HomeGroup({ student }: { student: Student }) {
           <Button
             {...link}
             label="Find it from the address instead"
-            onPress={() => savePin({ lat: null, lng: null })}
+            onPress={() => savePin(student, { lat: null, lng: null })}
           />
         )}
       </Group>
       {placing && (
         <PinSheet
-          title={address || 'Place the pin'}
+          title={placing.address || 'Place the pin'}
           initial={pin}
-          onSave={savePin}
-          onClose={() => setPlacing(false)}
+          onSave={(point) => savePin(placing, point)}
+          onClose={() => setPlacing(undefined)}
         />
       )}
     </>
