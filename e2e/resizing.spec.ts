@@ -23,9 +23,11 @@ test('the table stays while a keyboard shortens the page, but not in a short win
   await district.assign();
   await signIn(page, district.coordinator);
   await searchBox(page).click();
-  await resize(page, ABOVE_KEYBOARD);
-  await expect(page.getByRole('table')).toBeVisible();
-  await expect(searchBox(page)).toBeFocused();
+  for (const size of [ABOVE_KEYBOARD, { ...UPRIGHT, height: 780 }, ABOVE_KEYBOARD]) {
+    await resize(page, size);
+    await expect(page.getByRole('table')).toBeVisible();
+    await expect(searchBox(page)).toBeFocused();
+  }
 
   await resize(page, TABLET);
   await searchBox(page).blur();

@@ -1,7 +1,12 @@
-import { useHasRoom } from '../platform/useHasRoom';
+import { useTextScale } from '../platform/useTextScale';
+import { useWindowSize } from '../platform/useWindowSize';
 
 const TABLET_WIDTH = 740;
 // A phone on its side is wide, but has no room for a tablet's layout.
 const TABLET_HEIGHT = 500;
 
-export const useIsWide = () => useHasRoom(TABLET_WIDTH, TABLET_HEIGHT);
+/** Larger text needs more width. */
+export function useIsWide(): boolean {
+  const leastWidth = TABLET_WIDTH * useTextScale();
+  return useWindowSize(({ width, height }) => width >= leastWidth && height >= TABLET_HEIGHT);
+}
