@@ -4,6 +4,7 @@ import {
   formatShare,
   type AbsenceReason,
 } from '@porchlight/domain';
+import clsx from 'clsx';
 import { usePalette, type ColorName } from '../../theme';
 import { Box, InlineEmpty, optionsOf, Text, Touchable } from '../common';
 import { DonutChart } from './charts';
@@ -44,13 +45,16 @@ export function Reasons({ overview: { reasons, contacts }, onOpen }: OverviewPar
             </Text>
           </DonutChart>
           <Box className="shrink grow basis-72">
-            {slices.map(({ reason, label, value, color }) => (
+            {slices.map(({ reason, label, value, color }, place) => (
               <Touchable
                 key={reason}
                 onPress={() =>
                   onOpen({ unit: 'attempt', contactMade: true, absenceReason: reason })
                 }
-                className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3"
+                className={clsx(
+                  'min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-3 py-1',
+                  place > 0 && 'border-t border-line',
+                )}
               >
                 <Dot color={color} />
                 <Text variant="secondary" className="shrink grow basis-32">
