@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { JSXElementConstructor } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePalette } from '../theme';
+import { isStrayTap } from './doubleTap';
 import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
 /**
@@ -11,8 +12,15 @@ import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plai
 export const Box: JSXElementConstructor<BoxProps> = View;
 
 /** A Box that takes taps and clicks. The keyboard and screen readers need a control inside it. */
-export function TapBox(props: TapBoxProps) {
-  return <Pressable accessible={false} tabIndex={-1} {...props} />;
+export function TapBox({ onPress, ...props }: TapBoxProps) {
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={(press) => isStrayTap(press) || onPress(press)}
+      {...props}
+    />
+  );
 }
 
 export const PlainButton: JSXElementConstructor<PlainButtonProps> = Pressable;

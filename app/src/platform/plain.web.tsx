@@ -5,6 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
 import type { CSSProperties, HTMLAttributes, KeyboardEvent } from 'react';
 import type { TextProps } from 'react-native';
+import { isStrayTap } from './doubleTap';
 import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
 export function Box({ className, accessible, collapsable, ...props }: BoxProps) {
@@ -15,7 +16,7 @@ export function TapBox({ className, onPress, ...props }: TapBoxProps) {
   return (
     <div
       tabIndex={-1}
-      onClick={onPress}
+      onClick={(press) => isStrayTap(press) || onPress(press)}
       className={clsx('plain-box cursor-pointer web:[outline:0]', className)}
       {...props}
     />

@@ -8,7 +8,6 @@ import {
 import clsx from 'clsx';
 import { cloneElement, memo } from 'react';
 import type { RowFocus } from '../../hooks/assignments/useRowFocus';
-import { isStrayTap } from '../../platform/doubleTap';
 import { Box, Pill, StatusPill, TapBox, Text, Tick, Touchable } from '../common';
 import { AssignmentMarks } from './AssignmentMarks';
 import { STUDENT_COLUMN_SIZE, type Column, type RowFacts } from './tableColumns';
@@ -67,7 +66,7 @@ export const TableRow = memo(function TableRow({
   return (
     <TapBox
       role="row"
-      onPress={(press) => isStrayTap(press) || open()}
+      onPress={open}
       className={clsx(
         'min-h-14 flex-row items-center border-b border-line pl-3',
         isOpen ? 'relative bg-fill' : 'hover:bg-fill active:bg-fill',
