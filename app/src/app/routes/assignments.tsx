@@ -7,7 +7,7 @@ import { useSelection } from '../../hooks/assignments/useSelection';
 import { useTodaysRoute } from '../../hooks/assignments/useTodaysRoute';
 import { useOfflineReason, useSession } from '../../hooks/useClient';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useSteadyUnderSheets } from '../../hooks/useSteadyUnderSheets';
+import { useSteadyUnderSheets } from '../../hooks/openSheets';
 import { PageFrame } from '../../layouts';
 import { AssignmentCardsScreen } from '../../screens/private/assignments/AssignmentCardsScreen';
 import { AssignmentTableScreen } from '../../screens/private/assignments/AssignmentTableScreen';

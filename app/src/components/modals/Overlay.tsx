@@ -3,10 +3,9 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useCountAsOpenSheet } from '../../hooks/useSteadyUnderSheets';
+import { useCountAsOpenSheet } from '../../hooks/openSheets';
 import { isStrayTap } from '../../platform/doubleTap';
 import { GestureRoot } from '../../platform/GestureRoot';
-import { useBackInstead } from '../../platform/leaving';
 import { ModalLayer } from '../../platform/ModalLayer';
 import { ToastHost } from '../common';
 
@@ -25,8 +24,7 @@ export interface OverlayProps {
 type LayerProps = OverlayProps & { className: string };
 
 function Layer({ title, onClose, className, children }: LayerProps) {
-  useCountAsOpenSheet();
-  useBackInstead(onClose);
+  useCountAsOpenSheet(onClose);
   const paddingTop = Math.max(24, useSafeAreaInsets().top);
   return (
     <ModalLayer

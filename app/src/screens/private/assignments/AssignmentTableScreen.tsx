@@ -12,7 +12,7 @@ import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
 import { Box, Button } from '../../../components/common';
 import { useRowFocus } from '../../../hooks/assignments/useRowFocus';
-import { useSteadyUnderSheets } from '../../../hooks/useSteadyUnderSheets';
+import { useSteadyUnderSheets } from '../../../hooks/openSheets';
 import { PageFrame, TabHeader } from '../../../layouts';
 import type { ListScreenProps } from './listScreenProps';
 
