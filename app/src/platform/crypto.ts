@@ -22,7 +22,14 @@ export const deviceCrypto: DeviceCrypto = {
     const key = await keyNamed(name);
     return {
       seal: async (plain) => (await aesEncryptAsync(plain, key)).combined(),
-      open: async (sealed) => aesDecryptAsync(AESSealedData.fromCombined(sealed), key),
+      async open(sealed) {
+        const data = AESSealedData.fromCombined(sealed);
+        // Android hands back its whole buffer, which older versions make longer than the text.
+        return (await aesDecryptAsync(data, key)).subarray(
+          0,
+          sealed.length - data.ivSize - data.tagSize,
+        );
+      },
     };
   },
 };
