@@ -48,6 +48,7 @@ module.exports = ({ projectRoot }) => {
             'Porchlight uses your location to order your stops and to set a pin at a door. It never tracks you.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          motionUsagePermission: false,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
