@@ -15,6 +15,8 @@ import { runJobs } from './runJobs';
 const REQUEST_TIMEOUT_MS = 120_000;
 // A smaller reply fits in a connection's first packets as it is.
 const COMPRESS_FROM_BYTES = 8192;
+// After each chunk the compressor waits for this thread, which an export keeps busy.
+const LARGE_CHUNKS = { chunkSize: 64 * 1024 };
 
 export interface ServerParts extends Omit<OutsideParts, 'reportFault'> {
   /** The folder of the web build, when this server is to serve it. */
@@ -43,8 +45,8 @@ export async function createServer({ webRoot, logTo, ...parts }: ServerParts) {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
     threshold: COMPRESS_FROM_BYTES,
-    // After each chunk zlib waits for this thread, which an export keeps busy.
-    zlibOptions: { chunkSize: 64 * 1024 },
+    zlibOptions: LARGE_CHUNKS,
+    brotliOptions: LARGE_CHUNKS,
   });
   await server.register((api) => serveApi(api, context), { prefix: '/api' });
   if (webRoot) await serveWebApp(server, webRoot);
