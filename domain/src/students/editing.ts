@@ -1,8 +1,10 @@
-import { householdKey, isSameHome, withoutUndefined } from '../common';
+import { householdKey, isSameHome, UNIT_WORDS, withoutUndefined } from '../common';
 import type { MaybePoint, Point } from '../geo';
 import type { Student, StudentChanges, StudentInput } from './types';
 
 type Pin = MaybePoint & Pick<Student, 'pinPlaced'>;
+
+const UNIT = new RegExp(String.raw`[\s,]*(?:#|\b(?:${UNIT_WORDS})\b)[\s.#]*[\w-]+`, 'gi');
 
 const foundPin = (located: Point | null): Pin => ({
   lat: located?.lat ?? null,
@@ -18,11 +20,11 @@ function placedPin({ lat, lng }: StudentChanges): Pin | undefined {
 function settledPin(student: Student, changes: StudentChanges): Pin | undefined {
   const { lat, lng, pinPlaced } = student;
   const { address = student.address } = changes;
-  const [home, newHome] = [householdKey(student.address), householdKey(address)];
   // A placed pin outlasts a city or ZIP code that comes or goes, and a unit that is added.
   const keepsPin =
-    pinPlaced && (isSameHome(student.address, address) || newHome.startsWith(`${home} `));
-  const moved = newHome !== home && !keepsPin;
+    pinPlaced &&
+    [address, address.replace(UNIT, '')].some((one) => isSameHome(student.address, one));
+  const moved = householdKey(address) !== householdKey(student.address) && !keepsPin;
   // A whole record sent back with a new address still carries the old home's pin.
   const carriedOver = moved && changes.lat === lat && changes.lng === lng;
   if (changes.lat !== undefined && !carriedOver) return placedPin(changes);

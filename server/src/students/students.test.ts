@@ -98,6 +98,9 @@ onBothStores('students', (server) => {
       [{ address: '9 oak avenue, Salem' }, { ...placed, pinPlaced: true }],
       [{ address: '9 Oak Ave' }, { ...placed, pinPlaced: true }],
       [{ address: '9 Oak Ave, Apt 2' }, { ...placed, pinPlaced: true }],
+      [{ address: '9 Oak Ave', lat: 3, lng: 4 }, { pinPlaced: true }],
+      [{ address: '9 Oak Ave W' }, { pinPlaced: false }],
+      [placed, placed],
       [
         { ...placed, address: '4 Elm Rd' },
         { ...PINS['4 Elm Rd'], pinPlaced: false },
