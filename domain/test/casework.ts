@@ -11,7 +11,7 @@ import {
 } from '../src';
 
 const person = (name, role) => ({ id: randomUUID(), districtId: 'district', name, role });
-export const avery = person('Avery Sample', 'advocate');
+const avery = person('Avery Sample', 'advocate');
 export const blake = person('Blake Sample', 'advocate');
 export const casey = person('Casey Sample', 'coordinator');
 

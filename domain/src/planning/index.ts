@@ -4,4 +4,5 @@ export * from './doors';
 export * from './figures';
 export * from './importing';
 export * from './mileage';
+export * from './mileageFile';
 export * from './optimizing';

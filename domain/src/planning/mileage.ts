@@ -2,10 +2,9 @@
 // route's name might name a family.
 import dayjs from 'dayjs';
 import Joi from 'joi';
-import { compareText, dateIn, groupBy, instantAt, unique, wallTimeIn } from '../common';
+import { compareText, dateIn, groupBy, instantAt, unique } from '../common';
 import type { Instant, PlainDate } from '../common';
 import { straightLeg, type Distance, type Point } from '../geo';
-import { csvFile } from '../reports';
 import { knocksAt, placedStops, sharedPoint, type Route } from '../routes';
 import { legsInMiles, sumMiles } from './figures';
 
@@ -169,22 +168,4 @@ export function mileageByAdvocate(all: Trip[]): AdvocateMileage[] {
     days: unique(trips.map(({ date }) => date)).length,
     approximate: trips.some(({ approximate }) => approximate),
   }));
-}
-
-export const mileageFileName = (month: Month) => `mileage-${month}.csv`;
-
-/** One row a leg. */
-export function mileageCsv(trips: Trip[], timeZone: string): string {
-  const rows = trips.flatMap(({ advocateName, date, legs }) =>
-    legs.map(({ from, to, arrivedAt, miles, approximate }) => [
-      advocateName,
-      date,
-      from,
-      to,
-      arrivedAt ? wallTimeIn(timeZone, arrivedAt).slice(11) : '',
-      miles.toFixed(1),
-      approximate ? 'yes' : 'no',
-    ]),
-  );
-  return csvFile([['advocate', 'date', 'from', 'to', 'arrived', 'miles', 'approximate'], ...rows]);
 }

@@ -6,7 +6,7 @@ import { attemptFiltersSchema, countedBy, referralFiltersSchema } from './filter
 import type { AttemptFilters, ReferralFilters, ReportFilters } from './filters';
 
 /** What a figure counts. Students are counted from assignments, and doors from attempts. */
-export const RECORD_UNITS = ['student', 'assignment', 'door', 'attempt'] as const;
+const RECORD_UNITS = ['student', 'assignment', 'door', 'attempt'] as const;
 export type RecordUnit = (typeof RECORD_UNITS)[number];
 
 export const countsAttempts = (unit: RecordUnit) => unit === 'attempt' || unit === 'door';

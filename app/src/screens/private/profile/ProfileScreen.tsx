@@ -18,7 +18,7 @@ const REPORTS = {
   ],
 } as const;
 
-export type ProfileLink =
+type ProfileLink =
   | (typeof REPORTS)[User['role']][number]['page']
   | 'PendingChanges'
   | 'NeedsAttention'
