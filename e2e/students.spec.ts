@@ -125,7 +125,6 @@ test('a student’s page has every year, takes a pin, and keeps both of two edit
 
   await button(page, 'Place pin').click();
   await input(page, 'Address or coordinates').fill('45.5, -122.5');
-  await button(page, 'Find').click();
   await button(page, 'Save pin').click();
   await expect(shown(page, 'Placed by hand.')).toBeVisible();
 

@@ -43,20 +43,32 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
     return tiles ? cornersOf(tiles.bounds) : [];
   }, [lookingAt, tiles]);
 
-  const search = useSchemaForm(placeSearchSchema, { address: '' }, async ({ address }) => {
+  async function find(address: string) {
     const found = readCoordinates(address) ?? (await geo.geocode(address)).location;
     if (!found) {
       throw refuse.invalid({
         address: 'That address is not on the map. Try a neighbor’s, or coordinates.',
       });
     }
-    setPin(found);
+    place(found);
     lookAt(found);
-  });
+    return found;
+  }
+  const search = useSchemaForm(placeSearchSchema, { address: '' }, ({ address }) => find(address));
+  const typed = search.values.address.trim();
+  const [typedForPin, setTypedForPin] = useState('');
+  const isTypedSince = typed !== '' && typed !== typedForPin;
+
+  function place(point: Point) {
+    setPin(point);
+    setTypedForPin(typed);
+    setFailure(undefined);
+  }
 
   async function save() {
     try {
-      if (pin) await onSave(pin);
+      const point = isTypedSince ? await find(typed) : pin;
+      if (point) await onSave(point);
     } catch (error) {
       setFailure(messageOf(error));
     }
@@ -69,7 +81,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
       footer={
         <>
           <Banner message={failure ?? search.failure} />
-          <Button label="Save pin" disabled={!pin} onPress={save} />
+          <Button label="Save pin" disabled={!pin && !isTypedSince} onPress={save} />
         </>
       }
     >
@@ -91,7 +103,7 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
         }
         lines={NO_LINES}
         tiles={tiles}
-        onPick={(point) => setPin(roundPoint(point))}
+        onPick={(point) => place(roundPoint(point))}
         className="h-[304px]"
       />
       <Box>
