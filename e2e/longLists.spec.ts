@@ -124,3 +124,23 @@ test('closing a record whose row has scrolled away leaves the focus on the scree
   await detail.press('Escape');
   await expect(page.locator('[data-index] :focus')).toBeInViewport();
 });
+
+for (const path of ['/?type=all', '/students']) {
+  test(`${path} says offline that there are more rows, and loads them once it can`, async ({
+    page,
+    context,
+    demo,
+  }) => {
+    await page.setViewportSize(TABLET);
+    await signIn(page, demo.coordinator);
+    await page.goto(path);
+    await rowAt(page, 2).hover();
+    await context.setOffline(true);
+    await expect(async () => {
+      await page.mouse.wheel(0, 9000);
+      await expect(page.getByText('There are more.')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await context.setOffline(false);
+    await expect(rowAt(page, 50)).toBeVisible();
+  });
+}

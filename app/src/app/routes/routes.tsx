@@ -46,7 +46,7 @@ function TeamRoutesPage(page: PageProps<'Routes'>) {
       filters={filters}
       onFiltersChange={setFilters}
       onRefresh={list.refetch}
-      onEndReached={list.loadMore}
+      paging={list}
       {...linksFrom(page)}
     />
   );

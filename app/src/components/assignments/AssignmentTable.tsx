@@ -110,7 +110,7 @@ export function AssignmentTable({
         drawDistance={100}
         topFor={listView.view}
         onRefresh={list.refresh}
-        onEndReached={list.loadMore}
+        paging={list}
         renderItem={({ item }) => (
           <TableRow
             assignment={item}

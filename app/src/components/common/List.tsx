@@ -1,11 +1,18 @@
 import { memo } from 'react';
+import type { Paging } from '../../hooks/useServerData';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { Box } from '../../platform/plain';
 import { VirtualList } from '../../platform/VirtualList';
 import type { VirtualListProps } from '../../platform/virtualList.types';
+import { MoreToCome } from './MoreToCome';
 import { toast } from './toast';
 
-interface ListProps<Item> extends Omit<VirtualListProps<Item>, 'keyExtractor' | 'refreshing'> {
+interface ListProps<Item> extends Omit<
+  VirtualListProps<Item>,
+  'keyExtractor' | 'refreshing' | 'onEndReached'
+> {
+  /** For rows that come from the server a page at a time. */
+  paging?: Paging;
   /** Pull to refresh spins until its promise settles. */
   onRefresh?: () => Promise<unknown>;
   /** Rows touch each other and the edges. */
@@ -22,11 +29,18 @@ const SPACED = {
 
 const idOf = (item: { id: string }) => item.id;
 
-export function List<Item extends { id: string }>({ onRefresh, flush, ...props }: ListProps<Item>) {
+export function List<Item extends { id: string }>({
+  paging,
+  onRefresh,
+  flush,
+  ...props
+}: ListProps<Item>) {
   const refresh = useSingleFlight(() => onRefresh?.());
   return (
     <VirtualList<Item>
       keyExtractor={idOf}
+      onEndReached={paging?.loadMore}
+      ListFooterComponent={paging?.hasMore ? <MoreToCome paging={paging} /> : null}
       {...(!flush && SPACED)}
       {...(onRefresh && {
         refreshing: refresh.busy,

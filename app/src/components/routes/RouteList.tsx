@@ -1,5 +1,6 @@
 import type { Route } from '@porchlight/domain';
 import type { ReactElement } from 'react';
+import type { Paging } from '../../hooks/useServerData';
 import { useToday } from '../../hooks/useToday';
 import { List } from '../common';
 import { RouteCard } from './RouteCard';
@@ -10,7 +11,7 @@ interface RouteListProps {
   empty: ReactElement;
   onOpen: (route: Route) => void;
   onRefresh: () => Promise<unknown>;
-  onEndReached?: () => void;
+  paging?: Paging;
 }
 
 export function RouteList({ routes, header, empty, onOpen, ...list }: RouteListProps) {

@@ -29,7 +29,7 @@ export function StudentRows({ list, ticked, header, empty, onPress }: StudentRow
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       onRefresh={list.refetch}
-      onEndReached={list.loadMore}
+      paging={list}
     />
   );
 }

@@ -10,20 +10,18 @@ import type {
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useClient, useOnline, useQueue, useSession, useWork } from '../useClient';
-import { usePagedQuery } from '../useServerData';
+import { usePagedQuery, type Paging } from '../useServerData';
 import { useSteady } from '../useSteady';
 import { useToday } from '../useToday';
 
-export interface AssignmentList {
+export interface AssignmentList extends Paging {
   /** Undefined until there is something to show; `error` then says why, unless it is loading. */
   items?: AssignmentDetail[];
   counts?: StatusCounts;
   summary?: WorkSummary;
-  error: unknown;
   /** Only what the device kept could be searched. */
   isPartial?: boolean;
   refresh: () => Promise<unknown>;
-  loadMore?: () => void;
 }
 
 function useYearsLoaded({ year, overdue, followUpDue }: AssignmentView) {
@@ -74,6 +72,7 @@ function useServerList(view: AssignmentView, enabled: boolean) {
     isStale,
     error,
     refetch,
+    hasMore,
     loadMore,
   } = usePagedQuery(
     ['assignments', 'list', view],
@@ -96,6 +95,7 @@ function useServerList(view: AssignmentView, enabled: boolean) {
     summary: summary.data,
     error,
     refresh: () => Promise.all([refetch(), summary.refetch(), client.syncNow()]),
+    hasMore,
     loadMore,
   };
   return { list, hasAnswer: items !== undefined && !isStale };

@@ -65,6 +65,7 @@ export function useAttention(state: LateNoteFilters['state']) {
     isLoaded: lists.every(({ items, isStale }) => items && !isStale),
     error: notes.error ?? proposed.error,
     refresh: () => Promise.all([client.syncNow(), ...lists.map((list) => list.refetch())]),
+    hasMore: notes.hasMore || (state === 'waiting' && proposed.hasMore),
     loadMore: () => lists.forEach((list) => list.loadMore()),
   };
 }

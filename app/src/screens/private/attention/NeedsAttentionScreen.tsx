@@ -62,7 +62,7 @@ function Nothing({ isLoaded, error, refresh, state, isCoordinator }: NeedsAttent
 }
 
 export function NeedsAttentionScreen(props: NeedsAttentionScreenProps) {
-  const { rows, error, refresh, loadMore, isCoordinator, state, onStateChange } = props;
+  const { rows, error, refresh, isCoordinator, state, onStateChange } = props;
   return (
     <DetailPage title="Needs attention">
       {isCoordinator && (
@@ -85,7 +85,7 @@ export function NeedsAttentionScreen(props: NeedsAttentionScreenProps) {
         // The list reuses its cells, and an open dialog must not pass to another card.
         renderItem={({ item }) => <Row key={item.id} {...props} row={item} />}
         ListEmptyComponent={<Nothing {...props} />}
-        onEndReached={loadMore}
+        paging={props}
         onRefresh={refresh}
       />
     </DetailPage>

@@ -73,7 +73,7 @@ export function AuditLogScreen(props: AuditLogScreenProps) {
             }
             // A page of sign-ins has nothing to press, and must still scroll by keyboard.
             tabIndex={0}
-            onEndReached={log.loadMore}
+            paging={log}
             onRefresh={log.refetch}
           />
         ) : (

@@ -14,7 +14,7 @@ interface RecordsScreenProps {
 }
 
 export function RecordsScreen({ filters, records, staff, onOpen, onExport }: RecordsScreenProps) {
-  const { items, firstPage, error, refetch, loadMore } = records;
+  const { items, firstPage, error, refetch } = records;
   const header = (
     <Box className="gap-0.5 pb-4 pt-2">
       <Text variant="name" heading={2}>
@@ -48,7 +48,7 @@ export function RecordsScreen({ filters, records, staff, onOpen, onExport }: Rec
             renderItem={({ item }) => (
               <RecordCard record={item} unit={filters.unit} onOpen={onOpen} />
             )}
-            onEndReached={loadMore}
+            paging={records}
             onRefresh={refetch}
           />
         </Box>

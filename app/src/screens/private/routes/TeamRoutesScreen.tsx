@@ -9,6 +9,7 @@ import {
   SelectField,
 } from '../../../components/common';
 import { RouteList } from '../../../components/routes/RouteList';
+import type { Paging } from '../../../hooks/useServerData';
 import { TabPage } from '../../../layouts';
 
 const STATES = [{ value: undefined, label: 'All' }, ...optionsOf(ROUTE_STATE_LABELS)];
@@ -20,7 +21,7 @@ interface TeamRoutesScreenProps {
   filters: RouteFilters;
   onFiltersChange: (filters: RouteFilters) => void;
   onRefresh: () => Promise<unknown>;
-  onEndReached: () => void;
+  paging: Paging;
   onOpen: (route: Route) => void;
   onOpenMileage: () => void;
 }
@@ -52,11 +53,11 @@ export function TeamRoutesScreen({
     );
   const header = (
     <Box className="gap-3 pb-3">
-      <Box className="max-w-lg flex-row items-end gap-2">
+      <Box className="max-w-lg flex-row flex-wrap items-end gap-2">
         <SelectField
           label="Advocate"
           placeholder="Everyone"
-          className="flex-1"
+          className="shrink grow basis-32"
           options={advocates.map(({ id, name }) => ({ value: id, label: name }))}
           value={filters.advocateId}
           onChange={(id) => onFiltersChange({ ...filters, advocateId: id ?? undefined })}
