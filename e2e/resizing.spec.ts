@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './accessibility';
 import { searchBox } from './assignmentList';
 import { button, expect, input, shown, signIn, test } from './fixtures';
-import { PHONE, TABLET } from './viewports';
+import { PHONE, SMALL_PHONE, TABLET } from './viewports';
 
 const ABOVE_KEYBOARD = { ...TABLET, height: 370 };
 const UPRIGHT = { width: TABLET.height, height: TABLET.width };
@@ -14,7 +14,7 @@ async function resize(page: Page, size) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-test.use({ viewport: TABLET });
+test.use({ viewport: TABLET, hasTouch: true });
 
 test('the table stays while a keyboard shortens the page, but not in a short window', async ({
   page,
@@ -54,4 +54,15 @@ test('a note and its record outlast the keyboard, a turn and a narrow window', a
   await expectAccessible(page);
   await page.goBack();
   await expect(searchBox(page)).toBeVisible();
+});
+
+test('a small phone shows what a search finds above its keyboard', async ({ page, district }) => {
+  const { student } = await district.assign();
+  await resize(page, SMALL_PHONE);
+  await signIn(page, district.advocate);
+  await searchBox(page).fill(student.lastName);
+  await resize(page, { ...SMALL_PHONE, height: 400 });
+  await expect(button(page, new RegExp(student.lastName))).toBeInViewport({ ratio: 0.9 });
+  await resize(page, SMALL_PHONE);
+  await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
 });

@@ -1,7 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
-import { AccessibilityInfo, BackHandler, PixelRatio, Platform, StatusBar } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  DeviceEventEmitter,
+  PixelRatio,
+  Platform,
+  StatusBar,
+} from 'react-native';
 import { demo, launchAt, press, signIn, type } from '../../test/phone';
 import palette from '../theme/palette.json';
 
@@ -72,6 +79,21 @@ test('the Back button leaves a form, and what was typed is there on coming back'
 
   await press(/Complete|draft/);
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Side door');
+});
+
+test('the list’s title makes way for a search while the keyboard is up', async () => {
+  const keyboard = (event) =>
+    act(async () =>
+      DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 300 } }),
+    );
+  const title = () => screen.queryByRole('heading', { name: 'Assignments' });
+  launchAt('');
+  await waitFor(() => expect(title()).toBeVisible());
+  await keyboard('keyboardDidShow');
+  expect(title()).toBeNull();
+  expect(screen.getByLabelText('Search assignments')).toBeVisible();
+  await keyboard('keyboardDidHide');
+  expect(title()).toBeVisible();
 });
 
 test('with large text a column asks for more room, so that its row wraps', async () => {

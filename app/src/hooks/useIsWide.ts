@@ -1,5 +1,5 @@
 import { useTextScale } from '../platform/useTextScale';
-import { useWindowSize } from '../platform/useWindowSize';
+import { useWindowSize } from '../platform/windowRoom';
 
 const TABLET_WIDTH = 740;
 // A phone on its side is wide, but has no room for a tablet's layout.

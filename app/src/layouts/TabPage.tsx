@@ -3,7 +3,10 @@ import { memo, type ReactNode } from 'react';
 import { Box, IconButton, Text } from '../components/common';
 import { useAttentionCount } from '../hooks/attention/useAttentionCount';
 import { useIsWide } from '../hooks/useIsWide';
+import { useWindowSize } from '../platform/windowRoom';
 import { PageFrame } from './PageFrame';
+
+const WIDTH_FOR_FULL_TITLE = 360;
 
 function Bell() {
   const navigation = useNavigation();
@@ -28,6 +31,7 @@ interface TabHeaderProps {
 }
 
 export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHeaderProps) {
+  const isNarrow = useWindowSize(({ width }) => width < WIDTH_FOR_FULL_TITLE);
   return (
     <Box className="flex-row items-center gap-2 px-4 pb-3 pt-4">
       {/* These are large already, so they grow only a little with the text size. */}
@@ -35,7 +39,7 @@ export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHe
         <Text variant="lead" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {lead}
         </Text>
-        <Text variant="page" heading={1} maxFontSizeMultiplier={1.1}>
+        <Text variant={isNarrow ? 'name' : 'page'} heading={1} maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
       </Box>

@@ -1,4 +1,5 @@
 import type { AssignmentDetail } from '@porchlight/domain';
+import clsx from 'clsx';
 import { useCallback } from 'react';
 import { ActiveFilters } from '../../../components/assignments/ActiveFilters';
 import { AssignmentCard } from '../../../components/assignments/AssignmentCard';
@@ -11,34 +12,34 @@ import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
 import { AddButton, Box, List } from '../../../components/common';
 import { PageFrame, TabHeader } from '../../../layouts';
+import { useHasKeyboard } from '../../../platform/windowRoom';
 import type { ListScreenProps } from './listScreenProps';
 
 /** It scrolls away with the list, to leave a phone's screen to the cards. */
 function Header({ greeting, list, listView, selection, routeLink, assigning }: ListScreenProps) {
   const { view, settings } = listView;
+  const hasKeyboard = useHasKeyboard();
   return (
-    <Box className="gap-2 pb-3">
-      <Box className="-mx-4 -mb-2">
-        <TabHeader
-          lead={greeting}
-          title="Assignments"
-          actions={
-            assigning && (
-              <ListMenu
-                view={view}
-                onAssignFromFile={assigning.onFromFile}
-                onSelect={selection.start}
-              />
-            )
-          }
-        />
+    <Box className={clsx('gap-2 pb-3', hasKeyboard && 'pt-2')}>
+      {/* Above a keyboard, what the search finds needs this room. */}
+      <Box className={hasKeyboard ? 'hidden' : 'mb-1.5'}>
+        <Box className="-mx-4">
+          <TabHeader
+            lead={greeting}
+            title="Assignments"
+            actions={
+              assigning && (
+                <ListMenu
+                  view={view}
+                  onAssignFromFile={assigning.onFromFile}
+                  onSelect={selection.start}
+                />
+              )
+            }
+          />
+        </Box>
+        <TodayStrip summary={list.summary} settings={settings} routeLink={routeLink} />
       </Box>
-      <TodayStrip
-        summary={list.summary}
-        settings={settings}
-        routeLink={routeLink}
-        className="mb-1.5"
-      />
       <ListControls listView={listView} />
       <StatusChips counts={list.counts} listView={listView} />
       <ActiveFilters settings={settings} />
@@ -75,7 +76,7 @@ export function AssignmentCardsScreen(props: ListScreenProps) {
         }
         drawDistance={300}
         onRefresh={list.refresh}
-        onEndReached={list.loadMore}
+        paging={list}
         onEndReachedThreshold={2}
       />
       {selection.isActive && (
