@@ -30,7 +30,8 @@ option {
   outline-offset: -1px;
 }
 
-[role='heading']:focus-visible {
+/* Only the app puts the focus on these, as a place to go on from. */
+[tabindex='-1']:focus-visible {
   outline: none;
 }
 
