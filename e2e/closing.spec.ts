@@ -1,7 +1,8 @@
 import { contact, ok } from '@porchlight/dev/testing';
 import { expectAccessible } from './accessibility';
-import { button, expect, input, shown, test } from './fixtures';
+import { button, expect, input, shown, signIn, test } from './fixtures';
 import { assignmentOnServer, openAssignment } from './outcomeForm';
+import { TABLET } from './viewports';
 
 test('acceptance 11: closed with a note, it is Pending & Closed and read-only for the advocate', async ({
   page,
@@ -60,6 +61,36 @@ test('closing warns of an outstanding follow-up, and can make it a new assignmen
     { status: 'completed_closed', followUpDate: null },
     { status: 'assigned', dueDate: '2041-03-05', advocateId: advocate.id },
   ]);
+});
+
+test('a colleague’s close leaves the note that is being typed', async ({ page, district }) => {
+  const visit = await district.assign();
+  await openAssignment(page, district.coordinator, visit);
+  await button(page, 'Close').click();
+  await input(page, 'Note').fill('Never reached after five tries');
+  await page.context().setOffline(true);
+  await ok(district.edit(visit, { status: 'pending_closed', closeNote: 'Moved elsewhere' }));
+  await page.context().setOffline(false);
+  await expect(shown(page, 'It has been closed meanwhile.')).toBeVisible();
+  await expect(input(page, 'Note')).toHaveValue('Never reached after five tries');
+});
+
+test('after a close the focus stays in the pane, though its button has gone', async ({
+  page,
+  district,
+}) => {
+  const { student } = await district.assign();
+  const pane = page.getByRole('group', { name: 'Open assignment' });
+  await page.setViewportSize(TABLET);
+  await signIn(page, district.coordinator);
+  await button(page, new RegExp(student.lastName)).press('Enter');
+  await button(page, 'Close').press('Enter');
+  await input(page, 'Note').fill('Never reached after five tries');
+  await button(page, 'Close assignment').press('Enter');
+  await expect(button(page, 'Reopen')).toBeVisible();
+  await expect(pane.locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Reopen')).toBeFocused();
 });
 
 test('a contact that arrives while the note is typed is shown before the close is final', async ({

@@ -16,7 +16,7 @@ export function useCountAsOpenSheet(onClose: () => void) {
   }, []);
 }
 
-/** For a choice of layout that would unmount a sheet, and lose what was typed in it. */
+/** For a condition that would unmount a sheet, and lose what was typed in it. */
 export function useSteadyUnderSheets(wanted: boolean): boolean {
   const [held, setHeld] = useState(wanted);
   const shown = useClosers(({ length }) => (length > 0 ? held : wanted));

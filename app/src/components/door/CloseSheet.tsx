@@ -2,6 +2,7 @@ import {
   assignmentEditSchema,
   currentIn,
   formatDate,
+  isClosed,
   isOpen,
   MIN_CLOSE_NOTE_LENGTH,
   STATUS_LABELS,
@@ -28,7 +29,8 @@ export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheet
   const [latest, setLatest] = useState<AssignmentDetail>();
   const move = useStatusMove(latest ?? before);
   const [carryOn, setCarryOn] = useState(false);
-  const isUnreached = isOpen(assignment);
+  const offlineReason = useOfflineReason();
+  const isUnreached = isOpen(assignment) || assignment.status === 'pending_closed';
   const status = isUnreached ? 'pending_closed' : 'completed_closed';
 
   const form = useSchemaForm(assignmentEditSchema, { version, closeNote: '' }, async (edit) => {
@@ -45,7 +47,7 @@ export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheet
       title={`Close as ${STATUS_LABELS[status]}`}
       form={form}
       submitLabel="Close assignment"
-      disabledBecause={useOfflineReason()}
+      disabledBecause={isClosed(assignment) ? 'It has been closed meanwhile.' : offlineReason}
       onClose={onClose}
     >
       {latest && <ConflictBanner before={before} latest={latest} />}

@@ -28,9 +28,9 @@ export function CoordinatorButtons({ onEdit, ...closing }: CoordinatorButtonsPro
         <>
           <Button {...online} look="secondary" label="Edit" onPress={onEdit} />
           <Button {...online} label="Close" onPress={() => setClosing(true)} />
-          {isClosing && <CloseSheet {...closing} onClose={() => setClosing(false)} />}
         </>
       )}
+      {isClosing && <CloseSheet {...closing} onClose={() => setClosing(false)} />}
     </Box>
   );
 }

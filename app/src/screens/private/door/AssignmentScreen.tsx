@@ -18,6 +18,7 @@ import { DoorWarnings } from '../../../components/door/DoorWarnings';
 import { History } from '../../../components/door/History';
 import { WrongDetails } from '../../../components/door/WrongDetails';
 import type { LoadedAssignment } from '../../../hooks/door/useAssignment';
+import { useSteadyUnderSheets } from '../../../hooks/openSheets';
 import { DetailPage, PageFooter, PageScroll } from '../../../layouts';
 
 interface RecordProps {
@@ -32,7 +33,8 @@ interface RecordProps {
 }
 
 function Footer({ assignment, isCoordinator, onRecord, onEdit, onAssignFollowUp }: RecordProps) {
-  if (isCoordinator ? !COORDINATOR_MOVES[assignment.status] : isClosed(assignment)) return null;
+  const isFinal = isCoordinator ? !COORDINATOR_MOVES[assignment.status] : isClosed(assignment);
+  if (useSteadyUnderSheets(isFinal)) return null;
   return (
     <PageFooter>
       {isCoordinator ? (
@@ -50,7 +52,7 @@ function Footer({ assignment, isCoordinator, onRecord, onEdit, onAssignFollowUp 
 
 function Record(props: RecordProps) {
   const { assignment, isCoordinator, hasDraft, onRecord, onCorrect, onOpenStudent } = props;
-  const closed = isClosed(assignment);
+  const closed = useSteadyUnderSheets(isClosed(assignment));
   return (
     <>
       <PageScroll>
