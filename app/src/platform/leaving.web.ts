@@ -2,18 +2,37 @@
 import { useEffect } from 'react';
 
 /** The Navigation API, which older browsers and TypeScript's DOM types lack. */
-type NavigateEvent = Event & { navigationType?: string; userInitiated?: boolean };
-const { navigation } = globalThis as { navigation?: EventTarget };
+interface Navigation extends EventTarget {
+  currentEntry: { index: number };
+}
+interface NavigateEvent extends Event {
+  navigationType?: string;
+  userInitiated?: boolean;
+  destination?: { sameDocument: boolean };
+}
+const { navigation } = globalThis as { navigation?: Navigation };
 
 /** Whenever `find` gives a handler, Back calls that and stays on the page. */
 export function divertBack(find: () => (() => void) | undefined) {
-  navigation?.addEventListener('navigate', (event: NavigateEvent) => {
+  if (!navigation) return;
+  let returningTo: number | undefined;
+
+  navigation.addEventListener('navigate', (event: NavigateEvent) => {
     const onBack = find();
     const isBack = event.navigationType === 'traverse' && event.userInitiated;
-    // A browser lets a page hold back only one press in a row.
-    if (!onBack || !isBack || !event.cancelable) return;
-    event.preventDefault();
+    if (!onBack || !isBack || !event.destination?.sameDocument) return;
+    if (event.cancelable) event.preventDefault();
+    else returningTo ??= navigation.currentEntry.index;
     onBack();
+  });
+
+  // A page may hold back only one press in a row. The next is undone before the navigator hears.
+  addEventListener('popstate', (event) => {
+    if (returningTo === undefined) return;
+    event.stopImmediatePropagation();
+    const steps = returningTo - navigation.currentEntry.index;
+    if (steps === 0) returningTo = undefined;
+    else history.go(steps);
   });
 }
 

@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useAskBeforeUnload } from '../../platform/leaving';
 import { Banner, Button } from '../common';
 import { DiscardDialog } from './Dialog';
-import type { OverlayProps } from './Overlay';
+import { IsPageOnTop, type OverlayProps } from './Overlay';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps extends OverlayProps {
@@ -25,6 +25,8 @@ export function FormSheet({
 }: FormSheetProps) {
   const [asking, setAsking] = useState(false);
   useAskBeforeUnload(form.dirty);
+  // Shown again together with its dialog, the sheet would count as the one on top.
+  if (!use(IsPageOnTop) && asking) setAsking(false);
   return (
     <Sheet
       title={title}
