@@ -97,6 +97,21 @@ test('acceptance 9: a route completes once both its stops are done', async ({ pa
   await expect.poll(async () => (await routeOnServer(district, route)).state).toBe('completed');
 });
 
+test('after a reload at the door, Save still leads to the next stop', async ({
+  page,
+  district,
+}) => {
+  const route = await district.addRoute(await visitsAt(district, { Ana: 1, Ben: 2 }), {
+    started: true,
+  });
+  await openRoute(page, district.advocate, route);
+  await nextStop(page).getByRole('button', { name: 'Arrived' }).click();
+  await expect(page).toHaveURL(/outcome/);
+  await page.reload();
+  await recordNoAnswer(page);
+  await expect(nextStop(page)).toContainText('Ben');
+});
+
 test('stops are reordered by dragging, and without it', async ({ page, district }) => {
   const [ana, ben, cy] = await visitsAt(district, { Ana: 1, Ben: 2, Cy: 3 });
   const route = await district.addRoute([ana, ben, cy]);

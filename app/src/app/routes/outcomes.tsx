@@ -1,6 +1,6 @@
 import { check, field, isClosed, mayRevise, stopReachedBy } from '@porchlight/domain';
 import type { AssignmentDetail, Attempt } from '@porchlight/domain';
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { toast } from '../../components/common';
 import { useAssignment } from '../../hooks/door/useAssignment';
@@ -43,16 +43,22 @@ const AssignmentPage = ({ route }: PageProps<'Assignment'>) => (
 );
 
 // Saving changes the assignment, which is no reason to draw the whole form again.
-const OutcomeEditor = memo(function OutcomeEditor(props: {
+const OutcomeEditor = memo(function OutcomeEditor({
+  routeId,
+  ...props
+}: {
   subject: OutcomeSubject;
   isLate: boolean;
+  routeId?: string;
 }) {
-  const { goBack, isFocused } = useNavigation();
+  const { dispatch, isFocused } = useNavigation();
+  // After a reload the route's page is no longer under this one.
+  const back = routeId ? StackActions.popTo('Route', { id: routeId }) : CommonActions.goBack();
   const online = useOnline();
   const form = useOutcomeForm(
     props.subject,
     () => toast.success('Outcome saved', online ? undefined : 'It will send when you have signal.'),
-    () => isFocused() && goBack(),
+    () => isFocused() && dispatch(back),
   );
   return <OutcomeScreen {...props} form={form} />;
 });
@@ -61,7 +67,7 @@ function Outcome({ params }: { params: StackParams['Outcome'] }) {
   const { subject, isLate, ...loading } = useOutcomeSubject(params);
   // A draft that was begun before the close can still go to a coordinator.
   if (subject && (!isClosed(subject.assignment) || subject.draft.entry)) {
-    return <OutcomeEditor subject={subject} isLate={isLate} />;
+    return <OutcomeEditor subject={subject} isLate={isLate} routeId={params.routeId} />;
   }
   const closed = 'This assignment is closed. Ask a coordinator if there is more to record.';
   return (
