@@ -26,6 +26,7 @@ export function AdvocateField({ anyone, error, ...field }: AdvocateFieldProps) {
       }
       aside={hasFailed && <Button small look="link" label="Try again" onPress={team.refetch} />}
       {...field}
+      {...(field.value && !team.everyone && !team.error && { placeholder: 'Loading…' })}
     />
   );
 }

@@ -1,11 +1,13 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { useAskBeforeUnload } from '../../platform/leaving';
 import { Dialog } from '../modals';
 
 /** Leaving the page ends the import, so it asks first. */
 export function StopImportGuard() {
   const { dispatch } = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useAskBeforeUnload(true);
   usePreventRemove(true, ({ data }) => setLeaving(data.action));
   return (
     leaving && (
