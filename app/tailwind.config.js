@@ -39,7 +39,7 @@ module.exports = {
     },
     padding: fixed,
     gap: fixed,
-    extend: { margin: fixed, flexBasis: growing },
+    extend: { margin: fixed, inset: fixed, flexBasis: growing },
     colors: {
       transparent: 'transparent',
       black: '#000000',

@@ -47,6 +47,9 @@ export function wordsThatDoNotFit(nameStarts: string[] = []) {
   }
 
   const faults = new Set<string>();
+  for (const field of document.querySelectorAll('input, select, textarea')) {
+    if (field.getBoundingClientRect().right > innerWidth) faults.add(`Cut off: ${field.ariaLabel}`);
+  }
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const text = texts.currentNode;

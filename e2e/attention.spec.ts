@@ -1,5 +1,5 @@
 import { ok } from '@porchlight/dev/testing';
-import { expectAccessible } from './accessibility';
+import { expectAccessible, expectLargeTextToFit } from './accessibility';
 import { button, choose, expect, input, shown, signIn, test } from './fixtures';
 import { assignmentOnServer, openAssignment, recordNoAnswer, saveOutcome } from './outcomeForm';
 import { chooseForStop, openRoute, routeOnServer, visitsAt } from './routePage';
@@ -37,6 +37,7 @@ test('a refused note can be copied, and re-entered once its assignment is reopen
   const visit = await recordTooLate(page, district, (held) => district.edit(held, CLOSING));
   await expect(button(page, 'Re-enter')).toBeHidden();
   await expectAccessible(page);
+  await expectLargeTextToFit(page);
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Copy').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(NOTE);

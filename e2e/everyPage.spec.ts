@@ -80,6 +80,7 @@ for (const role of ['advocate', 'coordinator']) {
 
 test('the check of large text notices words that are cut off or broken', async ({ page }) => {
   await page.setContent(`
+    <input aria-label="Field" style="width: 15rem">
     <p style="width: 100px; overflow: hidden">Sideways</p>
     <p style="height: 24px; overflow: hidden">Downward</p>
     <p style="width: 100px; overflow-wrap: break-word">Squeezed</p>
@@ -87,6 +88,7 @@ test('the check of large text notices words that are cut off or broken', async (
   expect(await page.evaluate(wordsThatDoNotFit)).toEqual([]);
   await setTextSize(page, 200);
   expect(await page.evaluate(wordsThatDoNotFit)).toEqual([
+    'Cut off: Field',
     'Cut off: Sideways',
     'Cut off: Downward',
     'Broken: Squeezed',

@@ -1,6 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
+import { expectLargeTextToFit, setTextSize } from './accessibility';
 import { button, expect, input, openTab, signIn, test } from './fixtures';
 import { editNewStudent } from './studentForm';
+import { SMALL_PHONE } from './viewports';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
@@ -93,6 +96,25 @@ test('Back closes a sheet, and asks before typed text is lost, as a reload does'
   await expect(input(page, 'Name')).toHaveValue('Dana Sample');
 });
 
+test('no number of presses on Back in a row takes a sheet’s text', async ({ page, district }) => {
+  const { student } = await district.assign();
+  await signIn(page, district.coordinator);
+  await button(page, new RegExp(student.lastName)).click();
+  await button(page, 'Close').click();
+  await input(page, 'Note').fill('Moved elsewhere');
+  const url = page.url();
+  // Asking the page anything in between would count as a touch, and let it hold the next press.
+  for (let press = 0; press < 4; press++) await pressBack(page).then(() => sleep(500));
+  await expect(page).toHaveURL(url);
+  await expect(button(page, 'Keep editing')).toBeHidden();
+  await expect(input(page, 'Note')).toHaveValue('Moved elsewhere');
+
+  await button(page, 'Close assignment').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await pressBack(page);
+  await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
+});
+
 test('where Back cannot be held, a sheet leaves with its page and returns with it', async ({
   page,
   district,
@@ -100,9 +122,40 @@ test('where Back cannot be held, a sheet leaves with its page and returns with i
   await page.addInitScript(() => Object.assign(globalThis, { navigation: undefined }));
   await openInvitation(page, district);
   await input(page, 'Name').fill('Dana Sample');
+  await button(page, 'Dismiss').click();
   await page.goBack();
   await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await openTab(page, 'Team');
   await expect(input(page, 'Name')).toHaveValue('Dana Sample');
+  await expect(button(page, 'Keep editing')).toBeHidden();
+});
+
+test('with large text and a keyboard, an error leaves room for the form and its button', async ({
+  page,
+  district,
+}) => {
+  await openInvitation(page, district);
+  await page.setViewportSize({ ...SMALL_PHONE, height: 460 });
+  await setTextSize(page, 200);
+  await input(page, 'Name').fill('Dana Sample');
+  await input(page, 'Email').fill('dana@example.org');
+  const error = { code: 'internal', message: 'Something went wrong. Try again. '.repeat(3) };
+  await page.route('**/api/users', (route) => route.fulfill({ status: 500, json: { error } }));
+  await button(page, 'Send invitation').click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  for (const control of [input(page, 'Email'), button(page, 'Send invitation')]) {
+    await control.scrollIntoViewIfNeeded();
+    await expect(control).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
+test('large text fits in the sheets of filters', async ({ page, demo }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await signIn(page, demo.coordinator);
+  for (const path of ['/', '/audit']) {
+    await page.goto(path);
+    await button(page, /^Filter/).click();
+    await expectLargeTextToFit(page);
+  }
 });

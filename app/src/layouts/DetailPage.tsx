@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
-import { Box, FormScroll, IconButton, Text } from '../components/common';
+import { Box, FormScroll, IconButton, PinnedFooter, Text } from '../components/common';
 import { PageFrame } from './PageFrame';
 
 interface DetailPageProps {
@@ -33,9 +33,13 @@ export function DetailPage({ title, action, footer, children }: DetailPageProps)
 
 export function PageFooter({ children }: { children: ReactNode }) {
   return (
-    <Box className="border-t border-line">
-      <Box className="w-full max-w-2xl gap-2 self-center px-4 py-3">{children}</Box>
-    </Box>
+    <PinnedFooter
+      maxHeight="50%"
+      className="border-t border-line"
+      contentContainerClassName="w-full max-w-2xl gap-2 self-center px-4 py-3"
+    >
+      {children}
+    </PinnedFooter>
   );
 }
 

@@ -19,7 +19,7 @@ const DESKTOP_WIDTH = 1400;
 
 // Five must fit across the smallest phone.
 const SMALL_LABEL = Platform.select({
-  web: { className: 'web:text-[clamp(10px,3vw,0.625rem)]' },
+  web: { className: 'web:text-[clamp(10px,4vw,0.625rem)]' },
   default: { style: { fontSize: 10 } } as object,
 });
 
@@ -71,7 +71,12 @@ export function BottomBar({ destinations }: BarProps) {
     >
       <Box role="tablist" className="flex-row">
         {destinations.map((destination) => (
-          <Tab key={destination.label} {...destination} marked className="flex-1" />
+          <Tab
+            key={destination.label}
+            {...destination}
+            marked
+            className="flex-1 web:min-w-fit web:px-0.5"
+          />
         ))}
       </Box>
     </Box>

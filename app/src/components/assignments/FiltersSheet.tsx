@@ -81,10 +81,15 @@ export function FiltersSheet({
         <DateField
           clearable
           label="Due from"
-          className="grow basis-56"
+          className="shrink grow basis-56"
           {...form.field('dueFrom')}
         />
-        <DateField clearable label="Due to" className="grow basis-56" {...form.field('dueTo')} />
+        <DateField
+          clearable
+          label="Due to"
+          className="shrink grow basis-56"
+          {...form.field('dueTo')}
+        />
       </Box>
       <Box>
         <SwitchRow label="Overdue only" {...form.field('overdue')} />

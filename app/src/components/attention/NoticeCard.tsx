@@ -32,17 +32,19 @@ export function NoticeCard({
     <Card className={NOTICE_COLUMN}>
       <Box className="flex-row gap-3">
         <IconTile name={icon} shape="small" tone={tone} />
-        <Box className="flex-1 justify-center">
-          <Text variant="title">{subject ?? title}</Text>
-          {subject !== undefined && (
-            <Text variant="secondary" color="muted">
-              {title}
-            </Text>
-          )}
+        <Box className="flex-1 flex-row flex-wrap content-stretch gap-x-3">
+          <Box className="shrink grow basis-32 justify-center">
+            <Text variant="title">{subject ?? title}</Text>
+            {subject !== undefined && (
+              <Text variant="secondary" color="muted">
+                {title}
+              </Text>
+            )}
+          </Box>
+          <Text variant="caption" color="muted" className="pt-1">
+            {formatInstant(timeZone, at, timePattern)}
+          </Text>
         </Box>
-        <Text variant="caption" color="muted" className="pt-1">
-          {formatInstant(timeZone, at, timePattern)}
-        </Text>
       </Box>
       {children}
     </Card>

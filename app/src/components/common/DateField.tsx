@@ -58,7 +58,7 @@ export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Inst
   return (
     <Field {...field}>
       <Box className="flex-row flex-wrap gap-3">
-        <Box className="grow basis-40">
+        <Box className="shrink grow basis-40">
           <InputBox invalid={Boolean(field.error)}>
             <DateInput
               label={`${field.label}: date`}
@@ -68,7 +68,7 @@ export function DateTimeField({ value, onChange, ...field }: DateFieldProps<Inst
             />
           </InputBox>
         </Box>
-        <Box className="grow basis-36">
+        <Box className="shrink grow basis-36">
           <InputBox invalid={Boolean(field.error)}>
             <DateInput
               label={`${field.label}: time`}

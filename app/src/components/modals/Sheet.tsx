@@ -1,11 +1,13 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Box, FormScroll, IconButton, Text } from '../common';
+import { Box, FormScroll, IconButton, PinnedFooter, Text } from '../common';
 import { Overlay, type OverlayProps } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
+
+const FOOTER_SHARE = 0.45;
 
 export interface SheetProps extends OverlayProps {
   /** Stays in view below the scrolling content: the place for the submit button. */
@@ -17,11 +19,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const { slide, dragHandlers } = useSheetMotion(!isWide, onClose);
+  const [footerLimit, setFooterLimit] = useState<number>();
 
   return (
     <Overlay
       title={title}
       onClose={onClose}
+      onLayout={({ nativeEvent }) => setFooterLimit(nativeEvent.layout.height * FOOTER_SHARE)}
       className={clsx('bg-black/40', isWide ? 'justify-center' : 'justify-end')}
     >
       <Animated.View style={[{ width: '100%', maxWidth: 560, maxHeight: '90%' }, slide]}>
@@ -37,7 +41,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               {...dragHandlers}
               className="flex-1 pb-2 pl-6 pt-7 web:touch-none web:select-none"
             >
-              <Text variant="dialog" heading={2}>
+              <Text variant="dialog" heading={2} numberOfLines={3} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
             </View>
@@ -47,11 +51,15 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           {!isWide && (
             <View
               pointerEvents="none"
-              className="absolute top-3 h-1.5 w-12 self-center rounded-full bg-line"
+              className="absolute top-3 h-[6px] w-[48px] self-center rounded-full bg-line"
             />
           )}
           <FormScroll className="gap-4 px-6 pb-4 pt-2">{children}</FormScroll>
-          {footer ? <Box className="gap-2 px-6 pb-4 pt-2">{footer}</Box> : null}
+          {footer ? (
+            <PinnedFooter maxHeight={footerLimit} contentContainerClassName="gap-2 px-6 pb-4 pt-2">
+              {footer}
+            </PinnedFooter>
+          ) : null}
         </Box>
       </Animated.View>
     </Overlay>

@@ -6,8 +6,8 @@ import { Banner, Box, Button, DateField, SelectField } from '../common';
 export function DateRangeFields({ from, to }: Record<'from' | 'to', FieldBinding<PlainDate>>) {
   return (
     <Box className="flex-row flex-wrap gap-3">
-      <DateField label="From" clearable className="grow basis-52" {...from} />
-      <DateField label="To" clearable className="grow basis-52" {...to} />
+      <DateField label="From" clearable className="shrink grow basis-52" {...from} />
+      <DateField label="To" clearable className="shrink grow basis-52" {...to} />
     </Box>
   );
 }
