@@ -48,7 +48,8 @@ module.exports = ({ projectRoot }) => {
             'Porchlight uses your location to order your stops and to set a pin at a door. It never tracks you.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // expo-location links CoreMotion, and Apple refuses an upload without this text.
+          motionUsagePermission: 'Porchlight never reads your motion activity.',
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
