@@ -2,10 +2,11 @@ import { Refusal } from '@porchlight/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { createClient, type Client } from '../client';
+import { createClient } from '../client';
 import { ClientContext } from '../hooks/useClient';
 import { device } from '../platform/device';
 import { watchNetwork } from '../platform/network';
+import { refetchOnNews } from './refetchOnNews';
 
 interface ProviderProps {
   serverUrl: string;
@@ -27,13 +28,6 @@ function createQueryClient() {
   });
 }
 
-function refetchOnNews(client: Client, queryClient: QueryClient) {
-  return client.stores.queue.subscribe((now, before) => {
-    const hasMoved = before.cursor !== '' && now.cursor !== '' && now.cursor !== before.cursor;
-    if (hasMoved || (now.online && !before.online)) void queryClient.invalidateQueries();
-  });
-}
-
 function OneSession({ serverUrl, onEnded, children }: ProviderProps & { onEnded: () => void }) {
   const [queryClient] = useState(createQueryClient);
   const [client] = useState(() =>
@@ -42,7 +36,9 @@ function OneSession({ serverUrl, onEnded, children }: ProviderProps & { onEnded:
 
   useEffect(() => {
     void client.open();
-    const stopRefetching = refetchOnNews(client, queryClient);
+    const stopRefetching = refetchOnNews(client.stores.queue, () =>
+      queryClient.invalidateQueries(),
+    );
     const stopWatching = watchNetwork(serverUrl, client.networkChanged);
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') void client.syncNow();

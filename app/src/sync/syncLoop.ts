@@ -13,8 +13,8 @@ interface LoopParts {
   onState: (state: { syncing: boolean; failure?: Error | null }) => void;
 }
 
-const delayAfter = (failures: number) =>
-  failures === 0 ? IDLE_DELAY_MS : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+export const retryDelay = (failures: number) =>
+  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
 
 /**
  * Runs one sync at a time, and sets a timer for the next. The function that it returns resolves
@@ -38,7 +38,7 @@ export function createSyncLoop({ clock, closed, sync, onState }: LoopParts): () 
     );
     if (closed.aborted) return;
     failures = failure ? failures + 1 : 0;
-    cancelTimer = clock.after(delayAfter(failures), syncNow);
+    cancelTimer = clock.after(failure ? retryDelay(failures) : IDLE_DELAY_MS, syncNow);
     onState({ syncing: isWaiting, failure });
   }
 
