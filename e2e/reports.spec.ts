@@ -151,3 +151,20 @@ test('a coordinator prints a history and erases the student, and the log says so
   await expect(shown(page, 'Casey Sample erased a student.')).toBeVisible();
   await expect(shown(page, /Thảo/)).toHaveCount(0);
 });
+
+test.describe(() => {
+  // Requests that pass through a service worker cannot be failed.
+  test.use({ serviceWorkers: 'block' });
+
+  test('one advocate’s figures say so even when the team does not load', async ({
+    page,
+    district,
+  }) => {
+    await signIn(page, district.coordinator);
+    const error = { code: 'internal', message: 'Something went wrong. Try again.' };
+    await page.route('**/api/users*', (route) => route.fulfill({ status: 500, json: { error } }));
+    await page.goto(`/overview?advocateId=${district.advocate.id}`);
+    await button(page, /One person/).click();
+    await expect(shown(page, 'The list of your team did not load.')).toBeVisible();
+  });
+});

@@ -5,7 +5,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { Chips, Field, SelectField, Text } from '../common';
 import { Sheet } from '../modals';
-import { DateRangeFields, FilterButtons, orBlank, StaffField } from '../reports/FilterFields';
+import { DateRangeFields, FilterButtons, orBlank, StaffFilter } from '../reports/FilterFields';
 import { GRADE_OPTIONS } from '../students/options';
 
 interface ReportFiltersSheetProps {
@@ -63,7 +63,7 @@ export function ReportFiltersSheet({ filters, onApply, onClose }: ReportFiltersS
         options={GRADE_OPTIONS}
         {...orBlank(form.field('grade'))}
       />
-      {isCoordinator && <StaffField label="Advocate" {...form.field('advocateId')} />}
+      {isCoordinator && <StaffFilter label="Advocate" {...form.field('advocateId')} />}
     </Sheet>
   );
 }

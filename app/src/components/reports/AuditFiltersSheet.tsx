@@ -2,7 +2,7 @@ import { AUDIT_KIND_LABELS, auditFiltersSchema, type AuditFilters } from '@porch
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { CheckRow, Chips, Field, optionsOf, Text } from '../common';
 import { Sheet } from '../modals';
-import { DateRangeFields, FilterButtons, StaffField } from './FilterFields';
+import { DateRangeFields, FilterButtons, StaffFilter } from './FilterFields';
 
 interface AuditFiltersSheetProps {
   filters: AuditFilters;
@@ -25,7 +25,7 @@ export function AuditFiltersSheet({ filters, onApply, onClose }: AuditFiltersShe
       <Field label="What">
         <Chips label="What" options={KINDS} {...form.field('kind')} />
       </Field>
-      <StaffField label="Who" {...form.field('actorId')} />
+      <StaffFilter label="Who" {...form.field('actorId')} />
       <DateRangeFields from={form.field('from')} to={form.field('to')} />
       {studentId ? (
         <CheckRow

@@ -1,7 +1,7 @@
 import type { PlainDate } from '@porchlight/domain';
-import { useAdvocates } from '../../hooks/team/useAdvocates';
 import type { FieldBinding } from '../../hooks/useSchemaForm';
-import { Banner, Box, Button, DateField, SelectField } from '../common';
+import { Banner, Box, Button, DateField } from '../common';
+import { StaffField } from '../team/StaffField';
 
 export function DateRangeFields({ from, to }: Record<'from' | 'to', FieldBinding<PlainDate>>) {
   return (
@@ -18,15 +18,8 @@ export function orBlank<Value>(binding: FieldBinding<Value | ''>) {
 }
 
 /** Offers those who have left too, since their work stays in the record. */
-export function StaffField({ label, ...binding }: FieldBinding<string> & { label: string }) {
-  const { everyone = [] } = useAdvocates();
-  const options = everyone.map(({ id, name, active }) => ({
-    value: id,
-    label: active ? name : `${name} (deactivated)`,
-  }));
-  return (
-    <SelectField label={label} placeholder="Everyone" options={options} {...orBlank(binding)} />
-  );
+export function StaffFilter({ label, ...binding }: FieldBinding<string> & { label: string }) {
+  return <StaffField label={label} placeholder="Everyone" {...orBlank(binding)} />;
 }
 
 interface FilterButtonsProps {

@@ -30,7 +30,7 @@ export function filterLabels(filters: Partial<RecordFilters>, staff: User[] = []
     from && to ? `${filters.dueFrom ? 'Due ' : ''}${formatRange({ from, to })}` : year,
     school,
     grade !== undefined && gradeLabel(grade),
-    staff.find(({ id }) => id === madeBy)?.name,
+    madeBy && (staff.find(({ id }) => id === madeBy)?.name ?? 'One person'),
     method && `${TYPE_LABELS[method]}s`,
     absenceReason && ABSENCE_REASON_LABELS[absenceReason],
     weekday !== undefined && `${WEEKDAYS[weekday]}s`,
