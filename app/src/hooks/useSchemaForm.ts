@@ -77,6 +77,7 @@ export function useSchemaForm<Values extends object, Valid>(
     set,
     field,
     errorAt,
+    clearErrors: () => form.clearErrors(),
     submit: saving.run,
   };
 }

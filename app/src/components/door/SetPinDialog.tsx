@@ -1,6 +1,7 @@
 import { doorAddress, siblingsAtDoor } from '@porchlight/domain';
 import type { AssignmentWithStudent, Point, RouteStop } from '@porchlight/domain';
 import { useClient } from '../../hooks/useClient';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { currentPosition } from '../../platform/location';
 import { toast } from '../common';
 import { Dialog } from '../modals';
@@ -29,10 +30,12 @@ interface SetPinDialogProps {
 
 export function SetPinDialog({ assignment, stop, onClose }: SetPinDialogProps) {
   const client = useClient();
+  const isMounted = useIsMounted();
   const address = stop?.address ?? assignment.student.address;
 
   async function setPin() {
     const position = await doorstepPosition();
+    if (!isMounted()) return;
     const { assignments, routes } = client.stores.work.getState();
     const route = stop && routes.get(stop.routeId);
     const visits = [assignment, ...siblingsAtDoor(assignment, assignments.values(), route)];
@@ -54,6 +57,7 @@ export function SetPinDialog({ assignment, stop, onClose }: SetPinDialogProps) {
       title="Are you at the door?"
       message={`The pin for ${address || 'this home'} will be set to where you are standing.`}
       confirmLabel="Set pin here"
+      stoppable
       onConfirm={setPin}
       onClose={onClose}
     />

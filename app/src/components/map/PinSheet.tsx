@@ -10,6 +10,7 @@ import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTileSource } from '../../hooks/map/useTileSource';
 import { useServices } from '../../hooks/useClient';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
 import type { MapLine } from '../../platform/map/types';
 import { Banner, Box, Button, Text, TextField } from '../common';
@@ -34,6 +35,7 @@ interface PinSheetProps {
 
 export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProps) {
   const { geo } = useServices();
+  const isMounted = useIsMounted();
   const tiles = useTileSource(true);
   const [pin, setPin] = useState(initial);
   const [lookingAt, lookAt] = useState(initial ?? near);
@@ -43,7 +45,8 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
     return tiles ? cornersOf(tiles.bounds) : [];
   }, [lookingAt, tiles]);
 
-  async function find(address: string) {
+  async function find(address: string): Promise<Point> {
+    setFailure(undefined);
     const found = readCoordinates(address) ?? (await geo.geocode(address)).location;
     if (!found) {
       throw refuse.invalid({
@@ -63,12 +66,14 @@ export function PinSheet({ title, initial, near, onSave, onClose }: PinSheetProp
     setPin(point);
     setTypedForPin(typed);
     setFailure(undefined);
+    search.clearErrors();
   }
 
   async function save() {
+    search.clearErrors();
     try {
       const point = isTypedSince ? await find(typed) : pin;
-      if (point) await onSave(point);
+      if (point && isMounted()) await onSave(point);
     } catch (error) {
       setFailure(messageOf(error));
     }

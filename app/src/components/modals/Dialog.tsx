@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { messageOf } from '../../hooks/useSchemaForm';
+import { NOTICEABLE_MS, useSingleFlight } from '../../hooks/useSingleFlight';
 import { Banner, Box, Button, Text } from '../common';
 import { Overlay } from './Overlay';
 
@@ -12,6 +13,8 @@ interface DialogProps {
   destructive?: boolean;
   /** The dialog closes when this succeeds, and shows why when it fails. */
   onConfirm: () => unknown;
+  /** Whether closing stops an `onConfirm` that is under way. Otherwise the dialog waits for it. */
+  stoppable?: boolean;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -23,11 +26,12 @@ export function Dialog({
   cancelLabel = 'Cancel',
   destructive,
   onConfirm,
+  stoppable,
   onClose,
   children,
 }: DialogProps) {
   const [failure, setFailure] = useState<string>();
-  async function confirm() {
+  async function confirmAndClose() {
     try {
       await onConfirm();
       onClose();
@@ -35,8 +39,10 @@ export function Dialog({
       setFailure(messageOf(error));
     }
   }
+  const confirming = useSingleFlight(confirmAndClose, { busyAfterMs: NOTICEABLE_MS });
+  const cancel = () => (stoppable || !confirming.isUnderWay()) && onClose();
   return (
-    <Overlay title={title} onClose={onClose} className="justify-center bg-black/70 px-6 pb-6">
+    <Overlay title={title} onClose={cancel} className="justify-center bg-black/70 px-6 pb-6">
       <ScrollView
         keyboardShouldPersistTaps="handled"
         className="w-full max-w-[340px] grow-0 rounded-2xl bg-card"
@@ -49,12 +55,18 @@ export function Dialog({
         {children}
         <Banner message={failure} />
         <Box className="mt-2 flex-row flex-wrap justify-end gap-3">
-          <Button small look="secondary" label={cancelLabel} onPress={onClose} />
+          <Button
+            small
+            look="secondary"
+            label={cancelLabel}
+            disabled={confirming.busy && !stoppable}
+            onPress={cancel}
+          />
           <Button
             small
             look={destructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={confirm}
+            onPress={confirming.run}
           />
         </Box>
       </ScrollView>

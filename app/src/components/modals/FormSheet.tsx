@@ -27,10 +27,17 @@ export function FormSheet({
   useAskBeforeUnload(form.dirty);
   // Shown again together with its dialog, the sheet would count as the one on top.
   if (!use(IsPageOnTop) && asking) setAsking(false);
+
+  function dismiss() {
+    // What is being sent can no longer be discarded.
+    if (form.busy) return;
+    if (form.dirty) setAsking(true);
+    else onClose();
+  }
   return (
     <Sheet
       title={title}
-      onClose={form.dirty ? () => setAsking(true) : onClose}
+      onClose={dismiss}
       footer={
         <>
           {failure ?? <Banner message={form.failure} />}

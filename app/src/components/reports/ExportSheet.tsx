@@ -1,8 +1,9 @@
 import type { AttemptFilters, ReferralFilters } from '@porchlight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useExports } from '../../hooks/reports/useExports';
 import { useSession } from '../../hooks/useClient';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { messageOf } from '../../hooks/useSchemaForm';
 import { Banner, Box, GroupRow, Text, toast } from '../common';
 import { Sheet } from '../modals';
@@ -20,21 +21,17 @@ export function ExportSheet({ filters, attemptFilters = filters, onClose }: Expo
   const { isCoordinator } = useSession();
   const files = useExports();
   const [failure, setFailure] = useState<string>();
-  const wasDismissed = useRef(false);
+  const isMounted = useIsMounted();
 
   // The sheet stays open meanwhile, since iOS shows its share sheet on top of this one.
   function closeAfter(sharing: Promise<void>) {
     setFailure(undefined);
     return sharing.then(onClose, (error) =>
-      wasDismissed.current ? toast.failure(error) : setFailure(messageOf(error)),
+      isMounted() ? setFailure(messageOf(error)) : toast.failure(error),
     );
   }
-  function dismiss() {
-    wasDismissed.current = true;
-    onClose();
-  }
   return (
-    <Sheet title="Export" onClose={dismiss}>
+    <Sheet title="Export" onClose={onClose}>
       <Text variant="secondary" color="muted">
         CSV files for Excel or Sheets, under the filters you chose. They hold student records, so
         share them with care.

@@ -2,6 +2,7 @@ import { placeSearchSchema, refuse, sharedPoint, type Place, type Route } from '
 import { useState } from 'react';
 import { useOwnRoutes } from '../../hooks/routes/useOwnRoutes';
 import { useClient, useOfflineReason } from '../../hooks/useClient';
+import { useIsMounted } from '../../hooks/useIsMounted';
 import { messageOf, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { currentPosition } from '../../platform/location';
@@ -33,12 +34,14 @@ interface PlaceSheetProps {
 
 export function PlaceSheet({ route, end, onClose }: PlaceSheetProps) {
   const client = useClient();
+  const isMounted = useIsMounted();
   const [onMap, setOnMap] = useState(false);
   const [failure, setFailure] = useState<string>();
   const lastUsed = useOwnRoutes().find((other) => other.id !== route.id && other[end])?.[end];
   const start = end === 'end' && route.start;
 
   async function save(place: Place | null) {
+    if (!isMounted()) return;
     await client.save([{ entity: 'routeDetails', payload: { routeId: route.id, [end]: place } }]);
     onClose();
   }
