@@ -81,7 +81,7 @@ option {
 }
 
 /* Or it would still dim when pressed. */
-:where(button.plain-box:disabled) {
+:where(button.plain-box[aria-disabled]) {
   pointer-events: none;
 }
 

@@ -28,17 +28,19 @@ function ignoreHeldEnter(event: KeyboardEvent) {
   if (event.repeat && event.key === 'Enter') event.preventDefault();
 }
 
-export function PlainButton({ className, onPress, ...props }: PlainButtonProps) {
+export function PlainButton({ className, disabled, onPress, ...props }: PlainButtonProps) {
   return (
     <button
       type="button"
       // Without it Safari gives a clicked button no focus, and a sheet has nowhere to hand it back.
-      tabIndex={0}
+      tabIndex={disabled ? -1 : 0}
+      // With `disabled` it would drop the focus.
+      aria-disabled={disabled || undefined}
       onKeyDownCapture={ignoreHeldEnter}
       onClick={(event) => {
         // As on a phone, only the innermost control is pressed.
         event.stopPropagation();
-        onPress(event);
+        if (!disabled) onPress(event);
       }}
       className={clsx('plain-box', className)}
       {...props}

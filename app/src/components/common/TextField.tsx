@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { Box } from '../../platform/plain';
+import { useWindowRoom } from '../../platform/useWindowRoom';
 import { usePalette } from '../../theme';
 import { Field, InputBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -15,8 +16,11 @@ interface InputProps extends Omit<TextInputProps, 'onChange' | 'className'> {
 }
 
 function Input({ label, onChange, ...props }: InputProps) {
+  const hasKeyboard = useWindowRoom(({ keyboardHeight }) => keyboardHeight > 0);
   return (
     <TextInput
+      // With no keyboard on the screen to put away, Enter has no reason to drop the focus.
+      {...(Platform.OS === 'web' && !hasKeyboard && { blurOnSubmit: false })}
       aria-label={label}
       onChangeText={onChange}
       placeholderTextColor={usePalette().muted}
