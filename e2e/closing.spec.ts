@@ -1,6 +1,7 @@
-import { contact, ok } from '@porchlight/dev/testing';
+import { contact, ok, today } from '@porchlight/dev/testing';
+import { addDays } from '@porchlight/domain';
 import { expectAccessible } from './accessibility';
-import { button, expect, input, shown, signIn, test } from './fixtures';
+import { button, expect, input, loseNextReply, shown, signIn, test } from './fixtures';
 import { assignmentOnServer, openAssignment } from './outcomeForm';
 import { TABLET } from './viewports';
 
@@ -71,8 +72,25 @@ test('a colleague’s close leaves the note that is being typed', async ({ page,
   await page.context().setOffline(true);
   await ok(district.edit(visit, { status: 'pending_closed', closeNote: 'Moved elsewhere' }));
   await page.context().setOffline(false);
-  await expect(shown(page, 'It has been closed meanwhile.')).toBeVisible();
+  await expect(shown(page, /^It has been closed meanwhile/)).toBeVisible();
   await expect(input(page, 'Note')).toHaveValue('Never reached after five tries');
+});
+
+test('a close whose reply is lost still leads to the follow-up’s assignment', async ({
+  page,
+  district,
+}) => {
+  const visit = await district.assign();
+  const outcome = contact({ followUp: true, followUpDate: addDays(today(), 3) });
+  await ok(district.advocate.post(`/assignments/${visit.id}/attempts`, outcome));
+  await openAssignment(page, district.coordinator, visit);
+  await button(page, 'Close').click();
+  await page.getByRole('checkbox', { name: 'Turn it into a new assignment' }).click();
+  await loseNextReply(page, `/assignments/${visit.id}`);
+  await button(page, 'Close assignment').press('Enter');
+  await expect(button(page, 'Assign the follow-up')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page).toHaveURL(/assignments\/new/);
 });
 
 test('after a close the focus stays in the pane, though its button has gone', async ({

@@ -23,31 +23,45 @@ interface CloseSheetProps {
 }
 
 export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheetProps) {
-  const { followUpDate, version } = assignment;
   // A contact that arrives while the note is typed makes the close final, so it must be seen first.
   const [before] = useState(assignment);
   const [latest, setLatest] = useState<AssignmentDetail>();
+  // By a colleague, or by a try whose reply was lost.
+  const isClosedMeanwhile = isClosed(assignment);
+  const { followUpDate, version } = isClosedMeanwhile ? (latest ?? before) : assignment;
   const move = useStatusMove(latest ?? before);
   const [carryOn, setCarryOn] = useState(false);
-  const offlineReason = useOfflineReason();
   const isUnreached = isOpen(assignment) || assignment.status === 'pending_closed';
   const status = isUnreached ? 'pending_closed' : 'completed_closed';
 
+  function finish() {
+    onClose();
+    if (carryOn && followUpDate) onAssignFollowUp(followUpDate);
+  }
   const form = useSchemaForm(assignmentEditSchema, { version, closeNote: '' }, async (edit) => {
+    if (isClosedMeanwhile) return finish();
     await move(status, edit.closeNote).catch((error: unknown) => {
       setLatest(currentIn<AssignmentDetail>(error, 'version_conflict') ?? latest);
       throw error;
     });
     toast.success('Assignment closed');
-    onClose();
-    if (carryOn && followUpDate) onAssignFollowUp(followUpDate);
+    finish();
   });
   return (
     <FormSheet
       title={`Close as ${STATUS_LABELS[status]}`}
       form={form}
       submitLabel="Close assignment"
-      disabledBecause={isClosed(assignment) ? 'It has been closed meanwhile.' : offlineReason}
+      disabledBecause={useOfflineReason()}
+      {...(isClosedMeanwhile && {
+        submitLabel: carryOn ? 'Assign the follow-up' : 'Done',
+        failure: (
+          <Banner
+            tone="warning"
+            message="It has been closed meanwhile. Nothing more will be saved here."
+          />
+        ),
+      })}
       onClose={onClose}
     >
       {latest && <ConflictBanner before={before} latest={latest} />}

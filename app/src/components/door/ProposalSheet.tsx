@@ -1,4 +1,4 @@
-import { proposalSchema, type AssignmentWithStudent } from '@porchlight/domain';
+import { isClosed, proposalSchema, type AssignmentWithStudent } from '@porchlight/domain';
 import { useClient } from '../../hooks/useClient';
 import { useSchemaForm, type FieldBinding } from '../../hooks/useSchemaForm';
 import { Text, TextField, toast } from '../common';
@@ -20,7 +20,8 @@ interface ProposalSheetProps {
   onClose: () => void;
 }
 
-export function ProposalSheet({ assignment: { id, student }, onClose }: ProposalSheetProps) {
+export function ProposalSheet({ assignment, onClose }: ProposalSheetProps) {
+  const { id, student } = assignment;
   const client = useClient();
   const blank = { address: '', guardianPhone: '' };
   const form = useSchemaForm(proposalSchema, blank, async (details) => {
@@ -30,7 +31,15 @@ export function ProposalSheet({ assignment: { id, student }, onClose }: Proposal
     onClose();
   });
   return (
-    <FormSheet title="Propose new details" form={form} submitLabel="Propose" onClose={onClose}>
+    <FormSheet
+      title="Propose new details"
+      form={form}
+      submitLabel="Propose"
+      disabledBecause={
+        isClosed(assignment) ? 'It has been closed meanwhile. Tell a coordinator.' : null
+      }
+      onClose={onClose}
+    >
       <Text color="muted">
         Fill in either or both. The record changes when a coordinator accepts it.
       </Text>
