@@ -60,6 +60,23 @@ test('it moves to a stop only when that is out of view', () => {
   expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 44, longitude: -121 });
 });
 
+test('it frames the route once ready, zooms from where it was moved to, and goes back', () => {
+  const { ref } = showMap();
+  const map = screen.UNSAFE_getByType(MapView);
+  const shown = () => map.instance.animateToRegion.mock.lastCall[0];
+  fireEvent(map, 'mapReady');
+  expect(shown()).toEqual(map.props.initialRegion);
+
+  const moved = { latitude: 44, longitude: -121, latitudeDelta: 2, longitudeDelta: 4 };
+  fireEvent(map, 'regionChangeComplete', moved);
+  ref.current.zoomBy(1);
+  expect(shown()).toEqual({ ...moved, latitudeDelta: 1, longitudeDelta: 2 });
+  ref.current.zoomBy(-10, HOME);
+  expect(shown()).toMatchObject({ latitude: HOME.lat, latitudeDelta: 90, longitudeDelta: 90 });
+  ref.current.reset();
+  expect(shown()).toEqual(map.props.initialRegion);
+});
+
 test('a tap gives its place', () => {
   const { onPick } = showMap();
   const coordinate = { latitude: 43.61, longitude: -120.42 };
