@@ -5,8 +5,8 @@ const mapEntries = (object, map) => Object.fromEntries(Object.entries(object).ma
 const variables = (colors) => mapEntries(colors, ([name, value]) => [`--${name}`, value]);
 const family = (name) => [name, 'system-ui', 'sans-serif'];
 
-// With large text, gaps keep their size and a column's `basis` grows, so that rows wrap. A rem
-// follows the text size in a browser, but on a phone it is always 16.
+// With large text, gaps and least heights stay and a column's `basis` grows, so that rows wrap.
+// A rem follows the text size in a browser, but on a phone it is always 16.
 const steps = (unit) =>
   mapEntries({ ...spacing, 18: '4.5rem', 26: '6.5rem' }, ([step, size]) => [
     step,
@@ -39,7 +39,7 @@ module.exports = {
     },
     padding: fixed,
     gap: fixed,
-    extend: { margin: fixed, inset: fixed, flexBasis: growing },
+    extend: { margin: fixed, inset: fixed, minHeight: fixed, flexBasis: growing },
     colors: {
       transparent: 'transparent',
       black: '#000000',

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './accessibility';
 import { searchBox } from './assignmentList';
 import { button, expect, input, shown, signIn, test } from './fixtures';
+import { openAssignment } from './outcomeForm';
 import { PHONE, SMALL_PHONE, TABLET } from './viewports';
 
 const ABOVE_KEYBOARD = { ...TABLET, height: 370 };
@@ -63,6 +64,41 @@ test('a small phone shows what a search finds above its keyboard', async ({ page
   await searchBox(page).fill(student.lastName);
   await resize(page, { ...SMALL_PHONE, height: 400 });
   await expect(button(page, new RegExp(student.lastName))).toBeInViewport({ ratio: 0.9 });
-  await resize(page, SMALL_PHONE);
-  await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
+  for (const withoutKeyboard of [SMALL_PHONE, { width: SMALL_PHONE.height, height: 280 }]) {
+    await resize(page, withoutKeyboard);
+    await expect(page.getByRole('heading', { name: 'Assignments' })).toBeVisible();
+  }
+});
+
+test('the search field stays in view though the list was scrolled', async ({ page, demo }) => {
+  await resize(page, PHONE);
+  await signIn(page, demo.advocate);
+  await page.locator('[data-index="3"]').waitFor();
+  await searchBox(page).evaluate((field) => field.scrollIntoView());
+  await searchBox(page).focus();
+  await resize(page, { ...PHONE, height: 500 });
+  await expect(searchBox(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('a phone on its side shows a field and its button above the keyboard', async ({
+  page,
+  district,
+}) => {
+  const sideways = { width: SMALL_PHONE.height, height: SMALL_PHONE.width };
+  async function expectRoomFor(label: string, action: string) {
+    await input(page, label).focus();
+    await resize(page, { ...sideways, height: 170 });
+    // As Android does.
+    await input(page, label).scrollIntoViewIfNeeded();
+    await expect(input(page, label)).toBeInViewport({ ratio: 0.8 });
+    await expect(button(page, action)).toBeInViewport({ ratio: 1 });
+    await resize(page, sideways);
+  }
+  await resize(page, sideways);
+  await openAssignment(page, district.advocate, await district.assign());
+  await button(page, /^Propose a new/).click();
+  await expectRoomFor('New address', 'Propose');
+  await button(page, 'Dismiss').click();
+  await button(page, 'Complete').click();
+  await expectRoomFor('Notes', 'Save');
 });

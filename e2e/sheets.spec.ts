@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { expectLargeTextToFit, setTextSize } from './accessibility';
 import { button, expect, input, openTab, signIn, test } from './fixtures';
 import { editNewStudent } from './studentForm';
@@ -144,16 +144,29 @@ test('with large text and a keyboard, an error leaves room for the form and its 
   await page.route('**/api/users', (route) => route.fulfill({ status: 500, json: { error } }));
   await button(page, 'Send invitation').click();
   await expect(page.getByRole('alert')).toBeInViewport();
-  for (const control of [input(page, 'Email'), button(page, 'Send invitation')]) {
-    await control.scrollIntoViewIfNeeded();
-    await expect(control).toBeInViewport({ ratio: 0.9 });
-  }
+  await expect(button(page, 'Send invitation')).toBeInViewport({ ratio: 1 });
+  await input(page, 'Email').focus();
+  await expect(input(page, 'Email')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a dialog cannot be cancelled once its request has left', async ({ page, district }) => {
+  const dialog = page.getByRole('dialog', { name: /^Deactivate/ });
+  await signIn(page, district.coordinator);
+  await openTab(page, 'Team');
+  await button(page, new RegExp(`^${district.advocate.user.name}`)).click();
+  await button(page, /^Deactivate/).click();
+  const request = new Promise<Route>((held) => page.route('**/api/users/*', held, { times: 1 }));
+  await dialog.getByRole('button', { name: 'Deactivate' }).click();
+  await expect(button(page, 'Cancel')).toBeDisabled();
+  await page.keyboard.press('Escape');
+  await (await request).abort();
+  await expect(dialog.getByRole('alert')).toContainText('try again');
 });
 
 test('large text fits in the sheets of filters', async ({ page, demo }) => {
   await page.setViewportSize(SMALL_PHONE);
   await signIn(page, demo.coordinator);
-  for (const path of ['/', '/audit']) {
+  for (const path of ['/', '/audit-log']) {
     await page.goto(path);
     await button(page, /^Filter/).click();
     await expectLargeTextToFit(page);

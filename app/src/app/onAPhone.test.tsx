@@ -90,6 +90,8 @@ test('the list’s title makes way for a search while the keyboard is up', async
   launchAt('');
   await waitFor(() => expect(title()).toBeVisible());
   await keyboard('keyboardDidShow');
+  expect(title()).toBeVisible();
+  fireEvent(screen.getByLabelText('Search assignments'), 'focus');
   expect(title()).toBeNull();
   expect(screen.getByLabelText('Search assignments')).toBeVisible();
   await keyboard('keyboardDidHide');

@@ -1,5 +1,5 @@
 import { useTextScale } from '../platform/useTextScale';
-import { useWindowSize } from '../platform/windowRoom';
+import { useWindowRoom } from '../platform/useWindowRoom';
 
 const TABLET_WIDTH = 740;
 // A phone on its side is wide, but has no room for a tablet's layout.
@@ -8,5 +8,5 @@ const TABLET_HEIGHT = 500;
 /** Larger text needs more width. */
 export function useIsWide(): boolean {
   const leastWidth = TABLET_WIDTH * useTextScale();
-  return useWindowSize(({ width, height }) => width >= leastWidth && height >= TABLET_HEIGHT);
+  return useWindowRoom(({ width, height }) => width >= leastWidth && height >= TABLET_HEIGHT);
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Box, FormScroll, IconButton, PinnedFooter, Text } from '../components/common';
+import { useSteadyUnderSheets } from '../hooks/openSheets';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { PageFrame } from './PageFrame';
 
 interface DetailPageProps {
@@ -16,9 +18,10 @@ interface DetailPageProps {
 /** A page with a back button. Its content scrolls by itself, in a List or a PageScroll. */
 export function DetailPage({ title, action, footer, children }: DetailPageProps) {
   const navigation = useNavigation();
+  const isCramped = useSteadyUnderSheets(useIsCramped());
   return (
     <PageFrame>
-      <Box className="flex-row items-center gap-2 px-4 py-3">
+      <Box className={isCramped ? 'hidden' : 'flex-row items-center gap-2 px-4 py-3'}>
         <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
         <Text variant="section" heading={1} numberOfLines={2} className="flex-1 text-center">
           {title}
@@ -33,13 +36,11 @@ export function DetailPage({ title, action, footer, children }: DetailPageProps)
 
 export function PageFooter({ children }: { children: ReactNode }) {
   return (
-    <PinnedFooter
-      maxHeight="50%"
-      className="border-t border-line"
-      contentContainerClassName="w-full max-w-2xl gap-2 self-center px-4 py-3"
-    >
-      {children}
-    </PinnedFooter>
+    <Box className="border-t border-line">
+      <PinnedFooter className="w-full max-w-2xl gap-2 self-center px-4 py-3">
+        {children}
+      </PinnedFooter>
+    </Box>
   );
 }
 

@@ -46,7 +46,7 @@ function Tab({
         className,
       )}
     >
-      {marked && current && <Box className="absolute top-0 h-0.5 w-3/5 rounded-b-md bg-accent" />}
+      {marked && current && <Box className="absolute top-0 h-[2px] w-3/5 rounded-b-md bg-accent" />}
       <Icon name={icon} size={22} color={color} />
       <Text
         variant={variants[current ? 0 : 1]}
@@ -75,7 +75,7 @@ export function BottomBar({ destinations }: BarProps) {
             key={destination.label}
             {...destination}
             marked
-            className="flex-1 web:min-w-fit web:px-0.5"
+            className="flex-1 py-1 web:min-w-fit web:px-0.5"
           />
         ))}
       </Box>

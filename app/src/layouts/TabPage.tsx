@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Box, IconButton, Text } from '../components/common';
 import { useAttentionCount } from '../hooks/attention/useAttentionCount';
 import { useIsWide } from '../hooks/useIsWide';
-import { useWindowSize } from '../platform/windowRoom';
+import { useWindowRoom } from '../platform/useWindowRoom';
 import { PageFrame } from './PageFrame';
 
 const WIDTH_FOR_FULL_TITLE = 360;
@@ -31,7 +31,7 @@ interface TabHeaderProps {
 }
 
 export const TabHeader = memo(function TabHeader({ lead, title, actions }: TabHeaderProps) {
-  const isNarrow = useWindowSize(({ width }) => width < WIDTH_FOR_FULL_TITLE);
+  const isNarrow = useWindowRoom(({ width }) => width < WIDTH_FOR_FULL_TITLE);
   return (
     <Box className="flex-row items-center gap-2 px-4 pb-3 pt-4">
       {/* These are large already, so they grow only a little with the text size. */}

@@ -14,7 +14,9 @@ export function VirtualList<Item>({
   ...props
 }: VirtualListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [topFor]);
+  useEffect(() => {
+    if (topFor) list.current?.scrollToTop({ animated: false });
+  }, [topFor]);
   return (
     <FlashList
       ref={list}

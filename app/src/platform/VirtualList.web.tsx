@@ -63,7 +63,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>) {
   }, [rowsLeft, count]);
   useEffect(() => {
     // Even a scroll to where it is makes the browser lay the page out.
-    if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
+    if (topFor && virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 });
   }, [topFor, virtualizer]);
 
   return (

@@ -1,5 +1,6 @@
 import type { AssignmentType } from '@porchlight/domain';
 import { memo, useState } from 'react';
+import type { SearchFocus } from '../../hooks/assignments/useIsSearching';
 import type { ListSettings, ListView } from '../../hooks/assignments/useListView';
 import { Box, IconButton, optionsOf, SearchField, Segments } from '../common';
 import { FiltersSheet } from './FiltersSheet';
@@ -41,8 +42,16 @@ const FiltersButton = memo(function FiltersButton({ settings }: { settings: List
 
 const SteadySearchField = memo(SearchField);
 
+interface ListControlsProps {
+  listView: ListView;
+  searchFocus?: SearchFocus;
+}
+
 /** Type, year, search and Filters: two rows on a phone, one where there is room. */
-export function ListControls({ listView: { view, settings, search } }: { listView: ListView }) {
+export function ListControls({
+  listView: { view, settings, search },
+  searchFocus,
+}: ListControlsProps) {
   return (
     <Box className="flex-row flex-wrap items-center gap-2">
       <TypeAndYear settings={settings} />
@@ -53,6 +62,7 @@ export function ListControls({ listView: { view, settings, search } }: { listVie
             placeholder="Student name or ID"
             value={view.q}
             onChange={search}
+            {...searchFocus}
           />
         </Box>
         <FiltersButton settings={settings} />

@@ -4,6 +4,7 @@ import { useSpokenOnIos } from '../../hooks/useSpokenOnIos';
 import { Box } from '../../platform/plain';
 import { TINT_CLASSES, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { FittedMessage } from './PinnedFooter';
 import { Text } from './Text';
 
 const ICONS: Record<Tone, IconName> = {
@@ -33,26 +34,29 @@ export function Banner({
   useSpokenOnIos(tone === 'danger' ? message : null);
   if (!message) return null;
   return (
-    <Box
-      className={clsx(
-        'flex-row flex-wrap items-center gap-x-2 rounded-lg px-3',
-        TINT_CLASSES[tone],
-      )}
-    >
-      <Icon name={icon} color={tone} />
+    <FittedMessage>
+      {' '}
       <Box
-        role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
-        className="flex-1 basis-32 py-2.5"
+        className={clsx(
+          'flex-row flex-wrap items-center gap-x-2 rounded-lg px-3',
+          TINT_CLASSES[tone],
+        )}
       >
-        {title ? (
-          <Text variant="label" color={tone}>
-            {title}
-          </Text>
-        ) : null}
-        <Text variant="secondary">{message}</Text>
+        <Icon name={icon} color={tone} />
+        <Box
+          role={tone === 'danger' ? 'alert' : 'status'}
+          aria-live="polite"
+          className="flex-1 basis-32 py-2.5"
+        >
+          {title ? (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary">{message}</Text>
+        </Box>
+        {action}
       </Box>
-      {action}
-    </Box>
+    </FittedMessage>
   );
 }

@@ -1,22 +1,32 @@
-import type { ReactNode } from 'react';
-import { ScrollView, type DimensionValue } from 'react-native';
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Box } from '../../platform/plain';
+import { useWindowRoom } from '../../platform/useWindowRoom';
 
-interface PinnedFooterProps {
-  /** Past this it scrolls, or with large text an error would leave no room for the form. */
-  maxHeight: DimensionValue | undefined;
-  className?: string;
-  contentContainerClassName: string;
-  children: ReactNode;
+const MESSAGE_SHARE = 0.3;
+
+const IsPinned = createContext(false);
+
+export function PinnedFooter(props: { className: string; children: ReactNode }) {
+  return (
+    <IsPinned value>
+      <Box {...props} />
+    </IsPinned>
+  );
 }
 
-export function PinnedFooter({ maxHeight, ...props }: PinnedFooterProps) {
+/** In a footer a long message scrolls, or with large text it would leave the form no room. */
+export function FittedMessage({ children }: { children: ReactNode }) {
+  const room = useWindowRoom(({ height, keyboardHeight }) => height - keyboardHeight);
+  if (!use(IsPinned)) return children;
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      scrollsToTop={false}
-      style={{ maxHeight, flexGrow: 0, flexShrink: 0 }}
-      {...props}
-    />
+      style={{ maxHeight: room * MESSAGE_SHARE, flexGrow: 0 }}
+    >
+      {children}
+    </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useCountAsOpenSheet } from '../../hooks/openSheets';
@@ -21,9 +21,9 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-type LayerProps = OverlayProps & Pick<ViewProps, 'onLayout'> & { className: string };
+type LayerProps = OverlayProps & { className: string };
 
-function Layer({ title, onClose, onLayout, className, children }: LayerProps) {
+function Layer({ title, onClose, className, children }: LayerProps) {
   useCountAsOpenSheet(onClose);
   const paddingTop = Math.max(24, useSafeAreaInsets().top);
   return (
@@ -41,7 +41,6 @@ function Layer({ title, onClose, onLayout, className, children }: LayerProps) {
           <View
             className={clsx('flex-1 items-center', className)}
             style={{ paddingTop }}
-            onLayout={onLayout}
             onAccessibilityEscape={onClose}
           >
             <Pressable

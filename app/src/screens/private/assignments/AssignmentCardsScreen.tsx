@@ -11,18 +11,31 @@ import { SelectionBar } from '../../../components/assignments/SelectionBar';
 import { StatusChips } from '../../../components/assignments/StatusChips';
 import { TodayStrip } from '../../../components/assignments/TodayStrip';
 import { AddButton, Box, List } from '../../../components/common';
+import { useIsSearching, type SearchFocus } from '../../../hooks/assignments/useIsSearching';
 import { PageFrame, TabHeader } from '../../../layouts';
-import { useHasKeyboard } from '../../../platform/windowRoom';
 import type { ListScreenProps } from './listScreenProps';
 
+interface HeaderProps extends ListScreenProps {
+  isSearching: boolean;
+  searchFocus: SearchFocus;
+}
+
 /** It scrolls away with the list, to leave a phone's screen to the cards. */
-function Header({ greeting, list, listView, selection, routeLink, assigning }: ListScreenProps) {
+function Header({
+  greeting,
+  list,
+  listView,
+  selection,
+  routeLink,
+  assigning,
+  isSearching,
+  searchFocus,
+}: HeaderProps) {
   const { view, settings } = listView;
-  const hasKeyboard = useHasKeyboard();
   return (
-    <Box className={clsx('gap-2 pb-3', hasKeyboard && 'pt-2')}>
+    <Box className={clsx('gap-2 pb-3', isSearching && 'pt-2')}>
       {/* Above a keyboard, what the search finds needs this room. */}
-      <Box className={hasKeyboard ? 'hidden' : 'mb-1.5'}>
+      <Box className={isSearching ? 'hidden' : 'mb-1.5'}>
         <Box className="-mx-4">
           <TabHeader
             lead={greeting}
@@ -40,7 +53,7 @@ function Header({ greeting, list, listView, selection, routeLink, assigning }: L
         </Box>
         <TodayStrip summary={list.summary} settings={settings} routeLink={routeLink} />
       </Box>
-      <ListControls listView={listView} />
+      <ListControls listView={listView} searchFocus={searchFocus} />
       <StatusChips counts={list.counts} listView={listView} />
       <ActiveFilters settings={settings} />
       <ListNotices list={list} listView={listView} />
@@ -52,6 +65,7 @@ export function AssignmentCardsScreen(props: ListScreenProps) {
   const { list, listView, selection, assigning, onOpen } = props;
   const ticked = selection.isActive ? selection.ids : undefined;
   const onPress = selection.isActive ? selection.toggle : onOpen;
+  const [isSearching, searchFocus] = useIsSearching();
   const withType = !listView.view.type;
   const renderItem = useCallback(
     ({ item }: { item: AssignmentDetail }) => (
@@ -70,7 +84,10 @@ export function AssignmentCardsScreen(props: ListScreenProps) {
         refills
         data={list.items}
         renderItem={renderItem}
-        ListHeaderComponent={<Header {...props} />}
+        ListHeaderComponent={
+          <Header {...props} isSearching={isSearching} searchFocus={searchFocus} />
+        }
+        topFor={isSearching}
         ListEmptyComponent={
           <ListEmpty list={list} listView={listView} onAssignFromFile={assigning?.onFromFile} />
         }
