@@ -95,6 +95,13 @@ module.exports = defineConfig([
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+          selector: `JSXElement[openingElement.name.name!="Text"] > ${text}`,
+          message: 'A phone draws text only inside a Text.',
+        })),
+      ],
       'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes has none.' }],
       'no-restricted-properties': [
         'error',

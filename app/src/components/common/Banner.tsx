@@ -35,7 +35,6 @@ export function Banner({
   if (!message) return null;
   return (
     <FittedMessage>
-      {' '}
       <Box
         className={clsx(
           'flex-row flex-wrap items-center gap-x-2 rounded-lg px-3',
