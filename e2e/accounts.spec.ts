@@ -153,3 +153,20 @@ test('create-user names the cause when it refuses', async ({ production, distric
   const { id, email } = await create('--name=Ira', `${NEW_PASSWORD}\n`);
   expect((await signInAt(production.url, email, NEW_PASSWORD)).id).toBe(id);
 });
+
+test('Enter, held down on a wrong password, tries it once and keeps the focus', async ({
+  page,
+  district,
+}) => {
+  let tries = 0;
+  page.on('request', (request) => (tries += Number(request.url().endsWith('/auth/login'))));
+  await page.goto('/');
+  await input(page, 'Email').fill(district.advocate.email);
+  await input(page, 'Password').fill('not the password');
+  for (let repeat = 0; repeat < 3; repeat++) {
+    await page.keyboard.down('Enter');
+    await expect(page.getByRole('alert')).toBeVisible();
+  }
+  await expect(input(page, 'Password')).toBeFocused();
+  expect(tries).toBe(1);
+});

@@ -3,9 +3,10 @@
 // their defaults.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import clsx from 'clsx';
-import type { CSSProperties, HTMLAttributes, KeyboardEvent } from 'react';
+import type { CSSProperties, HTMLAttributes } from 'react';
 import type { TextProps } from 'react-native';
 import { isStrayTap } from './doubleTap';
+import { ignoreHeldEnter } from './heldEnter';
 import type { BoxProps, GlyphProps, PlainButtonProps, TapBoxProps } from './plain.types';
 
 export function Box({ className, accessible, collapsable, ...props }: BoxProps) {
@@ -21,11 +22,6 @@ export function TapBox({ className, onPress, ...props }: TapBoxProps) {
       {...props}
     />
   );
-}
-
-/** Or a key held down on Skip would skip stop after stop. */
-function ignoreHeldEnter(event: KeyboardEvent) {
-  if (event.repeat && event.key === 'Enter') event.preventDefault();
 }
 
 export function PlainButton({ className, disabled, onPress, ...props }: PlainButtonProps) {

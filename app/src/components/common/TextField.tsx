@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { useState, type Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { ignoreHeldEnter } from '../../platform/heldEnter';
 import { Box } from '../../platform/plain';
 import { useWindowRoom } from '../../platform/useWindowRoom';
 import { usePalette } from '../../theme';
@@ -15,12 +16,14 @@ interface InputProps extends Omit<TextInputProps, 'onChange' | 'className'> {
   ref?: Ref<TextInput>;
 }
 
+// With no keyboard on the screen to put away, Enter has no reason to drop the focus.
+const KEEPING_FOCUS: object = { blurOnSubmit: false, onKeyPress: ignoreHeldEnter };
+
 function Input({ label, onChange, ...props }: InputProps) {
   const hasKeyboard = useWindowRoom(({ keyboardHeight }) => keyboardHeight > 0);
   return (
     <TextInput
-      // With no keyboard on the screen to put away, Enter has no reason to drop the focus.
-      {...(Platform.OS === 'web' && !hasKeyboard && { blurOnSubmit: false })}
+      {...(Platform.OS === 'web' && !hasKeyboard && KEEPING_FOCUS)}
       aria-label={label}
       onChangeText={onChange}
       placeholderTextColor={usePalette().muted}
