@@ -69,6 +69,8 @@ export function useSchemaForm<Values extends object, Valid>(
     failure: errors.root?.message,
     dirty: isDirty,
     busy: saving.busy,
+    /** True at once, where `busy` waits a moment. */
+    isSaving: saving.isUnderWay,
     /** False when no save is under way. Otherwise it leaves if that succeeds; the last call wins. */
     leaveOnceSaved(leave: () => void) {
       afterSave.current = leave;

@@ -16,7 +16,7 @@ export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, ForPh
   drawDistance?: number;
   /** New data and scrolling refill the rows on the screen. For rows with no state. */
   refills?: boolean;
-  /** The list goes back to its top whenever this changes, unless to false. */
+  /** The list goes back to its top whenever this changes, unless to a falsy value. */
   topFor?: unknown;
   tabIndex?: 0;
   role?: 'rowgroup';

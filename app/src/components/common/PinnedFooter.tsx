@@ -5,7 +5,7 @@ import { useWindowRoom } from '../../platform/useWindowRoom';
 
 const MESSAGE_SHARE = 0.3;
 
-const IsPinned = createContext(false);
+export const IsPinned = createContext(false);
 
 export function PinnedFooter(props: { className: string; children: ReactNode }) {
   return (

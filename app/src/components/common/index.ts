@@ -15,7 +15,7 @@ export * from './List';
 export * from './Logo';
 export * from './PersonCard';
 export * from './Pill';
-export { PinnedFooter } from './PinnedFooter';
+export { IsPinned, PinnedFooter } from './PinnedFooter';
 export * from './ProgressBar';
 export * from './Section';
 export * from './Segments';

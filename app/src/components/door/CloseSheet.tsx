@@ -55,6 +55,7 @@ export function CloseSheet({ assignment, onAssignFollowUp, onClose }: CloseSheet
       disabledBecause={useOfflineReason()}
       {...(isClosedMeanwhile && {
         submitLabel: carryOn ? 'Assign the follow-up' : 'Done',
+        disabledBecause: null,
         failure: (
           <Banner
             tone="warning"

@@ -6,7 +6,13 @@ import { IsPageOnTop, type OverlayProps } from './Overlay';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps extends OverlayProps {
-  form: { dirty: boolean; busy: boolean; failure?: string; submit: () => Promise<void> };
+  form: {
+    dirty: boolean;
+    busy: boolean;
+    isSaving?: () => boolean;
+    failure?: string;
+    submit: () => Promise<void>;
+  };
   submitLabel: string;
   /** In place of the form's own message, when a failure needs more than words. */
   failure?: ReactNode;
@@ -30,13 +36,14 @@ export function FormSheet({
 
   function dismiss() {
     // What is being sent can no longer be discarded.
-    if (form.busy) return;
+    if (form.isSaving?.()) return;
     if (form.dirty) setAsking(true);
     else onClose();
   }
   return (
     <Sheet
       title={title}
+      busy={form.busy}
       onClose={dismiss}
       footer={
         <>

@@ -7,7 +7,7 @@ import { useCountAsOpenSheet } from '../../hooks/openSheets';
 import { isStrayTap } from '../../platform/doubleTap';
 import { GestureRoot } from '../../platform/GestureRoot';
 import { ModalLayer } from '../../platform/ModalLayer';
-import { ToastHost } from '../common';
+import { IsPinned, ToastHost } from '../common';
 
 // In a browser even a `tabIndex` of -1 would make the scrim the first thing to take focus.
 const NEVER_FOCUSED = Platform.select<object>({
@@ -48,7 +48,8 @@ function Layer({ title, onClose, className, children }: LayerProps) {
               onPress={(press) => isStrayTap(press) || onClose()}
               className="absolute inset-0 web:cursor-default web:outline-none"
             />
-            {children}
+            {/* Even when a footer's button opened it. */}
+            <IsPinned value={false}>{children}</IsPinned>
           </View>
         </KeyboardAvoidingView>
         <ToastHost />

@@ -11,10 +11,12 @@ import { useSheetMotion } from './useSheetMotion';
 export interface SheetProps extends OverlayProps {
   /** Stays in view below the scrolling content: the place for the submit button. */
   footer?: ReactNode;
+  /** Disables Dismiss. */
+  busy?: boolean;
 }
 
 /** Open while it is rendered, so its form starts afresh each time. On a tablet it is centred. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, busy, children }: SheetProps) {
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const { slide, dragHandlers } = useSheetMotion(!isWide, onClose);
@@ -46,7 +48,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               </Text>
             </View>
 
-            <IconButton bare icon="close" label="Dismiss" onPress={onClose} />
+            <IconButton bare icon="close" label="Dismiss" disabled={busy} onPress={onClose} />
           </Box>
           {!isWide && !isCramped && (
             <View
