@@ -1,4 +1,5 @@
 import type { Instant, User } from '@porchlight/domain';
+import { bearerFinder, type FindBearer } from './auth/bearers';
 import type { DistrictRow } from './districts/rows';
 import { createGeo, type Geo } from './geo/createGeo';
 import type { Mailer } from './mail/mailer';
@@ -20,6 +21,7 @@ export interface CoreContext extends OutsideParts {
 }
 
 export interface Context extends CoreContext {
+  findBearer: FindBearer;
   geo: Geo;
 }
 
@@ -35,7 +37,7 @@ export interface Caller {
 export function createContext(parts: OutsideParts): Context {
   const { clock = Date.now } = parts;
   const core = { ...parts, now: () => new Date(clock()).toISOString() };
-  return { ...core, geo: createGeo(core) };
+  return { ...core, findBearer: bearerFinder(core), geo: createGeo(core) };
 }
 
 export function scopeOf({ id, districtId, role }: User): DistrictScope {

@@ -1,8 +1,6 @@
 import { refuse, type User } from '@porchlight/domain';
 import { scopeOf, type Caller, type Context } from '../context';
-import { EVERY_DISTRICT } from '../store/types';
 import { toUser } from '../team/rows';
-import { hashToken } from './tokens';
 
 /** Its code tells a device to wipe the records that it holds. */
 export function assertActive(user: User): void {
@@ -10,15 +8,8 @@ export function assertActive(user: User): void {
   throw refuse.noSession('Your account was deactivated. Ask a coordinator.', 'deactivated');
 }
 
-export async function findBearer(context: Context, authorization = '') {
-  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  if (!token) return undefined;
-  const { auth } = context.store.scoped(EVERY_DISTRICT).queries;
-  return auth.findBearer(hashToken(token), context.now());
-}
-
 export async function authenticate(context: Context, authorization?: string): Promise<Caller> {
-  const bearer = await findBearer(context, authorization);
+  const bearer = await context.findBearer(authorization);
   if (!bearer) throw refuse.noSession();
   const { user, district, sessionId, supersededHash } = bearer;
   assertActive(user);

@@ -15,6 +15,16 @@ onBothStores('sessions', (server) => {
       .map(({ action }) => action)
       .sort();
 
+  test('tokens that are looked up together each find their own user, or nobody', async () => {
+    const [ours, theirs] = [await server.addDistrict(), await server.addDistrict()];
+    const stranger = { accessToken: 'unknown', id: undefined };
+    const callers = [ours.advocate, stranger, theirs.coordinator, ours.advocate, ours.coordinator];
+    const found = await Promise.all(
+      callers.map(({ accessToken }) => server.context.findBearer(`Bearer ${accessToken}`)),
+    );
+    expect(found.map((bearer) => bearer?.user.id)).toEqual(callers.map(({ id }) => id));
+  });
+
   test('signing in takes the email however it is typed, and stores no secret', async () => {
     const { advocate } = await server.addDistrict();
     const again = await signInAt(server.url, ` ${advocate.email.toUpperCase()} `);

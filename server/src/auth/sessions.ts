@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { EVERY_DISTRICT, type Db } from '../store/types';
 import { toUser, type UserRow } from '../team/rows';
 import { auditRow } from '../writing/audit';
-import { assertActive, findBearer } from './authenticate';
+import { assertActive } from './authenticate';
 import { after, LIFETIMES, msBetween } from './limits';
 import type { SessionRow } from './rows';
 import {
@@ -132,7 +132,7 @@ export async function signOut(
 ): Promise<void> {
   const session = await findSession(context, request);
   if (session) await endSession(context, session, 'sign_out');
-  const bearer = await findBearer(context, authorization);
+  const bearer = await context.findBearer(authorization);
   if (!bearer) return;
   const { id: userId, districtId } = bearer.user;
   await endSession(context, { districtId, id: bearer.sessionId, userId }, 'sign_out');

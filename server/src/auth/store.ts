@@ -14,7 +14,8 @@ export interface Bearer {
 }
 
 export interface AuthQueries {
-  findBearer(accessHash: string, now: Instant): Promise<Bearer | undefined>;
+  /** One answer for each hash, in their order. */
+  findBearers(accessHashes: readonly string[], now: Instant): Promise<(Bearer | undefined)[]>;
   /** Reads the allowance with that id, adding it if it is new, and holds it until the commit. */
   holdAllowance(ifNew: AllowanceRow): Promise<AllowanceRow>;
 }
@@ -22,18 +23,24 @@ export interface AuthQueries {
 // In JSON, PostgreSQL writes a time with its offset.
 const instant = (time: string) => new Date(time).toISOString();
 
+const FIND_BEARERS = `
+  select find_bearer(hash, $2) as bearer
+  from unnest($1::text[]) with ordinality wanted (hash, place)
+  order by place`;
+
 export const authQueries = (db: Sql): AuthQueries => ({
-  async findBearer(accessHash, now) {
+  async findBearers(accessHashes, now) {
     const { rows } = await db.executeQuery<{ bearer: Bearer | null }>(
-      CompiledQuery.raw('select find_bearer($1, $2) as bearer', [accessHash, now]),
+      CompiledQuery.raw(FIND_BEARERS, [accessHashes, now]),
     );
-    const bearer = rows[0]?.bearer;
-    if (!bearer) return undefined;
-    const { user, district } = bearer;
-    user.createdAt = instant(user.createdAt);
-    user.lastSyncAt &&= instant(user.lastSyncAt);
-    district.createdAt = instant(district.createdAt);
-    return bearer;
+    return rows.map(({ bearer }) => {
+      if (!bearer) return undefined;
+      const { user, district } = bearer;
+      user.createdAt = instant(user.createdAt);
+      user.lastSyncAt &&= instant(user.lastSyncAt);
+      district.createdAt = instant(district.createdAt);
+      return bearer;
+    });
   },
 
   holdAllowance: (ifNew) =>
