@@ -1,11 +1,12 @@
 // Rows are refilled as they scroll, so these check that each still shows, and opens, its own child.
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { ok } from '@porchlight/dev/testing';
 import { seedCaseload } from '@porchlight/dev/testing/caseload';
 import { withContextFor } from '@porchlight/dev/testing/sideContext';
 import { studentName } from '@porchlight/domain';
+import { expectAccessible } from './accessibility';
 import { chip } from './assignmentList';
-import { expect, signIn, test } from './fixtures';
+import { button, expect, signIn, test } from './fixtures';
 import { PHONE, TABLET } from './viewports';
 
 const COUNT = 200;
@@ -22,6 +23,12 @@ const drawnRows = (page: Page) =>
   );
 
 const downTheScreen = (rows) => rows.toSorted((a, b) => a.top - b.top);
+
+const wheelDownTo = (end: Locator) =>
+  expect(async () => {
+    await end.page().mouse.wheel(0, 9000);
+    await expect(end).toBeInViewport({ timeout: 500 });
+  }).toPass();
 
 async function openLongList({ page, production, district }, viewport) {
   await withContextFor(production.env, (context) =>
@@ -136,11 +143,25 @@ for (const path of ['/?type=all', '/students']) {
     await page.goto(path);
     await rowAt(page, 2).hover();
     await context.setOffline(true);
-    await expect(async () => {
-      await page.mouse.wheel(0, 9000);
-      await expect(page.getByText('There are more.')).toBeInViewport({ timeout: 500 });
-    }).toPass();
+    await wheelDownTo(page.getByText('There are more.'));
     await context.setOffline(false);
     await expect(rowAt(page, 50)).toBeVisible();
   });
 }
+
+test.describe(() => {
+  // Requests that pass through a service worker cannot be failed.
+  test.use({ serviceWorkers: 'block', viewport: TABLET });
+
+  test('a table whose next page fails offers to load it', async ({ page, demo }) => {
+    const error = { code: 'internal', message: 'Something went wrong. Try again.' };
+    await page.route(/cursor=/, (route) => route.fulfill({ status: 500, json: { error } }));
+    await signIn(page, demo.coordinator);
+    await rowAt(page, 2).hover();
+    await wheelDownTo(button(page, 'Load more'));
+    await expectAccessible(page);
+    await page.unrouteAll();
+    await button(page, 'Load more').click();
+    await expect(rowAt(page, 50)).toBeVisible();
+  });
+});

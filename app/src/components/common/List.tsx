@@ -40,7 +40,9 @@ export function List<Item extends { id: string }>({
     <VirtualList<Item>
       keyExtractor={idOf}
       onEndReached={paging?.loadMore}
-      ListFooterComponent={paging?.hasMore ? <MoreToCome paging={paging} /> : null}
+      ListFooterComponent={
+        paging?.hasMore ? <MoreToCome paging={paging} inTable={props.role === 'rowgroup'} /> : null
+      }
       {...(!flush && SPACED)}
       {...(onRefresh && {
         refreshing: refresh.busy,
