@@ -34,7 +34,7 @@ export function usePagedQuery<Reply extends Page<unknown>>(
   const pages = data?.pages;
 
   // A list says only once that its end is near, so that is kept until the page can be fetched.
-  const end = hashKey([queryKey, pages?.length]);
+  const end = pages && hashKey([queryKey, pages.length]);
   const [reachedEnd, setReachedEnd] = useState<string>();
   const canFetch = enabled && hasNextPage && !isFetching;
   const isDue = canFetch && !error && reachedEnd === end;

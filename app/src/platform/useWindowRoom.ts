@@ -14,7 +14,10 @@ function watchKeyboard(onChange: () => void) {
   return () => watches.forEach((watch) => watch.remove());
 }
 
-export function useWindowRoom<Answer>(ask: (room: WindowRoom) => Answer) {
-  const keyboardHeight = useSyncExternalStore(watchKeyboard, () => Keyboard.metrics()?.height ?? 0);
-  return ask({ ...useWindowDimensions(), keyboardHeight });
+/** The keyboard redraws its caller only if the answer changes. */
+export function useWindowRoom<Answer extends boolean | number>(ask: (room: WindowRoom) => Answer) {
+  const { width, height } = useWindowDimensions();
+  return useSyncExternalStore(watchKeyboard, () =>
+    ask({ width, height, keyboardHeight: Keyboard.metrics()?.height ?? 0 }),
+  );
 }
