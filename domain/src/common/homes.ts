@@ -41,6 +41,10 @@ const agree = (a: Reading, b: Reading) =>
 
 export const isSameHome = (a: string, b: string) => agree(read(a), read(b));
 
+const NAMED_UNIT = new RegExp(String.raw`[\s,]*${UNIT}[\s.#]*[\w-]+`, 'gi');
+
+export const withoutUnit = (address: string) => address.replace(NAMED_UNIT, '');
+
 /** In order of first appearance. An address with no city never joins two cities' homes into one. */
 export function groupByHome<Item>(items: Iterable<Item>, addressOf: (item: Item) => string) {
   const homes: [Item, ...Item[]][] = [];

@@ -1,10 +1,8 @@
-import { householdKey, isSameHome, UNIT_WORDS, withoutUndefined } from '../common';
+import { householdKey, isSameHome, withoutUndefined, withoutUnit } from '../common';
 import type { MaybePoint, Point } from '../geo';
 import type { Student, StudentChanges, StudentInput } from './types';
 
 type Pin = MaybePoint & Pick<Student, 'pinPlaced'>;
-
-const UNIT = new RegExp(String.raw`[\s,]*(?:#|\b(?:${UNIT_WORDS})\b)[\s.#]*[\w-]+`, 'gi');
 
 const foundPin = (located: Point | null): Pin => ({
   lat: located?.lat ?? null,
@@ -22,8 +20,7 @@ function settledPin(student: Student, changes: StudentChanges): Pin | undefined 
   const { address = student.address } = changes;
   // A placed pin outlasts a city or ZIP code that comes or goes, and a unit that is added.
   const keepsPin =
-    pinPlaced &&
-    [address, address.replace(UNIT, '')].some((one) => isSameHome(student.address, one));
+    pinPlaced && [address, withoutUnit(address)].some((one) => isSameHome(student.address, one));
   const moved = householdKey(address) !== householdKey(student.address) && !keepsPin;
   // A whole record sent back with a new address still carries the old home's pin.
   const carriedOver = moved && changes.lat === lat && changes.lng === lng;
