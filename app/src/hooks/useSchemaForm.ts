@@ -71,10 +71,9 @@ export function useSchemaForm<Values extends object, Valid>(
     busy: saving.busy,
     /** True at once, where `busy` waits a moment. */
     isSaving: saving.isUnderWay,
-    /** False when no save is under way. Otherwise it leaves if that succeeds; the last call wins. */
+    /** Leaves if the save that is under way succeeds. The last call wins. */
     leaveOnceSaved(leave: () => void) {
       afterSave.current = leave;
-      return saving.isUnderWay();
     },
     set,
     field,

@@ -1,24 +1,14 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
-import { useAskBeforeUnload } from '../../platform/leaving';
-import { Dialog } from '../modals';
+import { Dialog, LeaveGuard, type DiscardDialog } from '../modals';
+
+const StopDialog: typeof DiscardDialog = (answers) => (
+  <Dialog
+    title="Stop importing?"
+    message="The students imported so far are saved. Import the same file again to finish."
+    confirmLabel="Stop"
+    cancelLabel="Keep importing"
+    {...answers}
+  />
+);
 
 /** Leaving the page ends the import, so it asks first. */
-export function StopImportGuard() {
-  const { dispatch } = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  useAskBeforeUnload(true);
-  usePreventRemove(true, ({ data }) => setLeaving(data.action));
-  return (
-    leaving && (
-      <Dialog
-        title="Stop importing?"
-        message="The students imported so far are saved. Import the same file again to finish."
-        confirmLabel="Stop"
-        cancelLabel="Keep importing"
-        onConfirm={() => dispatch(leaving)}
-        onClose={() => setLeaving(undefined)}
-      />
-    )
-  );
-}
+export const StopImportGuard = () => <LeaveGuard form={{ dirty: true }} Question={StopDialog} />;
