@@ -18,7 +18,7 @@ export function TapBox({ className, onPress, ...props }: TapBoxProps) {
     <div
       tabIndex={-1}
       onClick={(press) => isStrayTap(press) || onPress(press)}
-      className={clsx('plain-box cursor-pointer web:[outline:0]', className)}
+      className={clsx('plain-box cursor-pointer', className)}
       {...props}
     />
   );

@@ -22,7 +22,7 @@ export function SidePane({ width, className, onClose, children }: SidePaneProps)
       role="group"
       aria-label="Open assignment"
       style={{ width }}
-      className={`overflow-hidden border-line web:outline-none ${className}`}
+      className={`overflow-hidden border-line ${className}`}
       {...(Platform.OS === 'web' && { ref: pane, tabIndex: -1 as const, onKeyDown })}
     >
       {children}
