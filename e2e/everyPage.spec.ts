@@ -7,10 +7,8 @@ import {
   setTextSize,
   wordsThatDoNotFit,
 } from './accessibility';
-import { button, expect, openTab, shown, signIn, test } from './fixtures';
+import { button, expect, openTab, serverFault, shown, signIn, test } from './fixtures';
 import { SMALL_PHONE, TABLET } from './viewports';
-
-const FAILURE = { error: { code: 'internal', message: 'Something went wrong. Try again.' } };
 
 test.describe.configure({ mode: 'parallel', timeout: 400_000 });
 // Requests that pass through a service worker cannot be held back or failed.
@@ -55,7 +53,7 @@ for (const role of ['advocate', 'coordinator']) {
     await openTab(page, 'Profile');
     await expect(shown(page, 'Up to date')).toBeVisible();
     await page.route('**/api/**', async (route) =>
-      (await reply) === 'fail' ? route.fulfill({ status: 500, json: FAILURE }) : route.abort(),
+      (await reply) === 'fail' ? route.fulfill(serverFault()) : route.abort(),
     );
 
     for (const { path, content } of pages) {

@@ -49,6 +49,11 @@ export const choose = (page: Page, name: string | RegExp) =>
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+export const serverFault = (message = 'Something went wrong. Try again.') => ({
+  status: 500,
+  json: { error: { code: 'internal', message } },
+});
+
 /** The server does the work, and the page never hears that it did. */
 export const loseNextReply = (page: Page, path: string) =>
   page.route(`**/api${path}`, (route) => route.fetch().then(() => route.fulfill({ status: 502 })), {

@@ -6,7 +6,7 @@ import { withContextFor } from '@porchlight/dev/testing/sideContext';
 import { studentName } from '@porchlight/domain';
 import { expectAccessible } from './accessibility';
 import { chip } from './assignmentList';
-import { button, expect, signIn, test } from './fixtures';
+import { button, expect, serverFault, signIn, test } from './fixtures';
 import { PHONE, TABLET } from './viewports';
 
 const COUNT = 200;
@@ -154,8 +154,7 @@ test.describe(() => {
   test.use({ serviceWorkers: 'block', viewport: TABLET });
 
   test('a table whose next page fails offers to load it', async ({ page, demo }) => {
-    const error = { code: 'internal', message: 'Something went wrong. Try again.' };
-    await page.route(/cursor=/, (route) => route.fulfill({ status: 500, json: { error } }));
+    await page.route(/cursor=/, (route) => route.fulfill(serverFault()));
     await signIn(page, demo.coordinator);
     await rowAt(page, 2).hover();
     await wheelDownTo(button(page, 'Load more'));

@@ -2,7 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { contact, noAnswer, ok } from '@porchlight/dev/testing';
 import { csvRows, pdfText } from '@porchlight/dev/testing/reports/files';
 import { expectAccessible } from './accessibility';
-import { button, choose, expect, input, openTab, shown, signIn, test } from './fixtures';
+import {
+  button,
+  choose,
+  expect,
+  input,
+  openTab,
+  serverFault,
+  shown,
+  signIn,
+  test,
+} from './fixtures';
 import { TABLET } from './viewports';
 
 const MONDAY_EVENING = '2025-03-03T17:00:00-08:00';
@@ -161,8 +171,7 @@ test.describe(() => {
     district,
   }) => {
     await signIn(page, district.coordinator);
-    const error = { code: 'internal', message: 'Something went wrong. Try again.' };
-    await page.route('**/api/users*', (route) => route.fulfill({ status: 500, json: { error } }));
+    await page.route('**/api/users*', (route) => route.fulfill(serverFault()));
     await page.goto(`/overview?advocateId=${district.advocate.id}`);
     await button(page, /One person/).click();
     await expect(shown(page, 'The list of your team did not load.')).toBeVisible();

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page, Route } from '@playwright/test';
 import { expectLargeTextToFit, setTextSize } from './accessibility';
-import { button, expect, input, openTab, signIn, test } from './fixtures';
+import { button, expect, input, openTab, serverFault, signIn, test } from './fixtures';
 import { editNewStudent } from './studentForm';
 import { SMALL_PHONE } from './viewports';
 
@@ -140,8 +140,8 @@ test('with large text and a keyboard, an error leaves room for the form and its 
   await setTextSize(page, 200);
   await input(page, 'Name').fill('Dana Sample');
   await input(page, 'Email').fill('dana@example.org');
-  const error = { code: 'internal', message: 'Something went wrong. Try again. '.repeat(3) };
-  await page.route('**/api/users', (route) => route.fulfill({ status: 500, json: { error } }));
+  const fault = serverFault('Something went wrong. Try again. '.repeat(3));
+  await page.route('**/api/users', (route) => route.fulfill(fault));
   await button(page, 'Send invitation').click();
   await expect(page.getByRole('alert')).toBeInViewport();
   await expect(button(page, 'Send invitation')).toBeInViewport({ ratio: 1 });

@@ -8,6 +8,7 @@ import {
   input,
   loseNextReply,
   openTab,
+  serverFault,
   shown,
   signIn,
   test,
@@ -182,7 +183,7 @@ test('Back during a save that then fails keeps the form and its text', async ({
   await button(page, /^Save/).click();
   const save = await held;
   await button(page, 'Back').click();
-  await save.fulfill({ status: 500, json: { error: { code: 'internal', message: 'Try again.' } } });
+  await save.fulfill(serverFault('Try again.'));
   await expect(page.getByRole('alert')).toContainText('Try again.');
   await expect(input(page, 'Safety note')).toHaveValue('Dog in the yard');
 });

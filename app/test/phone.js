@@ -3,6 +3,7 @@
 import { filledIn } from '@porchlight/dev/testing/pageTour';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import axios from 'axios';
 import { StyleSheet } from 'nativewind';
 import { Dimensions, Linking, Platform } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
@@ -50,4 +51,10 @@ export async function signIn({ email, password }) {
   await press('Sign in');
   await screen.findByRole('tab', { name: 'Profile' });
   screen.unmount();
+}
+
+export async function spareVisitOnServer() {
+  const { advocate, id } = demo.spareVisits[Platform.OS];
+  const headers = { Authorization: `Bearer ${advocate.accessToken}` };
+  return (await axios.get(`${demo.url}/api/assignments/${id}`, { headers })).data;
 }

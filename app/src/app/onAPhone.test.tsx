@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -9,18 +8,13 @@ import {
   Platform,
   StatusBar,
 } from 'react-native';
-import { demo, launchAt, press, signIn, type } from '../../test/phone';
+import { demo, launchAt, press, signIn, spareVisitOnServer, type } from '../../test/phone';
 import palette from '../theme/palette.json';
 
 const isIos = Platform.OS === 'ios';
 const { advocate, id, otherId } = demo.spareVisits[Platform.OS];
 
 beforeAll(() => signIn(advocate));
-
-async function onServer() {
-  const headers = { Authorization: `Bearer ${advocate.accessToken}` };
-  return (await axios.get(`${demo.url}/api/assignments/${id}`, { headers })).data;
-}
 
 async function chooseIllness() {
   if (isIos) await press('Absence reason, Choose…');
@@ -57,9 +51,9 @@ test('an outcome goes from the phone’s own pickers to the server', async () =>
 
   expect(await screen.findByText('Outcome saved')).toBeOnTheScreen();
   expect(await screen.findByText('Fever since Monday 🤒')).toBeOnTheScreen();
-  await waitFor(async () => expect((await onServer()).status).toBe('completed'));
+  await waitFor(async () => expect((await spareVisitOnServer()).status).toBe('completed'));
   screen.unmount();
-  expect((await onServer()).attempts).toMatchObject([
+  expect((await spareVisitOnServer()).attempts).toMatchObject([
     {
       personContacted: 'Mother',
       absenceReason: 'illness',

@@ -1,8 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 import { getCurrentPositionAsync } from 'expo-location';
 import { Platform } from 'react-native';
-import { demo, launchAt, press, signIn } from '../../test/phone';
+import { demo, launchAt, press, signIn, spareVisitOnServer } from '../../test/phone';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},
@@ -12,10 +11,7 @@ jest.mock('expo-location', () => ({
 
 const { advocate, id } = demo.spareVisits[Platform.OS];
 
-async function studentOnServer() {
-  const headers = { Authorization: `Bearer ${advocate.accessToken}` };
-  return (await axios.get(`${demo.url}/api/assignments/${id}`, { headers })).data.student;
-}
+const studentOnServer = async () => (await spareVisitOnServer()).student;
 
 /** Returns a function that lets the position arrive. */
 async function askForPin() {
