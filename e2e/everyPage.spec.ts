@@ -76,6 +76,17 @@ for (const role of ['advocate', 'coordinator']) {
   });
 }
 
+test('large text fits on each tab of a phone 320 points wide', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await signIn(page, demo.coordinator);
+  for (const tab of ['Assignments', 'Students', 'Routes', 'Team', 'Profile']) {
+    await openTab(page, tab);
+    await expect(page.getByRole('heading', { name: tab, level: 1 })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await expectLargeTextToFit(page);
+  }
+});
+
 test('the check of large text notices words that are cut off or broken', async ({ page }) => {
   await page.setContent(`
     <input aria-label="Field" style="width: 15rem">

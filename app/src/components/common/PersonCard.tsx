@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useHasRoomForPicture } from '../../hooks/useHasRoomForPicture';
 import { Box } from '../../platform/plain';
 import { Avatar } from './Avatar';
 import { Card, CardMark } from './Card';
@@ -15,9 +16,10 @@ interface PersonCardProps {
 }
 
 export function PersonCard({ name, detail, children, ...card }: PersonCardProps) {
+  const hasRoom = useHasRoomForPicture();
   return (
     <Card {...card} className="flex-row items-center">
-      <Avatar name={name} />
+      {hasRoom && <Avatar name={name} />}
       <Box className="flex-1 gap-0.5">
         <Text variant="title">{name}</Text>
         <Text variant="secondary" color="muted">

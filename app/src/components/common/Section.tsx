@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import { Children, type ReactNode } from 'react';
+import { useHasRoomForPicture } from '../../hooks/useHasRoomForPicture';
 import { Box } from '../../platform/plain';
 import type { Tone } from '../../theme';
 import { Card } from './Card';
@@ -59,13 +60,14 @@ interface GroupRowProps {
 }
 
 export function GroupRow({ icon, tone, onPress, trailing, ...text }: GroupRowProps) {
+  const hasRoom = useHasRoomForPicture();
   const Row = onPress ? Touchable : Box;
   return (
     <Row
       {...(onPress && { onPress })}
       className={clsx('flex-row items-center justify-end gap-3 py-3', !onPress && 'flex-wrap')}
     >
-      <IconTile name={icon} tone={tone} />
+      {hasRoom && <IconTile name={icon} tone={tone} />}
       <RowText {...text} />
       {trailing}
       {onPress && <Icon name="chevron-forward" />}
